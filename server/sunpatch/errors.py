@@ -1,0 +1,105 @@
+"""Error codes, and the handlers that give every non-2xx response the same body."""
+
+from collections.abc import Mapping, Sequence
+from enum import StrEnum
+from typing import Any
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from starlette.exceptions import HTTPException
+
+from sunpatch.schemas import ApiModel
+
+
+class ErrorCode(StrEnum):
+    UNAUTHORIZED = "unauthorized"
+    FORBIDDEN = "forbidden"
+    NOT_FOUND = "not_found"
+    INVALID_REQUEST = "invalid_request"
+    INVALID_EMAIL = "invalid_email"
+    INVALID_CODE = "invalid_code"
+    INVALID_PAIRING_CODE = "invalid_pairing_code"
+    RATE_LIMITED = "rate_limited"
+    STATION_LIMIT_REACHED = "station_limit_reached"
+    STATION_LOCKED = "station_locked"
+    VIEWER_LIMIT_REACHED = "viewer_limit_reached"
+    PEER_UNAVAILABLE = "peer_unavailable"
+    SESSION_ENDED = "session_ended"
+    INVALID_MESSAGE = "invalid_message"
+    MESSAGE_TOO_LARGE = "message_too_large"
+    MAIL_UNAVAILABLE = "mail_unavailable"
+    PAYLOAD_TOO_LARGE = "payload_too_large"
+    INTERNAL_ERROR = "internal_error"
+
+
+# A code that is not listed has status 400.
+HTTP_STATUS_BY_CODE = {
+    ErrorCode.UNAUTHORIZED: 401,
+    ErrorCode.FORBIDDEN: 403,
+    ErrorCode.NOT_FOUND: 404,
+    ErrorCode.STATION_LIMIT_REACHED: 409,
+    ErrorCode.PAYLOAD_TOO_LARGE: 413,
+    ErrorCode.RATE_LIMITED: 429,
+    ErrorCode.INTERNAL_ERROR: 500,
+    ErrorCode.MAIL_UNAVAILABLE: 503,
+}
+CODE_BY_HTTP_STATUS = {404: ErrorCode.NOT_FOUND, 413: ErrorCode.PAYLOAD_TOO_LARGE}
+MAX_VALIDATION_MESSAGE_LENGTH = 200
+
+
+class ErrorResponse(ApiModel):
+    code: ErrorCode
+    message: str
+    retry_after_sec: int | None
+
+
+class ApiError(Exception):
+    """A refusal. It becomes an ErrorResponse over HTTP and an `error` message on a socket."""
+
+    def __init__(self, code: ErrorCode, message: str, retry_after_sec: int | None = None) -> None:
+        super().__init__(message)
+        self.code = code
+        self.message = message
+        self.retry_after_sec = retry_after_sec
+
+
+def describe_validation_errors(errors: Sequence[Mapping[str, Any]]) -> str:
+    """Name the first invalid field and the rule that it breaks."""
+    location = ".".join(str(part) for part in errors[0]["loc"]) or "message"
+    return f"{location}: {errors[0]['msg']}"[:MAX_VALIDATION_MESSAGE_LENGTH]
+
+
+def create_error_response(error: ApiError) -> JSONResponse:
+    body = ErrorResponse(
+        code=error.code, message=error.message, retry_after_sec=error.retry_after_sec
+    )
+    response = JSONResponse(body.model_dump(), HTTP_STATUS_BY_CODE.get(error.code, 400))
+    if error.retry_after_sec is not None:
+        response.headers["Retry-After"] = str(error.retry_after_sec)
+    if error.code is ErrorCode.UNAUTHORIZED:
+        response.headers["WWW-Authenticate"] = "Bearer"
+    return response
+
+
+def add_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
+        return create_error_response(error)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
+        message = describe_validation_errors(error.errors())
+        return create_error_response(ApiError(ErrorCode.INVALID_REQUEST, message))
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_exception(_: Request, error: HTTPException) -> JSONResponse:
+        code = CODE_BY_HTTP_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
+        response = create_error_response(ApiError(code, error.detail))
+        response.status_code = error.status_code
+        response.headers.update(error.headers or {})
+        return response
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
+        return create_error_response(ApiError(ErrorCode.INTERNAL_ERROR, "Internal server error"))

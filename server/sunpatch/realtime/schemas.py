@@ -1,0 +1,182 @@
+"""The messages of the WebSocket protocol."""
+
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field, RootModel
+
+from sunpatch.errors import ErrorCode
+from sunpatch.schemas import ApiModel
+from sunpatch.sessions.schemas import AuthorizedViewer, SessionEndReason, SessionState
+from sunpatch.stations.schemas import Station
+
+MAX_HELLO_SESSION_IDS = 16
+
+
+class IceCandidate(ApiModel):
+    candidate: str
+    sdp_mid: str | None
+    sdp_m_line_index: int | None
+
+
+class IceServer(ApiModel):
+    urls: list[str]
+    username: str | None
+    credential: str | None
+
+
+# Relayed between a Viewer and a Station. `peer_id` names the recipient in a message to the
+# server, and the sender in a message from it.
+
+
+class OfferMessage(ApiModel):
+    type: Literal["offer"]
+    peer_id: UUID
+    connection_id: UUID
+    sdp: str
+    session_id: UUID | None
+
+
+class AnswerMessage(ApiModel):
+    type: Literal["answer"]
+    peer_id: UUID
+    connection_id: UUID
+    sdp: str
+
+
+class IceMessage(ApiModel):
+    type: Literal["ice"]
+    peer_id: UUID
+    connection_id: UUID
+    candidate: IceCandidate
+
+
+SignallingMessage = OfferMessage | AnswerMessage | IceMessage
+
+
+# Sent by a device.
+
+
+class HelloMessage(ApiModel):
+    type: Literal["hello"]
+    session_ids: Annotated[list[UUID], Field(max_length=MAX_HELLO_SESSION_IDS)]
+
+
+class PingMessage(ApiModel):
+    type: Literal["ping"]
+
+
+class IceServersRequestMessage(ApiModel):
+    type: Literal["ice_servers_request"]
+
+
+class HeartbeatMessage(ApiModel):
+    type: Literal["heartbeat"]
+    battery_pct: Annotated[int, Field(ge=0, le=100)] | None
+    charging: bool
+    camera_available: bool
+
+
+class StationStopMessage(ApiModel):
+    type: Literal["station_stop"]
+
+
+class SessionStartMessage(ApiModel):
+    type: Literal["session_start"]
+    session_id: UUID
+    station_id: UUID
+
+
+class SessionStateMessage(ApiModel):
+    type: Literal["session_state"]
+    session_id: UUID
+    state: SessionState
+
+
+AnyClientMessage = (
+    HelloMessage
+    | PingMessage
+    | IceServersRequestMessage
+    | HeartbeatMessage
+    | StationStopMessage
+    | SessionStartMessage
+    | SessionStateMessage
+    | SignallingMessage
+)
+
+
+class ClientMessage(RootModel[AnyClientMessage]):
+    root: AnyClientMessage = Field(discriminator="type")
+
+
+# Sent by the server.
+
+
+class IceServersMessage(ApiModel):
+    type: Literal["ice_servers"] = "ice_servers"
+    ice_servers: list[IceServer]
+    expires_in_sec: int
+
+
+class PongMessage(ApiModel):
+    type: Literal["pong"] = "pong"
+
+
+class PeerHelloMessage(ApiModel):
+    type: Literal["hello"] = "hello"
+    peer_id: UUID
+
+
+class StationStatusMessage(ApiModel):
+    type: Literal["station_status"] = "station_status"
+    station: Station
+
+
+class StationRemovedMessage(ApiModel):
+    type: Literal["station_removed"] = "station_removed"
+    station_id: UUID
+
+
+class AccessMessage(ApiModel):
+    type: Literal["access"] = "access"
+    viewers: list[AuthorizedViewer]
+
+
+class SessionStartedMessage(ApiModel):
+    type: Literal["session_started"] = "session_started"
+    session_id: UUID
+    station_id: UUID
+    elapsed_sec: float
+    expires_in_sec: float
+
+
+class SessionEndedMessage(ApiModel):
+    type: Literal["session_ended"] = "session_ended"
+    session_id: UUID
+    reason: SessionEndReason
+
+
+class ErrorMessage(ApiModel):
+    type: Literal["error"] = "error"
+    code: ErrorCode
+    message: str
+    session_id: UUID | None
+    connection_id: UUID | None
+
+
+AnyServerMessage = (
+    IceServersMessage
+    | PongMessage
+    | PeerHelloMessage
+    | StationStatusMessage
+    | StationRemovedMessage
+    | AccessMessage
+    | SessionStartedMessage
+    | SessionEndedMessage
+    | ErrorMessage
+    | SignallingMessage
+)
+
+
+class ServerMessage(RootModel[AnyServerMessage]):
+    root: AnyServerMessage = Field(discriminator="type")
