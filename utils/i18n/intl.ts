@@ -1,0 +1,2 @@
+// Browsers implement every Intl constructor that the app uses.
+export const { RelativeTimeFormat } = Intl
