@@ -74,6 +74,7 @@ const config: ExpoConfig = {
       backgroundColor: PRIMARY_COLOR,
     },
     blockedPermissions: [
+      "android.permission.BLUETOOTH",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.WRITE_EXTERNAL_STORAGE",
