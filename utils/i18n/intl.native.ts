@@ -1,6 +1,6 @@
 // Hermes has neither Intl.PluralRules nor Intl.RelativeTimeFormat. The second
 // polyfill depends on the first, so the import order matters.
-import "intl-pluralrules"
+import "./pluralRules"
 import "@formatjs/intl-relativetimeformat/polyfill-force.js"
 import "@formatjs/intl-relativetimeformat/locale-data/ar.js"
 import "@formatjs/intl-relativetimeformat/locale-data/ca.js"
