@@ -54,7 +54,8 @@ const CHIME_NOTES = [
 ]
 
 function findChromium(): string | undefined {
-  return (process.env.PATH ?? "")
+  const searchPath: string = process.env.PATH ?? ""
+  return searchPath
     .split(path.delimiter)
     .map((directory) => path.join(directory, "chromium"))
     .find((candidate) => fs.existsSync(candidate))

@@ -1,0 +1,200 @@
+import { AndroidConfig } from "expo/config-plugins"
+import assert from "node:assert/strict"
+import fs from "node:fs"
+import path from "node:path"
+import { before, describe, test } from "node:test"
+
+import {
+  createTemporaryDirectory,
+  findFiles,
+  PROJECT_ROOT,
+  readText,
+  runBinary,
+} from "./project"
+
+const PREBUILD_INPUTS = [
+  "app.config.ts",
+  "package.json",
+  "assets",
+  "locales",
+  "modules",
+]
+const USAGE_DESCRIPTION_KEYS = [
+  "NSCameraUsageDescription",
+  "NSLocalNetworkUsageDescription",
+  "NSMicrophoneUsageDescription",
+]
+
+const copyRoot = createTemporaryDirectory()
+const androidSourceDirectory = path.join(copyRoot, "android", "app", "src")
+const iosAppDirectory = path.join(copyRoot, "ios", "Sunpatch")
+const locales = findFiles(
+  path.join(PROJECT_ROOT, "locales"),
+  "native.json",
+).map((filePath) => path.basename(path.dirname(filePath)))
+
+function prebuildCopy(): void {
+  for (const name of PREBUILD_INPUTS) {
+    fs.cpSync(path.join(PROJECT_ROOT, name), path.join(copyRoot, name), {
+      recursive: true,
+    })
+  }
+  fs.symlinkSync(
+    path.join(PROJECT_ROOT, "node_modules"),
+    path.join(copyRoot, "node_modules"),
+  )
+  runBinary("expo", ["prebuild", "--no-install"], { cwd: copyRoot })
+}
+
+function readManifest(
+  sourceSet: "main" | "debug",
+): Promise<AndroidConfig.Manifest.AndroidManifest> {
+  return AndroidConfig.Manifest.readAndroidManifestAsync(
+    path.join(androidSourceDirectory, sourceSet, "AndroidManifest.xml"),
+  )
+}
+
+async function readApplication(
+  sourceSet: "main" | "debug",
+): Promise<AndroidConfig.Manifest.ManifestApplication> {
+  const application = (await readManifest(sourceSet)).manifest.application?.[0]
+  assert.ok(application, `The ${sourceSet} manifest has no application element`)
+  return application
+}
+
+function readInfoPlist(): string {
+  return readText(iosAppDirectory, "Info.plist")
+}
+
+/** Parses InfoPlist.strings, and throws on a line that is not `key = "value";`. */
+function readInfoPlistStrings(locale: string): Record<string, string> {
+  const lines = readText(
+    iosAppDirectory,
+    "Supporting",
+    `${locale}.lproj`,
+    "InfoPlist.strings",
+  ).split("\n")
+  return Object.fromEntries(
+    lines.map((line) => {
+      const [, key, quotedValue] = /^(\w+) = (".*");$/.exec(line) ?? []
+      assert.ok(
+        key && quotedValue,
+        `Invalid line in InfoPlist.strings of ${locale}: ${line}`,
+      )
+      return [key, JSON.parse(quotedValue)]
+    }),
+  )
+}
+
+describe("prebuild", () => {
+  before(prebuildCopy)
+
+  describe("Android", () => {
+    test("requests only the expected permissions", async () => {
+      const { manifest } = await readManifest("main")
+      const permissions = (manifest["uses-permission"] ?? [])
+        .filter((permission) => permission.$["tools:node"] !== "remove")
+        .map((permission) => permission.$["android:name"])
+      assert.deepEqual(permissions.sort(), [
+        "android.permission.ACCESS_NETWORK_STATE",
+        "android.permission.CAMERA",
+        "android.permission.INTERNET",
+        "android.permission.MODIFY_AUDIO_SETTINGS",
+        "android.permission.RECORD_AUDIO",
+        "android.permission.VIBRATE",
+        "android.permission.WAKE_LOCK",
+      ])
+    })
+
+    test("declares no service", async () => {
+      assert.equal((await readApplication("main")).service, undefined)
+    })
+
+    test("disables backup", async () => {
+      assert.equal(
+        (await readApplication("main")).$["android:allowBackup"],
+        "false",
+      )
+    })
+
+    test("supports right-to-left layout", async () => {
+      assert.equal(
+        (await readApplication("main")).$["android:supportsRtl"],
+        "true",
+      )
+    })
+
+    test("refuses plain HTTP in release builds", async () => {
+      assert.equal(
+        (await readApplication("main")).$["android:usesCleartextTraffic"],
+        "false",
+      )
+    })
+
+    test("allows plain HTTP in development builds", async () => {
+      assert.equal(
+        (await readApplication("debug")).$["android:usesCleartextTraffic"],
+        "true",
+      )
+    })
+
+    test("lists every locale", () => {
+      const localesConfig = readText(
+        androidSourceDirectory,
+        "main/res/xml/locales_config.xml",
+      )
+      const listedLocales = localesConfig.match(/(?<=android:name=")[^"]+/g)
+      assert.deepEqual(listedLocales?.sort(), [...locales].sort())
+    })
+
+    test("has no iOS key in its string resources", () => {
+      for (const filePath of findFiles(androidSourceDirectory, "strings.xml")) {
+        assert.doesNotMatch(readText(filePath), /UsageDescription/, filePath)
+      }
+    })
+  })
+
+  describe("iOS", () => {
+    test("describes only the expected permissions", () => {
+      const keys = readInfoPlist().match(/(?<=<key>)\w+UsageDescription/g)
+      assert.deepEqual(keys?.sort(), USAGE_DESCRIPTION_KEYS)
+    })
+
+    test("keeps no default description from a config plugin", () => {
+      assert.doesNotMatch(
+        readInfoPlist(),
+        /Allow \$\(PRODUCT_NAME\)|Expo Dev Launcher/,
+      )
+    })
+
+    test("declares no background mode", () => {
+      assert.doesNotMatch(readInfoPlist(), /UIBackgroundModes/)
+    })
+
+    test("allows plain HTTP on the local network", () => {
+      assert.match(readInfoPlist(), /NSAllowsLocalNetworking<\/key>\s*<true\/>/)
+    })
+
+    test("refuses plain HTTP to other hosts", () => {
+      assert.match(readInfoPlist(), /NSAllowsArbitraryLoads<\/key>\s*<false\/>/)
+    })
+
+    test("supports right-to-left layout", () => {
+      assert.match(
+        readInfoPlist(),
+        /ExpoLocalization_supportsRTL<\/key>\s*<true\/>/,
+      )
+    })
+
+    for (const locale of locales) {
+      test(`localizes every usage description in ${locale}`, () => {
+        const strings = readInfoPlistStrings(locale)
+        assert.deepEqual(Object.keys(strings).sort(), USAGE_DESCRIPTION_KEYS)
+        assert.deepEqual(
+          strings,
+          JSON.parse(readText(PROJECT_ROOT, "locales", locale, "native.json")),
+        )
+      })
+    }
+  })
+})
