@@ -1,0 +1,60 @@
+import logging
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from fastapi import APIRouter, FastAPI
+
+from sunpatch import health
+from sunpatch.accounts.router import router as accounts_router
+from sunpatch.auth.router import router as auth_router
+from sunpatch.body_limit import BodyLimitMiddleware
+from sunpatch.context import Context
+from sunpatch.errors import ErrorResponse, add_error_handlers
+from sunpatch.pairing.router import router as pairing_router
+from sunpatch.realtime.lifecycle import reset_presence
+from sunpatch.realtime.router import router as realtime_router
+from sunpatch.stations.router import router as stations_router
+from sunpatch.sweep import SWEEP_INTERVAL_SEC, run_sweep
+
+logger = logging.getLogger(__name__)
+
+router = APIRouter(
+    responses={"default": {"model": ErrorResponse, "description": "Error"}},
+    generate_unique_id_function=lambda route: route.name,
+)
+router.include_router(auth_router)
+router.include_router(accounts_router)
+router.include_router(pairing_router)
+router.include_router(stations_router)
+router.include_router(realtime_router)
+router.include_router(health.router)
+
+
+@asynccontextmanager
+async def run_services(context: Context) -> AsyncIterator[None]:
+    """The lifespan of a server process."""
+    if not context.settings.stun_urls and not context.settings.turn_urls:
+        logger.warning("STUN_URLS and TURN_URLS are unset: devices connect only on one network")
+    await reset_presence(context)
+    scheduler = AsyncIOScheduler(timezone="UTC")
+    scheduler.add_job(
+        run_sweep, "interval", [context], seconds=SWEEP_INTERVAL_SEC, misfire_grace_time=None
+    )
+    scheduler.start()
+    try:
+        yield
+    finally:
+        scheduler.shutdown(wait=False)
+        await context.engine.dispose()
+
+
+def create_app(context: Context) -> FastAPI:
+    app = FastAPI(
+        lifespan=lambda _: run_services(context), openapi_url=None, redirect_slashes=False
+    )
+    app.state.context = context
+    app.include_router(router)
+    app.add_middleware(BodyLimitMiddleware)
+    add_error_handlers(app)
+    return app

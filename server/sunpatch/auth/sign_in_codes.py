@@ -1,0 +1,112 @@
+"""Sending and checking one-time sign-in codes. Nothing here reads the account."""
+
+import hmac
+import logging
+import math
+from datetime import timedelta
+
+from sqlalchemy import update
+from sqlalchemy.dialects.postgresql import insert
+
+from sunpatch.auth.models import SignInCodeRow
+from sunpatch.auth.sign_in_mail import create_sign_in_mail
+from sunpatch.codes import generate_code, normalize_code
+from sunpatch.context import Context
+from sunpatch.errors import ApiError, ErrorCode
+from sunpatch.i18n import Locale
+from sunpatch.mail.sender import MailError
+
+# The `signInExpiry` text of every locale states this lifetime.
+CODE_LIFETIME = timedelta(minutes=10)
+RESEND_COOLDOWN_SEC = 30
+MAX_FAILED_ATTEMPTS = 5
+
+logger = logging.getLogger(__name__)
+
+
+def hash_code(context: Context, email: str, code: str) -> str:
+    key = context.settings.token_secret.get_secret_value().encode()
+    return hmac.new(key, f"sign-in-code:{email}:{code}".encode(), "sha256").hexdigest()
+
+
+async def send_code(context: Context, email: str, locale: Locale) -> None:
+    """Mail a new code. It replaces the earlier code only once the mail is accepted."""
+    email_limit = (context.rate_limits.code_requests_per_email, "code-email", email)
+    await context.rate_limiter.check(*email_limit)
+    await start_cooldown(context, email)
+    code = generate_code()
+    try:
+        await context.mail_sender.send(create_sign_in_mail(email, code, locale))
+    except MailError as error:
+        logger.error("Sending a sign-in code failed: %s", error)
+        await cancel_cooldown(context, email)
+        raise ApiError(ErrorCode.MAIL_UNAVAILABLE, "The mail could not be sent") from error
+    await store_code(context, email, code)
+    await context.rate_limiter.consume(*email_limit)
+
+
+async def start_cooldown(context: Context, email: str) -> None:
+    """Reserve the next mail to `email`, so that concurrent requests send only one."""
+    now = context.clock.now()
+    resend_at = now + timedelta(seconds=RESEND_COOLDOWN_SEC)
+    async with context.database.begin() as database:
+        reserved_email = await database.scalar(
+            insert(SignInCodeRow)
+            .values(email=email, resend_at=resend_at, expires_at=now)
+            .on_conflict_do_update(
+                index_elements=[SignInCodeRow.email],
+                set_={"resend_at": resend_at},
+                where=SignInCodeRow.resend_at <= now,
+            )
+            .returning(SignInCodeRow.email)
+        )
+        if reserved_email is None:
+            row = await database.get_one(SignInCodeRow, email)
+            remaining_sec = math.ceil((row.resend_at - context.clock.now()).total_seconds())
+            raise ApiError(
+                ErrorCode.RATE_LIMITED, "A code was sent too recently", max(1, remaining_sec)
+            )
+
+
+async def cancel_cooldown(context: Context, email: str) -> None:
+    async with context.database.begin() as database:
+        await database.execute(
+            update(SignInCodeRow)
+            .where(SignInCodeRow.email == email)
+            .values(resend_at=context.clock.now())
+        )
+
+
+async def store_code(context: Context, email: str, code: str) -> None:
+    now = context.clock.now()
+    values = {
+        "code_hash": hash_code(context, email, code),
+        "failed_attempt_count": 0,
+        "expires_at": now + CODE_LIFETIME,
+    }
+    async with context.database.begin() as database:
+        # The row is missing if the earlier code was used while this mail was being sent.
+        await database.execute(
+            insert(SignInCodeRow)
+            .values(email=email, resend_at=now, **values)
+            .on_conflict_do_update(index_elements=[SignInCodeRow.email], set_=values)
+        )
+
+
+async def consume_code(context: Context, email: str, typed_code: str) -> None:
+    """Delete the code if it matches; otherwise count the attempt and raise invalid_code."""
+    code = normalize_code(typed_code)
+    async with context.database.begin() as database:
+        row = await database.get(SignInCodeRow, email, with_for_update=True)
+        if (
+            code
+            and row
+            and row.code_hash
+            and row.expires_at > context.clock.now()
+            and row.failed_attempt_count < MAX_FAILED_ATTEMPTS
+        ):
+            if hmac.compare_digest(row.code_hash, hash_code(context, email, code)):
+                await database.delete(row)
+                return
+            row.failed_attempt_count += 1
+    raise ApiError(ErrorCode.INVALID_CODE, "code is wrong, expired or used")

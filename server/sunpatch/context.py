@@ -1,0 +1,30 @@
+from asyncio import Lock
+from dataclasses import dataclass, field
+from uuid import UUID
+from weakref import WeakValueDictionary
+
+from sqlalchemy.ext.asyncio import async_sessionmaker
+
+from sunpatch.clock import Clock
+from sunpatch.database import create_database_engine
+from sunpatch.mail.sender import MailSender
+from sunpatch.rate_limits import RateLimiter, RateLimits
+from sunpatch.realtime.hub import Hub
+from sunpatch.settings import Settings
+
+
+@dataclass
+class Context:
+    """The dependencies of one server process. The entry point supplies the first four."""
+
+    settings: Settings
+    mail_sender: MailSender
+    clock: Clock = field(default_factory=Clock)
+    rate_limits: RateLimits = field(default_factory=RateLimits)
+
+    def __post_init__(self) -> None:
+        self.engine = create_database_engine(self.settings.database_url)
+        self.database = async_sessionmaker(self.engine, expire_on_commit=False)
+        self.rate_limiter = RateLimiter()
+        self.hub = Hub()
+        self.account_locks = WeakValueDictionary[UUID, Lock]()

@@ -1,0 +1,18 @@
+"""The production entry point: `python -m sunpatch.main`."""
+
+from sunpatch.app import create_app
+from sunpatch.context import Context
+from sunpatch.mail.smtp import SmtpMailSender
+from sunpatch.server import configure_logging, create_server
+from sunpatch.settings import ProductionSettings, load_settings
+
+
+def main() -> None:
+    configure_logging()
+    settings = load_settings(ProductionSettings)
+    app = create_app(Context(settings, SmtpMailSender(settings)))
+    create_server(app, settings.host, settings.port).run()
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,54 @@
+import math
+import time
+from dataclasses import dataclass
+from ipaddress import IPv6Address, IPv6Network, ip_address
+
+from limits import RateLimitItem, parse_many
+from limits.aio.storage import MemoryStorage
+from limits.aio.strategies import MovingWindowRateLimiter
+
+from sunpatch.errors import ApiError, ErrorCode
+
+
+@dataclass(frozen=True)
+class RateLimits:
+    """HTTP rate limits, in the notation of the `limits` package."""
+
+    code_requests_per_address: str = "30/hour"
+    code_requests_per_email: str = "10/hour;30/day"
+    verifications_per_address: str = "60/hour"
+    redemptions_per_address: str = "10/minute;30/hour"
+    pairing_codes_per_account: str = "60/hour"
+
+
+class RateLimiter:
+    def __init__(self) -> None:
+        self._strategy = MovingWindowRateLimiter(MemoryStorage())
+
+    async def consume(self, limit: str, *keys: str) -> None:
+        """Count one request for `keys`, or raise rate_limited."""
+        for item in parse_many(limit):
+            if not await self._strategy.hit(item, *keys):
+                raise await self._create_error(item, keys)
+
+    async def check(self, limit: str, *keys: str) -> None:
+        """Raise rate_limited if `consume` would, without counting a request."""
+        for item in parse_many(limit):
+            if not await self._strategy.test(item, *keys):
+                raise await self._create_error(item, keys)
+
+    async def _create_error(self, item: RateLimitItem, keys: tuple[str, ...]) -> ApiError:
+        window = await self._strategy.get_window_stats(item, *keys)
+        retry_after_sec = max(1, math.ceil(window.reset_time - time.time()))
+        return ApiError(ErrorCode.RATE_LIMITED, f"Rate limit of {item} exceeded", retry_after_sec)
+
+
+def get_address_key(host: str) -> str:
+    """Group IPv6 addresses by /64, because one subscriber controls the whole prefix."""
+    try:
+        address = ip_address(host)
+    except ValueError:
+        return host
+    if isinstance(address, IPv6Address):
+        return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
+    return host

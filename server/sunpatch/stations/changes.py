@@ -1,0 +1,62 @@
+"""Stations as devices see them, and the messages that a change to one causes."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from uuid import UUID
+
+from sunpatch.accounts.transaction import AccountTransaction
+from sunpatch.auth.identity import Role
+from sunpatch.realtime.schemas import StationStatusMessage
+from sunpatch.sessions.access import send_access
+from sunpatch.sessions.models import SessionRow
+from sunpatch.sessions.service import end_open_sessions
+from sunpatch.stations.models import StationRow
+from sunpatch.stations.schemas import Station
+
+
+def serialize_station(transaction: AccountTransaction, station: StationRow) -> Station:
+    return Station(
+        id=station.id,
+        name=station.name,
+        platform=station.device.platform,
+        device_name=station.device.name,
+        status=station.status,
+        locked=transaction.is_locked(station),
+        battery_pct=station.battery_pct,
+        charging=station.charging,
+        monitoring=station.monitoring,
+        camera_facing=station.camera_facing,
+        last_heartbeat=station.last_heartbeat,
+        created_at=station.device.created_at,
+    )
+
+
+@asynccontextmanager
+async def publish_station_changes(transaction: AccountTransaction) -> AsyncIterator[None]:
+    """Send `station_status` for each Station that the block adds or changes, and apply locks."""
+    snapshots: dict[UUID, Station] = {
+        station.id: serialize_station(transaction, station) for station in transaction.stations
+    }
+    yield
+    await transaction.database.flush()
+    for station in transaction.stations:
+        previous = snapshots.get(station.id)
+        current = serialize_station(transaction, station)
+        if previous and previous.locked != current.locked:
+            await apply_lock(transaction, station, current.locked)
+        if previous is None or has_changed(previous, current):
+            message = StationStatusMessage(station=current)
+            transaction.send_to_role(Role.VIEWER, message)
+            transaction.send_to_device(station.id, message)
+
+
+def has_changed(previous: Station, current: Station) -> bool:
+    ignored_fields = {"last_heartbeat"}
+    return previous.model_dump(exclude=ignored_fields) != current.model_dump(exclude=ignored_fields)
+
+
+async def apply_lock(transaction: AccountTransaction, station: StationRow, locked: bool) -> None:
+    transaction.set_socket_locked(station.id, locked)
+    if locked:
+        await end_open_sessions(transaction, SessionRow.station_id == station.id)
+    await send_access(transaction, [station])

@@ -1,0 +1,88 @@
+"""The transitions of Station.status."""
+
+from datetime import datetime, timedelta
+
+from sqlalchemy import ColumnElement, and_, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sunpatch.accounts.transaction import AccountTransaction, lock_account
+from sunpatch.auth.identity import Identity
+from sunpatch.context import Context
+from sunpatch.realtime.schemas import HeartbeatMessage
+from sunpatch.stations.changes import publish_station_changes
+from sunpatch.stations.models import StationRow
+from sunpatch.stations.schemas import StationStatus
+
+HEARTBEAT_TIMEOUT = timedelta(seconds=90)
+CONNECTED_STATUSES = (StationStatus.ONLINE, StationStatus.CAMERA_UNAVAILABLE)
+
+
+async def record_heartbeat(
+    context: Context, identity: Identity, heartbeat: HeartbeatMessage
+) -> None:
+    status = (
+        StationStatus.ONLINE if heartbeat.camera_available else StationStatus.CAMERA_UNAVAILABLE
+    )
+    # Most heartbeats change nothing else, and take one statement and no account lock.
+    async with context.database.begin() as database:
+        unchanged_station_id = await database.scalar(
+            update(StationRow)
+            .where(
+                StationRow.id == identity.device_id,
+                StationRow.status == status,
+                StationRow.battery_pct.is_not_distinct_from(heartbeat.battery_pct),
+                StationRow.charging == heartbeat.charging,
+            )
+            .values(last_heartbeat=context.clock.now())
+            .returning(StationRow.id)
+        )
+    if unchanged_station_id:
+        return
+    async with (
+        lock_account(context, identity.user_id) as transaction,
+        publish_station_changes(transaction),
+    ):
+        station = transaction.get_station(identity.device_id)
+        station.status = status
+        station.battery_pct = heartbeat.battery_pct
+        station.charging = heartbeat.charging
+        station.last_heartbeat = transaction.now
+
+
+async def mark_stopped(transaction: AccountTransaction, station: StationRow) -> None:
+    async with publish_station_changes(transaction):
+        station.status = StationStatus.OFFLINE
+
+
+async def mark_disconnected(transaction: AccountTransaction, station: StationRow) -> None:
+    async with publish_station_changes(transaction):
+        if station.status in CONNECTED_STATUSES:
+            station.status = StationStatus.RECONNECTING
+
+
+async def mark_silent_stations_offline(transaction: AccountTransaction) -> None:
+    deadline = transaction.now - HEARTBEAT_TIMEOUT
+    async with publish_station_changes(transaction):
+        for station in transaction.stations:
+            if station.last_heartbeat and station.last_heartbeat <= deadline:
+                station.status = StationStatus.OFFLINE
+
+
+def is_silent(now: datetime) -> ColumnElement[bool]:
+    """Match the Stations that `mark_silent_stations_offline` would change."""
+    return and_(
+        StationRow.status != StationStatus.OFFLINE,
+        StationRow.last_heartbeat <= now - HEARTBEAT_TIMEOUT,
+    )
+
+
+async def reset_statuses(database: AsyncSession, now: datetime) -> None:
+    """Correct the statuses that an earlier process stored, for a process with no sockets."""
+    await database.execute(
+        update(StationRow).where(is_silent(now)).values(status=StationStatus.OFFLINE)
+    )
+    await database.execute(
+        update(StationRow)
+        .where(StationRow.status.in_(CONNECTED_STATUSES))
+        .values(status=StationStatus.RECONNECTING)
+    )

@@ -1,0 +1,40 @@
+"""The periodic job that applies every timeout."""
+
+from sqlalchemy import delete, select, union
+
+from sunpatch.accounts.transaction import lock_account
+from sunpatch.auth.models import DeviceRow, SignInCodeRow
+from sunpatch.auth.service import revoke_expired_viewers
+from sunpatch.context import Context
+from sunpatch.pairing.models import PairingCodeRow
+from sunpatch.sessions.models import SessionRow
+from sunpatch.sessions.service import expire_sessions
+from sunpatch.stations.models import StationRow
+from sunpatch.stations.presence import is_silent, mark_silent_stations_offline
+
+SWEEP_INTERVAL_SEC = 2
+
+
+async def run_sweep(context: Context) -> None:
+    now = context.clock.now()
+    async with context.database.begin() as database:
+        await database.execute(delete(PairingCodeRow).where(PairingCodeRow.expires_at <= now))
+        await database.execute(
+            delete(SignInCodeRow).where(
+                SignInCodeRow.expires_at <= now, SignInCodeRow.resend_at <= now
+            )
+        )
+        user_ids = await database.scalars(
+            union(
+                select(DeviceRow.user_id).join(StationRow).where(is_silent(now)),
+                select(DeviceRow.user_id)
+                .join(SessionRow, SessionRow.viewer_device_id == DeviceRow.id)
+                .where(SessionRow.ended_at.is_(None), SessionRow.expires_at <= now),
+                select(DeviceRow.user_id).where(DeviceRow.expires_at <= now),
+            )
+        )
+    for user_id in user_ids:
+        async with lock_account(context, user_id) as transaction:
+            await expire_sessions(transaction)
+            await mark_silent_stations_offline(transaction)
+            await revoke_expired_viewers(transaction)
