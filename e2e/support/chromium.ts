@@ -1,0 +1,62 @@
+import type { LaunchOptions } from "@playwright/test"
+import { existsSync } from "node:fs"
+import path from "node:path"
+import { prepareFakeAudio, prepareFakeVideo } from "./fakeMedia"
+
+export const PHONE_VIEWPORT = { width: 390, height: 844 }
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser"]
+
+export interface ChromiumOptions {
+  /** Whether permission prompts for the camera and microphone are accepted or denied. */
+  mediaPermission?: "granted" | "denied"
+  /** The number of fake cameras. Above 1 they show Chromium's test pattern, not the footage. */
+  cameraCount?: number
+  extraArgs?: string[]
+}
+
+export function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    (process.env.PATH ?? "")
+      .split(path.delimiter)
+      .flatMap((directory) =>
+        EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
+      )
+      .find(existsSync)
+  if (!executablePath) {
+    throw new Error("Chromium is not on PATH. Install it or set CHROMIUM_PATH.")
+  }
+  return executablePath
+}
+
+/** Launch options with real footage and sound as the camera and microphone. */
+export function createLaunchOptions({
+  mediaPermission = "granted",
+  cameraCount = 1,
+  extraArgs = [],
+}: ChromiumOptions = {}): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    args: [
+      "--disable-background-networking",
+      "--disable-component-update",
+      "--disable-domain-reliability",
+      "--no-pings",
+      "--no-proxy-server",
+      "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1, EXCLUDE 203.0.113.*",
+      "--allow-loopback-in-peer-connection",
+      ...(cameraCount === 1 ?
+        [
+          "--use-fake-device-for-media-stream",
+          `--use-file-for-fake-video-capture=${prepareFakeVideo()}`,
+        ]
+      : [`--use-fake-device-for-media-stream=device-count=${cameraCount}`]),
+      `--use-file-for-fake-audio-capture=${prepareFakeAudio()}`,
+      mediaPermission === "granted" ?
+        "--use-fake-ui-for-media-stream"
+      : "--use-fake-ui-for-media-stream=deny",
+      ...extraArgs,
+    ],
+  }
+}

@@ -1,0 +1,55 @@
+import { execFileSync } from "node:child_process"
+import { createHash } from "node:crypto"
+import { existsSync, mkdirSync, readFileSync, renameSync } from "node:fs"
+import path from "node:path"
+import { REPOSITORY_ROOT } from "./paths"
+
+const FIXTURE_DIRECTORY = path.join(REPOSITORY_ROOT, "e2e/fixtures")
+const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, "build/fake-media")
+
+/** Returns the path of 1280x720, 30 fps footage that Chromium loops as its camera. */
+export function prepareFakeVideo(fixture = "dog_hallway_loop.mp4"): string {
+  return convertFixture(fixture, "y4m", [
+    "-vf",
+    "scale=1280:720,fps=30,format=yuv420p",
+  ])
+}
+
+/** Returns the path of a sound, padded to 1 s, that Chromium loops as its microphone. */
+export function prepareFakeAudio(fixture = "bark.wav"): string {
+  return convertFixture(fixture, "wav", [
+    "-af",
+    "apad=whole_dur=1,aresample=48000",
+  ])
+}
+
+function convertFixture(
+  fixture: string,
+  extension: string,
+  ffmpegArgs: string[],
+): string {
+  const inputPath = path.resolve(FIXTURE_DIRECTORY, fixture)
+  const cacheKey = createHash("sha256")
+    .update(readFileSync(inputPath))
+    .update(ffmpegArgs.join(" "))
+    .digest("hex")
+    .slice(0, 12)
+  const outputPath = path.join(OUTPUT_DIRECTORY, `${cacheKey}.${extension}`)
+  if (existsSync(outputPath)) return outputPath
+
+  // The rename is atomic, so a parallel worker never reads a partial file.
+  const temporaryPath = `${outputPath}.${process.pid}.${extension}`
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true })
+  execFileSync("ffmpeg", [
+    "-v",
+    "error",
+    "-y",
+    "-i",
+    inputPath,
+    ...ffmpegArgs,
+    "-bitexact",
+    temporaryPath,
+  ])
+  renameSync(temporaryPath, outputPath)
+  return outputPath
+}

@@ -1,0 +1,9 @@
+import path from "node:path"
+
+export const REPOSITORY_ROOT = path.resolve(__dirname, "../..")
+
+/** The web export under test. Set WEB_ROOT to test another build. */
+export const WEB_ROOT = path.resolve(
+  REPOSITORY_ROOT,
+  process.env.WEB_ROOT ?? "dist",
+)
