@@ -15,16 +15,20 @@ OWNER_TOKEN_LIFETIME = timedelta(days=90)
 RENEWAL_INTERVAL = timedelta(hours=1)
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.token_secret.get_secret_value(), ALGORITHM)
+
+
 def encode_token(settings: Settings, device: DeviceRow) -> str:
     """The token has no `exp` claim, because the sliding expiry is on the device row."""
     claims = {"sub": str(device.id), "account": str(device.user_id), "role": device.role}
-    return jwt.encode(claims, settings.token_secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings), ALGORITHM)
 
 
 def decode_token(settings: Settings, token: str | None) -> Identity:
     """Verify the signature. The caller must also call `authenticate_device`."""
     try:
-        claims = jwt.decode(token or "", settings.token_secret.get_secret_value(), [ALGORITHM])
+        claims = jwt.decode(token or "", load_signing_key(settings), [ALGORITHM])
         return Identity(UUID(claims["account"]), UUID(claims["sub"]), Role(claims["role"]))
     except (jwt.InvalidTokenError, KeyError, ValueError) as error:
         raise ApiError(ErrorCode.UNAUTHORIZED, "The bearer token is missing or invalid") from error
