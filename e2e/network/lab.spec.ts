@@ -66,8 +66,8 @@ test("a silent drop discards every packet until it ends", ({ lab }) => {
   expect(measureLink(lab.station).roundTripLossPercent).toBe(0)
 })
 
-test("the cellular uplink reaches the server", ({ lab }) => {
-  lab.viewer.switchUplink("cellular")
+test("the cellular uplink reaches the server", async ({ lab }) => {
+  await lab.viewer.switchUplink("cellular")
 
   expect(measureLink(lab.viewer).roundTripLossPercent).toBe(0)
 })

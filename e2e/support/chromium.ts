@@ -6,13 +6,20 @@ import { prepareFakeAudio, prepareFakeVideo } from "./fakeMedia"
 export const PHONE_VIEWPORT = { width: 390, height: 844 }
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser"]
+const LOOPBACK_ARGS = ["--allow-loopback-in-peer-connection"]
+const MEDIA_PERMISSION_ARGS = {
+  granted: ["--use-fake-ui-for-media-stream"],
+  denied: ["--use-fake-ui-for-media-stream=deny"],
+  prompt: [],
+}
 
 export interface ChromiumOptions {
-  /** Whether permission prompts for the camera and microphone are accepted or denied. */
-  mediaPermission?: "granted" | "denied"
+  /** With "prompt", a page has no camera or microphone until its context grants them. */
+  mediaPermission?: keyof typeof MEDIA_PERMISSION_ARGS
   /** The number of fake cameras. Above 1 they show Chromium's test pattern, not the footage. */
   cameraCount?: number
-  extraArgs?: string[]
+  /** Replaces the default, which lets peers connect on a host with only loopback. */
+  networkArgs?: string[]
 }
 
 export function findChromium(): string {
@@ -34,7 +41,7 @@ export function findChromium(): string {
 export function createLaunchOptions({
   mediaPermission = "granted",
   cameraCount = 1,
-  extraArgs = [],
+  networkArgs = LOOPBACK_ARGS,
 }: ChromiumOptions = {}): LaunchOptions {
   return {
     executablePath: findChromium(),
@@ -45,7 +52,6 @@ export function createLaunchOptions({
       "--no-pings",
       "--no-proxy-server",
       "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1, EXCLUDE 203.0.113.*",
-      "--allow-loopback-in-peer-connection",
       ...(cameraCount === 1 ?
         [
           "--use-fake-device-for-media-stream",
@@ -53,10 +59,8 @@ export function createLaunchOptions({
         ]
       : [`--use-fake-device-for-media-stream=device-count=${cameraCount}`]),
       `--use-file-for-fake-audio-capture=${prepareFakeAudio()}`,
-      mediaPermission === "granted" ?
-        "--use-fake-ui-for-media-stream"
-      : "--use-fake-ui-for-media-stream=deny",
-      ...extraArgs,
+      ...MEDIA_PERMISSION_ARGS[mediaPermission],
+      ...networkArgs,
     ],
   }
 }

@@ -1,13 +1,26 @@
 import { chromium, type Browser } from "@playwright/test"
 import { writeFileSync } from "node:fs"
 import path from "node:path"
-import { createLaunchOptions, findChromium } from "../../support/chromium"
+import { setTimeout as delay } from "node:timers/promises"
+import {
+  createLaunchOptions,
+  findChromium,
+  type ChromiumOptions,
+} from "../../support/chromium"
 import { API_PORT, SERVER_ADDRESS } from "./internet"
 import type { Namespace } from "./namespace"
 import type { Impairment, NatMode, Router } from "./router"
 import type { Sandbox } from "./sandbox"
 
+const HANDOVER_GAP_MS = 50
+
+export type DeviceRole = "station" | "viewer"
 export type Uplink = "wifi" | "cellular"
+
+export interface BrowserOptions extends Omit<ChromiumOptions, "networkArgs"> {
+  /** The plain HTTP origin to treat as a secure context. Defaults to the API server's. */
+  secureOrigin?: string
+}
 
 /** A phone: a namespace with two uplinks behind separate routers, one active at a time. */
 export class DeviceHost {
@@ -16,10 +29,10 @@ export class DeviceHost {
 
   constructor(
     private readonly sandbox: Sandbox,
-    name: string,
+    private readonly role: DeviceRole,
     private readonly routers: Record<Uplink, Router>,
   ) {
-    this.namespace = sandbox.createNamespace(name)
+    this.namespace = sandbox.createNamespace(role)
     for (const uplink of ["wifi", "cellular"] as const) {
       const router = routers[uplink].namespace
       this.namespace.runIp(
@@ -43,18 +56,33 @@ export class DeviceHost {
 
   /** Removes the interface's address and route, as turning Wi-Fi off does. */
   setLinkDown(): void {
-    this.namespace.runIp(...this.listLinkDownCommands())
+    this.namespace.runIp(
+      `address flush dev ${this.uplink}`,
+      `link set ${this.uplink} down`,
+    )
   }
 
   setLinkUp(): void {
-    this.namespace.runIp(...this.listLinkUpCommands())
+    this.namespace.runIp(
+      `link set ${this.uplink} up`,
+      `address replace ${this.privateAddress}/24 dev ${this.uplink}`,
+      `route replace default via ${this.getSubnet(this.uplink)}.1`,
+    )
   }
 
-  /** Drops the active uplink and raises `uplink`, with new private and public addresses. */
-  switchUplink(uplink: Uplink): void {
-    const linkDownCommands = this.listLinkDownCommands()
+  /**
+   * Drops the active uplink and, after `gapMs`, raises `uplink` with new private
+   * and public addresses. The gap lets Chromium see the host offline; without
+   * it, Chromium can fire no event.
+   */
+  async switchUplink(
+    uplink: Uplink,
+    gapMs: number = HANDOVER_GAP_MS,
+  ): Promise<void> {
+    this.setLinkDown()
+    await delay(gapMs)
     this.uplink = uplink
-    this.namespace.runIp(...linkDownCommands, ...this.listLinkUpCommands())
+    this.setLinkUp()
   }
 
   /** Makes the routers discard every packet while the host's link stays up. */
@@ -73,10 +101,17 @@ export class DeviceHost {
       router.setImpairment(impairment)
   }
 
-  /** Launches Chromium in the namespace, treating `secureOrigin` as a secure context. */
-  async launchBrowser(
-    secureOrigin: string = `http://${SERVER_ADDRESS}:${API_PORT}`,
-  ): Promise<Browser> {
+  /**
+   * Launches Chromium in the namespace. It closes with the lab.
+   *
+   * A Viewer has no media permission by default, like a real one. This changes
+   * ICE: with the permission, Chromium binds to each interface and learns of a
+   * new one 0.5 to 1.5 s late; without it, Chromium uses the default route at once.
+   */
+  async launchBrowser({
+    secureOrigin = `http://${SERVER_ADDRESS}:${API_PORT}`,
+    ...options
+  }: BrowserOptions = {}): Promise<Browser> {
     const executablePath = path.join(
       this.sandbox.directory,
       `${this.namespace.name}.sh`,
@@ -89,7 +124,9 @@ export class DeviceHost {
     )
     const browser = await chromium.launch({
       ...createLaunchOptions({
-        extraArgs: [
+        mediaPermission: this.role === "station" ? "granted" : "prompt",
+        ...options,
+        networkArgs: [
           `--unsafely-treat-insecure-origin-as-secure=${secureOrigin}`,
         ],
       }),
@@ -103,17 +140,5 @@ export class DeviceHost {
 
   private getSubnet(uplink: Uplink): string {
     return `10.0.${this.routers[uplink].hostNumber}`
-  }
-
-  private listLinkDownCommands(): string[] {
-    return [`address flush dev ${this.uplink}`, `link set ${this.uplink} down`]
-  }
-
-  private listLinkUpCommands(): string[] {
-    return [
-      `link set ${this.uplink} up`,
-      `address replace ${this.privateAddress}/24 dev ${this.uplink}`,
-      `route replace default via ${this.getSubnet(this.uplink)}.1`,
-    ]
   }
 }

@@ -1,5 +1,5 @@
 import { TestServer, type TestServerOptions } from "../../support/testServer"
-import { DeviceHost } from "./deviceHost"
+import { DeviceHost, type DeviceRole } from "./deviceHost"
 import {
   API_PORT,
   createInternet,
@@ -102,8 +102,8 @@ export class NetworkLab {
     return readApiByteCount(this.internet)
   }
 
-  private createHost(name: string): DeviceHost {
-    return new DeviceHost(this.sandbox, name, {
+  private createHost(role: DeviceRole): DeviceHost {
+    return new DeviceHost(this.sandbox, role, {
       wifi: this.createRouter(),
       cellular: this.createRouter(),
     })
