@@ -13,7 +13,8 @@ import {
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, "build", "phone-check")
 const SERVER_URL = "https://sunpatch.example.com"
-const PLATFORMS = ["ios", "android", "web"]
+const PHONE_PLATFORMS = ["ios", "android"]
+const PLATFORMS = [...PHONE_PLATFORMS, "web"]
 // The Hermes compiler has no binary for Linux on Arm.
 const CAN_COMPILE_BYTECODE =
   process.platform !== "linux" || process.arch === "x64"
@@ -68,7 +69,10 @@ describe("production export", () => {
       )
       assert.deepEqual(devSources, [])
     })
+  }
 
+  // The web build takes the server's address from its own origin.
+  for (const platform of PHONE_PLATFORMS) {
     test(`${platform} contains EXPO_PUBLIC_SERVER_URL`, () => {
       const bundles = findSourceMaps(platform).map((mapPath) =>
         readText(mapPath.replace(/\.map$/, "")),
