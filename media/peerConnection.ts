@@ -1,0 +1,5 @@
+export function createPeerConnection(
+  configuration: RTCConfiguration,
+): RTCPeerConnection {
+  return new RTCPeerConnection(configuration)
+}

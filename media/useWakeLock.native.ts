@@ -1,0 +1,1 @@
+export { useKeepAwake as useWakeLock } from "expo-keep-awake"

@@ -1,0 +1,93 @@
+import type { BatteryStatus } from "@/media/battery"
+import type { Camera } from "@/media/cameraTypes"
+import type { StreamingDependencies } from "@/streaming/signalling"
+import { StationHost } from "@/streaming/station/StationHost"
+import { createStore } from "zustand/vanilla"
+import { CameraSupervisor } from "./CameraSupervisor"
+import { HeartbeatSender } from "./HeartbeatSender"
+
+/** Polled, because Android reports level changes only at its low and okay thresholds. */
+const BATTERY_POLL_INTERVAL_MS = 5000
+const PICTURE_MAX_DIMENSION = 800
+
+export interface StationRuntimeDependencies extends StreamingDependencies {
+  camera: Camera
+  readBatteryStatus(): Promise<BatteryStatus>
+}
+
+/** Everything that runs while a device is in Station mode. */
+export class StationRuntime {
+  readonly camera: CameraSupervisor
+  readonly host: StationHost
+  /** Null until the first reading. */
+  readonly batteryStore = createStore<BatteryStatus | null>(() => null)
+  private readonly heartbeat: HeartbeatSender
+  private batteryTimer: ReturnType<typeof setInterval> | undefined
+
+  constructor(private readonly dependencies: StationRuntimeDependencies) {
+    this.host = new StationHost({
+      ...dependencies,
+      capturePicture: () => this.capturePicture(),
+    })
+    this.camera = new CameraSupervisor(dependencies.camera, () =>
+      this.host.checkEncoderProgress(),
+    )
+    this.heartbeat = new HeartbeatSender(dependencies.signalling)
+
+    this.camera.store.subscribe(({ capture }) => {
+      this.host.setTracks(capture)
+      this.updateHealth()
+    })
+    this.batteryStore.subscribe(() => this.updateHealth())
+  }
+
+  /** The camera starts separately, through `camera.start(facing)`. */
+  start(): void {
+    this.host.start()
+    this.heartbeat.start()
+    void this.pollBattery()
+    this.batteryTimer = setInterval(
+      () => void this.pollBattery(),
+      BATTERY_POLL_INTERVAL_MS,
+    )
+  }
+
+  stop(): void {
+    clearInterval(this.batteryTimer)
+    this.heartbeat.stop()
+    this.host.stop()
+    this.camera.stop()
+  }
+
+  private async pollBattery(): Promise<void> {
+    this.batteryStore.setState(
+      await this.dependencies.readBatteryStatus(),
+      true,
+    )
+  }
+
+  private updateHealth(): void {
+    const battery = this.batteryStore.getState()
+    const { status } = this.camera.store.getState()
+    // While the camera starts, neither "available" nor "unavailable" is known to be true.
+    if (battery === null || status === "starting") return
+    this.heartbeat.setHealth({
+      ...battery,
+      cameraAvailable: status === "running",
+    })
+  }
+
+  private async capturePicture(): Promise<string | null> {
+    const { status, capture } = this.camera.store.getState()
+    if (status !== "running" || !capture) return null
+    try {
+      return await capture.captureJpeg(PICTURE_MAX_DIMENSION)
+    } catch (error) {
+      console.warn(
+        "captureJpeg failed; the Viewer keeps its last picture",
+        error,
+      )
+      return null
+    }
+  }
+}

@@ -1,0 +1,115 @@
+import type { OfferMessage } from "@/api/schema"
+import type { PeerMessage, WatchRequest } from "../peerMessages"
+import { PeerTransport } from "../PeerTransport"
+import type { StreamingDependencies } from "../signalling"
+
+const FULL_QUALITY_ENCODING = {
+  maxBitrate: 2_000_000,
+  maxFramerate: 30,
+  scaleResolutionDownBy: 1,
+}
+const DATA_SAVER_ENCODING = {
+  maxBitrate: 250_000,
+  maxFramerate: 15,
+  scaleResolutionDownBy: 2,
+}
+
+export interface LocalTracks {
+  videoTrack: MediaStreamTrack
+  /** Null when the microphone is missing or not permitted. */
+  audioTrack: MediaStreamTrack | null
+}
+
+export interface StationConnectionOptions {
+  onMessage(message: PeerMessage): void
+  onStateChange(): void
+}
+
+/** The Station's end of one peer connection. It sends media only when given tracks. */
+export class StationConnection {
+  readonly id: string
+  readonly viewerDeviceId: string
+  readonly createdAtMs = Date.now()
+  readonly transport: PeerTransport
+  watchRequest: WatchRequest
+  tracks: LocalTracks | null = null
+  hasConnected = false
+
+  constructor(
+    private readonly dependencies: StreamingDependencies,
+    offer: OfferMessage,
+    options: StationConnectionOptions,
+  ) {
+    this.id = offer.connectionId
+    this.viewerDeviceId = offer.peerId
+    this.watchRequest = { sessionId: offer.sessionId, isDataSaverActive: false }
+    this.transport = new PeerTransport(dependencies, {
+      peerId: offer.peerId,
+      connectionId: offer.connectionId,
+      onMessage: (message) => {
+        if (message.type !== "watch") return options.onMessage(message)
+        const isQualityChanged =
+          message.isDataSaverActive !== this.watchRequest.isDataSaverActive
+        this.watchRequest = message
+        if (isQualityChanged) this.updateSenders()
+        options.onStateChange()
+      },
+      onStateChange: () => {
+        this.hasConnected ||= this.transport.isConnected
+        options.onStateChange()
+      },
+    })
+  }
+
+  answerOffer(sdp: string): void {
+    const { peerConnection } = this.transport
+    this.transport.enqueueOperation(async () => {
+      await peerConnection.setRemoteDescription({ type: "offer", sdp })
+      for (const transceiver of peerConnection.getTransceivers()) {
+        transceiver.direction = "sendonly"
+      }
+      const answer = await peerConnection.createAnswer()
+      // Sent before setLocalDescription, so that it precedes every ICE candidate.
+      this.dependencies.signalling.send({
+        type: "answer",
+        peerId: this.viewerDeviceId,
+        connectionId: this.id,
+        sdp: answer.sdp ?? "",
+      })
+      await peerConnection.setLocalDescription(answer)
+    })
+    this.updateSenders()
+  }
+
+  /** Null stops the media. */
+  setTracks(tracks: LocalTracks | null): void {
+    if (tracks === this.tracks) return
+    this.tracks = tracks
+    this.updateSenders()
+  }
+
+  private updateSenders(): void {
+    this.transport.enqueueOperation(async () => {
+      const [video, audio] = this.transport.peerConnection.getTransceivers()
+      if (!video || !audio) throw new Error("The offer lacks video or audio")
+      await this.configureVideoSender(video.sender)
+      await video.sender.replaceTrack(this.tracks?.videoTrack ?? null)
+      await audio.sender.replaceTrack(this.tracks?.audioTrack ?? null)
+    })
+  }
+
+  private async configureVideoSender(sender: RTCRtpSender): Promise<void> {
+    const parameters = sender.getParameters()
+    const limits =
+      this.watchRequest.isDataSaverActive ?
+        DATA_SAVER_ENCODING
+      : FULL_QUALITY_ENCODING
+    for (const encoding of parameters.encodings) Object.assign(encoding, limits)
+    // On a poor link the resolution drops, so that frames keep arriving.
+    parameters.degradationPreference = "maintain-framerate"
+    // The encoder's default limits still give a picture, so a refusal is not fatal.
+    await sender.setParameters(parameters).catch((error: unknown) => {
+      console.warn(`setParameters failed on connection ${this.id}`, error)
+    })
+  }
+}

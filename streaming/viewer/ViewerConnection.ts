@@ -1,0 +1,139 @@
+import type { PeerMessage, WatchRequest } from "../peerMessages"
+import { PeerTransport } from "../PeerTransport"
+import type { StreamingDependencies } from "../signalling"
+import { FrameCounter } from "./FrameCounter"
+
+export interface ViewerConnectionOptions {
+  stationId: string
+  watchRequest: WatchRequest
+  onMessage(message: PeerMessage): void
+  onStateChange(): void
+}
+
+/**
+ * The Station attaches tracks after negotiation, so its SDP names no stream ("msid:-").
+ * react-native-webrtc renders only streams, so each track gets one named after itself.
+ * Separate streams also keep audio buffering from delaying the video.
+ */
+function assignStreamIds(sdp: string): string {
+  return sdp.replace(/msid:- (\S+)/g, "msid:$1 $1")
+}
+
+/** The Viewer's end of one peer connection. The Viewer always offers, so offers never collide. */
+export class ViewerConnection {
+  readonly id: string
+  readonly transport: PeerTransport
+  videoStream: MediaStream | null = null
+  audioStream: MediaStream | null = null
+  lastFrameAtMs: number | null = null
+  hasAnswer = false
+
+  private readonly frameCounter = new FrameCounter()
+  private readonly audioTransceiver: RTCRtpTransceiver
+  private watchRequest: WatchRequest
+  private isAwaitingAnswer = false
+  private isAudioOffered = false
+  private isSampling = false
+
+  constructor(
+    private readonly dependencies: StreamingDependencies,
+    private readonly options: ViewerConnectionOptions,
+  ) {
+    this.id = dependencies.createId()
+    this.watchRequest = options.watchRequest
+    this.transport = new PeerTransport(dependencies, {
+      peerId: options.stationId,
+      connectionId: this.id,
+      onMessage: options.onMessage,
+      onChannelOpen: () => this.sendWatchRequest(),
+      onStateChange: options.onStateChange,
+    })
+
+    const { peerConnection } = this.transport
+    peerConnection.addTransceiver("video", { direction: "recvonly" })
+    // Audio stays inactive until a Session starts: receiving it opens the audio
+    // device, which on iOS stops other apps' playback and asks for the microphone.
+    this.audioTransceiver = peerConnection.addTransceiver("audio", {
+      direction: "inactive",
+    })
+    peerConnection.ontrack = ({ track, streams: [stream = null] }) => {
+      if (track.kind === "video") this.videoStream = stream
+      else this.audioStream = stream
+      options.onStateChange()
+    }
+    this.sendOffer()
+  }
+
+  setWatchRequest(watchRequest: WatchRequest): void {
+    this.watchRequest = watchRequest
+    this.sendWatchRequest()
+    this.offerAudioIfRequired()
+  }
+
+  acceptAnswer(sdp: string): void {
+    if (!this.isAwaitingAnswer) return
+    this.isAwaitingAnswer = false
+    this.hasAnswer = true
+    this.transport.enqueueOperation(() =>
+      this.transport.peerConnection.setRemoteDescription({
+        type: "answer",
+        sdp: assignStreamIds(sdp),
+      }),
+    )
+    this.offerAudioIfRequired()
+  }
+
+  /** Repeats a renegotiation offer that a socket outage may have discarded. */
+  repeatUnansweredOffer(): void {
+    if (this.hasAnswer && this.isAwaitingAnswer) this.sendOffer()
+  }
+
+  /** Resolves to true if a frame was decoded since the previous sample. */
+  async sampleFrames(): Promise<boolean> {
+    if (this.isSampling || this.transport.hasFailed) return false
+    this.isSampling = true
+    const requestedAtMs = Date.now()
+    const frameCount = await this.transport
+      .readVideoCounter("inbound-rtp", "framesDecoded")
+      .catch(() => null)
+    this.isSampling = false
+
+    const hasNewFrame =
+      frameCount !== null &&
+      this.frameCounter.recordSample(frameCount, requestedAtMs, Date.now())
+    if (hasNewFrame) this.lastFrameAtMs = Date.now()
+    return hasNewFrame
+  }
+
+  private sendWatchRequest(): void {
+    this.transport.send({ type: "watch", ...this.watchRequest })
+  }
+
+  private offerAudioIfRequired(): void {
+    const isRequired = this.watchRequest.sessionId !== null
+    if (isRequired && !this.isAudioOffered && !this.isAwaitingAnswer) {
+      this.sendOffer()
+    }
+  }
+
+  private sendOffer(): void {
+    const { peerConnection } = this.transport
+    const { sessionId } = this.watchRequest
+    this.isAwaitingAnswer = true
+    this.isAudioOffered ||= sessionId !== null
+
+    this.transport.enqueueOperation(async () => {
+      if (this.isAudioOffered) this.audioTransceiver.direction = "recvonly"
+      const offer = await peerConnection.createOffer()
+      // Sent before setLocalDescription, so that it precedes every ICE candidate.
+      this.dependencies.signalling.send({
+        type: "offer",
+        peerId: this.options.stationId,
+        connectionId: this.id,
+        sdp: offer.sdp ?? "",
+        sessionId,
+      })
+      await peerConnection.setLocalDescription(offer)
+    })
+  }
+}
