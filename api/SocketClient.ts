@@ -1,0 +1,186 @@
+import { getRetryDelayMs } from "@/streaming/retryPolicy"
+import type { Signalling, SignallingEvents } from "@/streaming/signalling"
+import mitt from "mitt"
+import { createStore } from "zustand/vanilla"
+import type { ClientMessage, IceServersMessage, ServerMessage } from "./schema"
+
+const UNAUTHORIZED_CLOSE_CODE = 4401
+const REPLACED_CLOSE_CODE = 4409
+
+const CONNECT_TIMEOUT_MS = 10_000
+const IDLE_PING_INTERVAL_MS = 15_000
+const SESSION_PING_INTERVAL_MS = 2000
+const PONG_TIMEOUT_MS = 3000
+const PROBE_INTERVAL_MS = 2000
+/** Every fifth probe gets CONNECT_TIMEOUT_MS, so that a slow link can finish its handshake. */
+const PROBE_CYCLE_LENGTH = 5
+
+export type SocketStatus =
+  | "connecting"
+  | "open"
+  | "unreachable"
+  /** Another tab took over this device's socket. Reconnecting unasked would take it back. */
+  | "replaced"
+
+export interface SocketClientOptions {
+  url: string
+  token: string
+  onUnauthorized(): void
+}
+
+type Timer = ReturnType<typeof setTimeout> | undefined
+
+/** The device's one WebSocket. It detects silent failures and reconnects until stopped. */
+export class SocketClient implements Signalling {
+  readonly events = mitt<SignallingEvents>()
+  readonly statusStore = createStore<SocketStatus>(() => "connecting")
+  iceServers: RTCIceServer[] = []
+
+  private socket: WebSocket | null = null
+  private isStarted = false
+  private isSessionActive = false
+  private failureCount = 0
+  private connectStartedAtMs = 0
+  private iceServersRefreshAtMs = Infinity
+  /** The one pending deadline: connect timeout, next ping, pong timeout or retry. */
+  private timer: Timer
+
+  constructor(private readonly options: SocketClientOptions) {}
+
+  get isOpen(): boolean {
+    return this.statusStore.getState() === "open"
+  }
+
+  start(): void {
+    this.isStarted = true
+    this.reconnectNow()
+  }
+
+  stop(): void {
+    this.isStarted = false
+    this.discardSocket("connecting")
+  }
+
+  send(message: ClientMessage): void {
+    if (this.isOpen) this.socket?.send(JSON.stringify(message))
+  }
+
+  setSessionActive(isSessionActive: boolean): void {
+    if (isSessionActive === this.isSessionActive) return
+    this.isSessionActive = isSessionActive
+    if (isSessionActive && this.statusStore.getState() !== "replaced") {
+      this.verifyConnection()
+    }
+  }
+
+  /** Replaces the socket at once: one whose local address has vanished never closes by itself. */
+  handleNetworkChange(): void {
+    if (this.statusStore.getState() !== "replaced") this.reconnectNow()
+  }
+
+  /** Pings an open socket, and otherwise connects without waiting for the backoff. */
+  verifyConnection(): void {
+    if (this.isOpen) this.sendPing()
+    else if (!this.socket) this.reconnectNow()
+  }
+
+  private reconnectNow(): void {
+    if (!this.isStarted) return
+    this.failureCount = 0
+    const isUnreachable = this.statusStore.getState() === "unreachable"
+    this.discardSocket(isUnreachable ? "unreachable" : "connecting")
+    this.connect()
+  }
+
+  private connect(): void {
+    // A browser cannot set headers on a WebSocket, and a URL would put the token in logs.
+    const socket = new WebSocket(this.options.url, [
+      "sunpatch",
+      `bearer.${this.options.token}`,
+    ])
+    socket.onmessage = ({ data }) => this.handleMessage(JSON.parse(data))
+    socket.onclose = ({ code }) => this.handleClose(code)
+    this.socket = socket
+    this.connectStartedAtMs = Date.now()
+
+    const isProbe =
+      this.isSessionActive && (this.failureCount + 1) % PROBE_CYCLE_LENGTH !== 0
+    this.setTimer(
+      () => this.handleFailure(),
+      isProbe ? PROBE_INTERVAL_MS : CONNECT_TIMEOUT_MS,
+    )
+  }
+
+  private handleMessage(message: ServerMessage): void {
+    this.setTimer(
+      () => this.sendPing(),
+      this.isSessionActive ? SESSION_PING_INTERVAL_MS : IDLE_PING_INTERVAL_MS,
+    )
+    if (message.type === "ice_servers") this.storeIceServers(message)
+    if (!this.isOpen) {
+      this.failureCount = 0
+      this.statusStore.setState("open", true)
+      this.events.emit("open")
+    }
+    if (Date.now() >= this.iceServersRefreshAtMs) {
+      this.iceServersRefreshAtMs = Infinity
+      this.send({ type: "ice_servers_request" })
+    }
+    this.events.emit("message", message)
+  }
+
+  private storeIceServers({
+    iceServers,
+    expiresInSec,
+  }: IceServersMessage): void {
+    this.iceServers = iceServers.map(({ urls, username, credential }) =>
+      username === null || credential === null ?
+        { urls }
+      : { urls, username, credential },
+    )
+    this.iceServersRefreshAtMs = Date.now() + (expiresInSec * 1000) / 2
+  }
+
+  private sendPing(): void {
+    this.send({ type: "ping" })
+    this.setTimer(() => this.reconnectNow(), PONG_TIMEOUT_MS)
+  }
+
+  private handleClose(code: number): void {
+    if (code === UNAUTHORIZED_CLOSE_CODE) {
+      this.stop()
+      this.options.onUnauthorized()
+    } else if (code === REPLACED_CLOSE_CODE) {
+      this.discardSocket("replaced")
+    } else {
+      this.handleFailure()
+    }
+  }
+
+  private handleFailure(): void {
+    // One lost socket does not make the server unreachable; a failed attempt does.
+    this.discardSocket(this.isOpen ? "connecting" : "unreachable")
+    const elapsedMs = Math.max(0, Date.now() - this.connectStartedAtMs)
+    const delayMs =
+      this.isSessionActive ?
+        Math.max(0, PROBE_INTERVAL_MS - elapsedMs)
+      : getRetryDelayMs(this.failureCount)
+    this.failureCount += 1
+    this.setTimer(() => this.connect(), delayMs)
+  }
+
+  private discardSocket(status: SocketStatus): void {
+    clearTimeout(this.timer)
+    if (this.socket) {
+      this.socket.onmessage = this.socket.onclose = null
+      this.socket.close()
+      this.socket = null
+    }
+    this.statusStore.setState(status, true)
+  }
+
+  private setTimer(callback: () => void, delayMs: number): void {
+    clearTimeout(this.timer)
+    this.timer = setTimeout(callback, delayMs)
+  }
+}

@@ -1,0 +1,31 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query"
+import { sendRequest } from "./client"
+import type { Account, AccountUpdate } from "./schema"
+
+export const ACCOUNT_KEY = ["account"]
+
+export function useAccount(): UseQueryResult<Account> {
+  return useQuery({
+    queryKey: ACCOUNT_KEY,
+    queryFn: () => sendRequest<Account>("owner", { url: "/account" }),
+  })
+}
+
+export function useUpdateAccount(): UseMutationResult<
+  Account,
+  Error,
+  AccountUpdate
+> {
+  const queryClient = useQueryClient()
+  return useMutation({
+    mutationFn: (data) =>
+      sendRequest<Account>("owner", { method: "PATCH", url: "/account", data }),
+    onSuccess: (account) => queryClient.setQueryData(ACCOUNT_KEY, account),
+  })
+}

@@ -1,0 +1,66 @@
+import { signInActions } from "@/stores/signIn"
+import { getToken, tokenActions } from "@/stores/tokens"
+import { describeDevice } from "@/utils/device"
+import { getActiveLocale } from "@/utils/i18n/i18n"
+import { useMutation, type UseMutationResult } from "@tanstack/react-query"
+import { sendRequest } from "./client"
+import type {
+  CodeRequest,
+  CodeResponse,
+  SignInResponse,
+  VerifyRequest,
+} from "./schema"
+
+type Credentials = Pick<VerifyRequest, "email" | "code">
+
+export function useRequestCode(): UseMutationResult<
+  CodeResponse,
+  Error,
+  string
+> {
+  return useMutation({
+    mutationFn: (email) =>
+      sendRequest<CodeResponse>("anonymous", {
+        method: "POST",
+        url: "/auth/code",
+        data: { email, locale: getActiveLocale() } satisfies CodeRequest,
+      }),
+    onSuccess: ({ resendAfterSec }, email) =>
+      signInActions.recordSentCode(email, resendAfterSec),
+  })
+}
+
+export function useVerifyCode(): UseMutationResult<
+  SignInResponse,
+  Error,
+  Credentials
+> {
+  return useMutation({
+    mutationFn: (credentials) =>
+      sendRequest<SignInResponse>("anonymous", {
+        method: "POST",
+        url: "/auth/verify",
+        data: {
+          ...credentials,
+          ...describeDevice(),
+          locale: getActiveLocale(),
+        } satisfies VerifyRequest,
+      }),
+    onSuccess: ({ token }) => {
+      tokenActions.storeToken("owner", token)
+      signInActions.clearSentCode()
+    },
+  })
+}
+
+/** Signs out even without a connection: the token is then erased here instead of revoked. */
+export function useSignOut(): UseMutationResult<void, Error, void> {
+  const token = getToken("owner")
+  return useMutation({
+    mutationFn: () =>
+      sendRequest("owner", { method: "POST", url: "/auth/sign-out" }),
+    onSettled: () => {
+      if (token !== null) tokenActions.discardToken("owner", token)
+    },
+  })
+}

@@ -1,0 +1,82 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query"
+import { sendRequest } from "./client"
+import { getPictureKey } from "./pictures"
+import type { Station, StationUpdate } from "./schema"
+
+export const STATIONS_KEY = ["stations"]
+
+export function useStations(): UseQueryResult<Station[]> {
+  return useQuery({
+    queryKey: STATIONS_KEY,
+    queryFn: () => sendRequest<Station[]>("owner", { url: "/stations" }),
+  })
+}
+
+export function useStation(stationId: string): Station | undefined {
+  return useStations().data?.find(({ id }) => id === stationId)
+}
+
+function updateCachedStations(
+  queryClient: QueryClient,
+  update: (stations: Station[]) => Station[],
+): void {
+  queryClient.setQueryData<Station[]>(
+    STATIONS_KEY,
+    (stations) => stations && update(stations),
+  )
+  // A response that is in flight may predate this change and would overwrite it.
+  if (queryClient.isFetching({ queryKey: STATIONS_KEY })) {
+    void queryClient
+      .cancelQueries({ queryKey: STATIONS_KEY }, { revert: false })
+      .then(() => queryClient.invalidateQueries({ queryKey: STATIONS_KEY }))
+  }
+}
+
+export function cacheStation(queryClient: QueryClient, station: Station): void {
+  updateCachedStations(queryClient, (stations) =>
+    stations.some(({ id }) => id === station.id) ?
+      stations.map((other) => (other.id === station.id ? station : other))
+    : [...stations, station],
+  )
+}
+
+export function evictStation(
+  queryClient: QueryClient,
+  stationId: string,
+): void {
+  updateCachedStations(queryClient, (stations) =>
+    stations.filter(({ id }) => id !== stationId),
+  )
+  queryClient.removeQueries({ queryKey: getPictureKey(stationId) })
+}
+
+export function useUpdateStation(
+  stationId: string,
+): UseMutationResult<Station, Error, StationUpdate> {
+  const queryClient = useQueryClient()
+  return useMutation({
+    mutationFn: (data) =>
+      sendRequest<Station>("owner", {
+        method: "PATCH",
+        url: `/stations/${stationId}`,
+        data,
+      }),
+    onSuccess: (station) => cacheStation(queryClient, station),
+  })
+}
+
+export function useDeleteStation(): UseMutationResult<void, Error, string> {
+  const queryClient = useQueryClient()
+  return useMutation({
+    mutationFn: (stationId) =>
+      sendRequest("owner", { method: "DELETE", url: `/stations/${stationId}` }),
+    onSuccess: (_, stationId) => evictStation(queryClient, stationId),
+  })
+}

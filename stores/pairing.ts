@@ -1,0 +1,51 @@
+import type { Station } from "@/api/schema"
+import { create } from "zustand"
+import { persist } from "zustand/middleware"
+import { createPersistStorage, deviceStorage } from "./storage"
+import { tokenActions } from "./tokens"
+
+interface PairingState {
+  /** This device's Station as the server last sent it, kept so that it starts without the server. */
+  station: Station | null
+  /** True from entering Station mode until its exit, so that a restart returns to it. */
+  isStationModeActive: boolean
+}
+
+const UNPAIRED_STATE: PairingState = {
+  station: null,
+  isStationModeActive: false,
+}
+
+const usePairingStore = create<PairingState>()(
+  persist(() => UNPAIRED_STATE, {
+    name: "pairing",
+    version: 1,
+    storage: createPersistStorage(deviceStorage),
+  }),
+)
+
+export const usePairedStation = (): Station | null =>
+  usePairingStore(({ station }) => station)
+
+export const useIsStationModeActive = (): boolean =>
+  usePairingStore(({ isStationModeActive }) => isStationModeActive)
+
+export const pairingActions = {
+  storePairing(token: string, station: Station): void {
+    tokenActions.storeToken("station", token)
+    usePairingStore.setState({ station })
+  },
+
+  erasePairing(token: string): void {
+    tokenActions.discardToken("station", token)
+    usePairingStore.setState(UNPAIRED_STATE)
+  },
+
+  updateStation(station: Station): void {
+    usePairingStore.setState({ station })
+  },
+
+  setStationModeActive(isStationModeActive: boolean): void {
+    usePairingStore.setState({ isStationModeActive })
+  },
+}

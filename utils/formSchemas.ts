@@ -1,0 +1,31 @@
+import { object, string } from "yup"
+
+export const MAX_NAME_LENGTH = 30
+const MAX_EMAIL_LENGTH = 254
+
+/** Directional marks and zero-width spaces, which come along when an address is pasted. */
+const INVISIBLE_CHARACTERS =
+  /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g
+
+/** Only catches typing errors; the server decides what a valid address is. */
+export const emailFormSchema = object({
+  email: string()
+    .transform((email: string) =>
+      email
+        .normalize("NFKC")
+        .replace(INVISIBLE_CHARACTERS, "")
+        .trim()
+        .toLowerCase(),
+    )
+    .max(MAX_EMAIL_LENGTH)
+    .matches(/^[^\s@]+@[^\s@]+\.[^\s@]+$/)
+    .required(),
+})
+
+export const nameFormSchema = object({
+  name: string()
+    .transform((name: string) => name.replace(/\s+/g, " ").trim())
+    .required()
+    // Counts code points, as the server does.
+    .test("max", (name) => [...name].length <= MAX_NAME_LENGTH),
+})

@@ -1,0 +1,15 @@
+import { useSyncExternalStore } from "react"
+import { AppState } from "react-native"
+
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener("change", listener)
+  return () => subscription.remove()
+}
+
+/** iOS's "inactive" state, such as under a permission prompt, counts as foreground. */
+export function useIsForeground(): boolean {
+  return useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState !== "background",
+  )
+}
