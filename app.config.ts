@@ -92,7 +92,7 @@ const config: ExpoConfig = {
     ["expo-build-properties", { android: { usesCleartextTraffic: false } }],
     "expo-camera",
     "expo-font",
-    ["expo-localization", { supportsRTL: true, supportedLocales }],
+    ["expo-localization", { supportedLocales }],
     ["expo-screen-orientation", { initialOrientation: "ALL" }],
     ["expo-secure-store", { faceIDPermission: false }],
     [

@@ -1,0 +1,67 @@
+import { APP_NAME } from "@/components/Auth/Brand"
+import { useIsStationModeActive } from "@/stores/pairing"
+import { useToken } from "@/stores/tokens"
+import { useLocale } from "@/utils/i18n/i18n"
+import { isRightToLeft } from "@/utils/i18n/locales"
+import { useTheme } from "@/utils/theme"
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native"
+import { createNativeStackNavigator } from "@react-navigation/native-stack"
+import { hide as hideSplashScreen } from "expo-splash-screen"
+import { useState, type ReactElement } from "react"
+import { LanguageScreen } from "../screens/LanguageScreen"
+import { SignInScreen } from "../screens/SignInScreen"
+import { StationModeScreen } from "../screens/StationModeScreen"
+import { StationPairScreen } from "../screens/StationPairScreen"
+import { StationSetupScreen } from "../screens/StationSetupScreen"
+import { VerifyCodeScreen } from "../screens/VerifyCodeScreen"
+import { LINKING, type RootParamList } from "./routes"
+import { takeSavedNavigationState } from "./savedState"
+import { ViewerNavigator } from "./ViewerNavigator"
+
+const Stack = createNativeStackNavigator<RootParamList>()
+
+export function RootNavigator(): ReactElement {
+  const theme = useTheme()
+  const direction = isRightToLeft(useLocale()) ? "rtl" : "ltr"
+  const ownerToken = useToken("owner")
+  const [initialState] = useState(takeSavedNavigationState)
+  const isStationModeActive = useIsStationModeActive()
+
+  return (
+    <NavigationContainer
+      linking={LINKING}
+      initialState={initialState}
+      direction={direction}
+      documentTitle={{ formatter: () => APP_NAME }}
+      theme={{
+        ...DefaultTheme,
+        dark: theme.isDark,
+        colors: { ...DefaultTheme.colors, background: theme.background },
+      }}
+      onReady={hideSplashScreen}
+    >
+      <Stack.Navigator
+        initialRouteName={isStationModeActive ? "StationMode" : undefined}
+        screenOptions={{ headerShown: false }}
+      >
+        {ownerToken === null ?
+          <>
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
+          </>
+        : <Stack.Screen name="Viewer">
+            {() => <ViewerNavigator token={ownerToken} />}
+          </Stack.Screen>
+        }
+        <Stack.Screen name="Language" component={LanguageScreen} />
+        <Stack.Screen name="StationPair" component={StationPairScreen} />
+        <Stack.Screen name="StationSetup" component={StationSetupScreen} />
+        <Stack.Screen
+          name="StationMode"
+          component={StationModeScreen}
+          options={{ animation: "fade", gestureEnabled: false }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

@@ -1,0 +1,92 @@
+import { Icon, type IconName } from "@/components/Ui/Icon"
+import { Text } from "@/components/Ui/Text"
+import { Touchable } from "@/components/Ui/Touchable"
+import { RADIUS, SPACING, useIsWideLayout, useTheme } from "@/utils/theme"
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs"
+import type { ParseKeys } from "i18next"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { StyleSheet, View } from "react-native"
+import type { TabParamList } from "./routes"
+
+const TABS = {
+  Home: { icon: "house", labelKey: "home.title" },
+  Settings: { icon: "settings", labelKey: "settings.title" },
+} as const satisfies Record<
+  keyof TabParamList,
+  { icon: IconName; labelKey: ParseKeys }
+>
+
+/** A bottom bar on phones, and a side rail in the wide layout. */
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation()
+  const theme = useTheme()
+  const isRail = useIsWideLayout()
+  const layoutStyle =
+    isRail ?
+      [styles.rail, { paddingTop: insets.top + SPACING.lg }]
+    : [styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.xs) }]
+
+  return (
+    <View
+      role="tablist"
+      style={[
+        layoutStyle,
+        { backgroundColor: theme.surface, borderColor: theme.outlineVariant },
+      ]}
+    >
+      {state.routes.map(({ key, name }, index) => {
+        const { icon, labelKey } = TABS[name as keyof TabParamList]
+        const isSelected = index === state.index
+        return (
+          <Touchable
+            key={key}
+            role="tab"
+            aria-selected={isSelected}
+            label={t(labelKey)}
+            onPress={() => navigation.navigate(name)}
+            style={[styles.tab, !isRail && styles.barTab]}
+          >
+            <View
+              style={[
+                styles.indicator,
+                isSelected && { backgroundColor: theme.primaryContainer },
+              ]}
+            >
+              <Icon
+                name={icon}
+                color={isSelected ? "onPrimaryContainer" : "onSurfaceVariant"}
+              />
+            </View>
+            <Text
+              variant="tab"
+              color={isSelected ? "onSurface" : "onSurfaceVariant"}
+              maxFontSizeMultiplier={1.2}
+              isCentered
+            >
+              {t(labelKey)}
+            </Text>
+          </Touchable>
+        )
+      })}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: "row", borderTopWidth: 1 },
+  rail: { width: 104, gap: SPACING.sm, borderEndWidth: 1 },
+  tab: { alignItems: "center", gap: SPACING.xs, paddingVertical: SPACING.sm },
+  barTab: { flex: 1 },
+  indicator: {
+    width: 58,
+    height: 30,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.full,
+  },
+})

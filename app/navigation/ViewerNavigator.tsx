@@ -1,0 +1,32 @@
+import { ViewerProvider } from "@/components/Viewer/ViewerProvider"
+import { createNativeStackNavigator } from "@react-navigation/native-stack"
+import type { ReactElement } from "react"
+import { LiveScreen } from "../screens/LiveScreen"
+import { PairScreen } from "../screens/PairScreen"
+import { StationDetailsScreen } from "../screens/StationDetailsScreen"
+import type { ViewerParamList } from "./routes"
+import { TabNavigator } from "./TabNavigator"
+
+const Stack = createNativeStackNavigator<ViewerParamList>()
+
+export function ViewerNavigator({ token }: { token: string }): ReactElement {
+  return (
+    <ViewerProvider key={token} token={token}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Pair" component={PairScreen} />
+        <Stack.Screen
+          name="Live"
+          component={LiveScreen}
+          getId={({ params }) => params.stationId}
+          options={{
+            animation: "slide_from_bottom",
+            animationDuration: 200,
+            gestureEnabled: false,
+          }}
+        />
+        <Stack.Screen name="StationDetails" component={StationDetailsScreen} />
+      </Stack.Navigator>
+    </ViewerProvider>
+  )
+}

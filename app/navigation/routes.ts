@@ -1,0 +1,57 @@
+import type {
+  LinkingOptions,
+  NavigatorScreenParams,
+} from "@react-navigation/native"
+import type { NativeStackScreenProps } from "@react-navigation/native-stack"
+
+export type TabParamList = {
+  Home: undefined
+  Settings: undefined
+}
+
+/** The screens of a signed-in owner. */
+export type ViewerParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined
+  Pair: undefined
+  Live: { stationId: string }
+  StationDetails: { stationId: string }
+}
+
+export type RootParamList = {
+  Viewer: NavigatorScreenParams<ViewerParamList> | undefined
+  SignIn: undefined
+  VerifyCode: undefined
+  Language: undefined
+  StationPair: { code?: string } | undefined
+  StationSetup: undefined
+  StationMode: undefined
+}
+
+/** An action bubbles up to the navigator that has the route, so screens can name any route. */
+type AllParamList = RootParamList & ViewerParamList & TabParamList
+
+export type ScreenProps<Name extends keyof AllParamList> =
+  NativeStackScreenProps<AllParamList, Name>
+
+export const LINKING: LinkingOptions<RootParamList> = {
+  prefixes: ["sunpatch://"],
+  config: {
+    screens: {
+      Viewer: {
+        initialRouteName: "Tabs",
+        screens: {
+          Tabs: { screens: { Home: "", Settings: "settings" } },
+          Pair: "stations/add",
+          Live: "stations/:stationId/live",
+          StationDetails: "stations/:stationId",
+        },
+      },
+      SignIn: "sign-in",
+      VerifyCode: "sign-in/code",
+      Language: "language",
+      StationPair: "pair",
+      StationSetup: "station/setup",
+      StationMode: "station",
+    },
+  },
+}

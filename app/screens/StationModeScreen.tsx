@@ -1,0 +1,38 @@
+import { StationDashboard } from "@/components/StationMode/StationDashboard"
+import { DarkTheme } from "@/components/Ui/DarkTheme"
+import { usePairedStation } from "@/stores/pairing"
+import { useToken } from "@/stores/tokens"
+import { StatusBar } from "expo-status-bar"
+import { useEffect, type ReactElement } from "react"
+import { BackHandler, Platform } from "react-native"
+import { RedirectToStart } from "../navigation/RedirectToStart"
+import { useRootNavigation } from "../navigation/useRootNavigation"
+
+export function StationModeScreen(): ReactElement {
+  const { resetToStart } = useRootNavigation()
+  const token = useToken("station")
+  const station = usePairedStation()
+
+  // Android's back button would close the app without the long press.
+  useEffect(() => {
+    if (Platform.OS !== "android") return
+    const subscription = BackHandler.addEventListener(
+      "hardwareBackPress",
+      () => true,
+    )
+    return () => subscription.remove()
+  }, [])
+
+  if (token === null || station === null) return <RedirectToStart />
+  return (
+    <DarkTheme>
+      <StatusBar style="light" />
+      <StationDashboard
+        key={token}
+        token={token}
+        station={station}
+        onExit={resetToStart}
+      />
+    </DarkTheme>
+  )
+}

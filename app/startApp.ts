@@ -1,0 +1,17 @@
+import { installServices, type Services } from "@/services/services"
+import NetInfo from "@react-native-community/netinfo"
+import { registerRootComponent } from "expo"
+import { preventAutoHideAsync } from "expo-splash-screen"
+import { App } from "./App"
+
+/** Called once, by an entry point. */
+export function startApp(services: Services): void {
+  installServices(services)
+  // The socket tells whether the server is reachable. NetInfo's own check would call a third party.
+  NetInfo.configure({
+    reachabilityUrl: `${services.serverUrl}/health`,
+    reachabilityShouldRun: () => false,
+  })
+  void preventAutoHideAsync()
+  registerRootComponent(App)
+}

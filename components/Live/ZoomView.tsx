@@ -1,0 +1,106 @@
+import type { ReactElement, ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import { Gesture, GestureDetector } from "react-native-gesture-handler"
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated"
+
+const MAX_SCALE = 5
+const DOUBLE_TAP_SCALE = 2.5
+
+/** Fills its parent. Pinch or double-tap to zoom, and drag to pan within the content. */
+export function ZoomView({ children }: { children: ReactNode }): ReactElement {
+  const size = useSharedValue({ width: 0, height: 0 })
+  const scale = useSharedValue(1)
+  const offsetX = useSharedValue(0)
+  const offsetY = useSharedValue(0)
+
+  function clampOffset(
+    offset: number,
+    length: number,
+    currentScale: number,
+  ): number {
+    "worklet"
+    const maxOffset = (length * (currentScale - 1)) / 2
+    return clamp(offset, -maxOffset, maxOffset)
+  }
+
+  /** Returns the offset that keeps the point at `focal` stationary while scaling to `nextScale`. */
+  function getZoomedOffset(
+    offset: number,
+    focal: number,
+    length: number,
+    nextScale: number,
+  ): number {
+    "worklet"
+    const focalFromCenter = focal - length / 2
+    const nextOffset =
+      focalFromCenter - (focalFromCenter - offset) * (nextScale / scale.get())
+    return clampOffset(nextOffset, length, nextScale)
+  }
+
+  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+    const { width, height } = size.get()
+    const nextScale = clamp(scale.get() * scaleChange, 1, MAX_SCALE)
+    offsetX.set(getZoomedOffset(offsetX.get(), focalX, width, nextScale))
+    offsetY.set(getZoomedOffset(offsetY.get(), focalY, height, nextScale))
+    scale.set(nextScale)
+  })
+
+  const pan = Gesture.Pan()
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => {
+      const { width, height } = size.get()
+      offsetX.set(clampOffset(offsetX.get() + changeX, width, scale.get()))
+      offsetY.set(clampOffset(offsetY.get() + changeY, height, scale.get()))
+    })
+
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .onEnd(({ x, y }) => {
+      const { width, height } = size.get()
+      const nextScale = scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE
+      offsetX.set(
+        withTiming(getZoomedOffset(offsetX.get(), x, width, nextScale)),
+      )
+      offsetY.set(
+        withTiming(getZoomedOffset(offsetY.get(), y, height, nextScale)),
+      )
+      scale.set(withTiming(nextScale))
+    })
+
+  const zoomStyle = useAnimatedStyle(() => {
+    const { width, height } = size.get()
+    return {
+      // Clamped again, because a rotation changes the size without a gesture.
+      transform: [
+        { translateX: clampOffset(offsetX.get(), width, scale.get()) },
+        { translateY: clampOffset(offsetY.get(), height, scale.get()) },
+        { scale: scale.get() },
+      ],
+    }
+  })
+
+  return (
+    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
+      <View
+        collapsable={false}
+        style={styles.viewport}
+        onLayout={({ nativeEvent: { layout } }) =>
+          size.set({ width: layout.width, height: layout.height })
+        }
+      >
+        <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
+          {children}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  )
+}
+
+const styles = StyleSheet.create({
+  viewport: { ...StyleSheet.absoluteFill, overflow: "hidden" },
+})

@@ -1,0 +1,26 @@
+import { useAccount } from "@/api/account"
+import { useStations } from "@/api/stations"
+import { RemovableStationRow } from "@/components/Station/RemovableStationRow"
+import { Notice } from "@/components/Ui/Notice"
+import { Section } from "@/components/Ui/Section"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+
+export function StationLimitNotice(): ReactElement {
+  const { t } = useTranslation()
+  const isFreePlan = (useAccount().data?.plan ?? "free") === "free"
+  const stations = useStations().data ?? []
+  return (
+    <Notice
+      icon="sparkles"
+      title={t("pair.limitTitle")}
+      description={isFreePlan ? t("pair.limitFree") : t("pair.limitPremium")}
+    >
+      <Section>
+        {stations.map((station) => (
+          <RemovableStationRow key={station.id} station={station} />
+        ))}
+      </Section>
+    </Notice>
+  )
+}

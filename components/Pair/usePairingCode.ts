@@ -1,0 +1,42 @@
+import {
+  cancelPairingCode,
+  issuePairingCode,
+  type IssuedPairingCode,
+} from "@/api/pairing"
+import { useMutation, type UseMutationResult } from "@tanstack/react-query"
+import { useEffect, useRef } from "react"
+
+/**
+ * Issues a code on mount, on each `mutate()` and when a Station is removed, which frees
+ * a slot or discards the device that used the code. Cancels it when the screen closes.
+ */
+export function usePairingCode(
+  stationCount: number,
+): UseMutationResult<IssuedPairingCode, Error, void> {
+  const requestRef = useRef<Promise<IssuedPairingCode>>(null)
+  const mutation = useMutation({
+    mutationFn: () => {
+      requestRef.current = issuePairingCode()
+      return requestRef.current
+    },
+  })
+  const { mutate } = mutation
+
+  useEffect(() => {
+    mutate()
+    // Waits for the request, so that a code that arrives after the screen closed is cancelled too.
+    return () =>
+      void requestRef.current?.then(
+        ({ id }) => cancelPairingCode(id),
+        () => undefined,
+      )
+  }, [mutate])
+
+  const previousCountRef = useRef(stationCount)
+  useEffect(() => {
+    if (stationCount < previousCountRef.current) mutate()
+    previousCountRef.current = stationCount
+  }, [stationCount, mutate])
+
+  return mutation
+}

@@ -1,0 +1,132 @@
+import { useUpdatePairedStation } from "@/api/pairing"
+import type { Station } from "@/api/schema"
+import { BatteryChip } from "@/components/Station/BatteryChip"
+import { MonitoringRow } from "@/components/Station/MonitoringRow"
+import { Banner } from "@/components/Ui/Banner"
+import { Card } from "@/components/Ui/Card"
+import { useWakeLock } from "@/media/useWakeLock"
+import { VideoView } from "@/media/VideoView"
+import { CONTENT_WIDTH, MEDIA_COLORS, SPACING } from "@/utils/theme"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { ScrollView, StyleSheet, View } from "react-native"
+import { SafeAreaView } from "react-native-safe-area-context"
+import { useStore } from "zustand"
+import { HoldToExitButton } from "./HoldToExitButton"
+import { StationBadge } from "./StationBadge"
+import { StationBlockedScreen } from "./StationBlockedScreen"
+import { StationClock } from "./StationClock"
+import { useStationRuntime } from "./useStationRuntime"
+
+interface StationDashboardProps {
+  token: string
+  station: Station
+  onExit(): void
+}
+
+export function StationDashboard({
+  token,
+  station,
+  onExit,
+}: StationDashboardProps): ReactElement {
+  const { t } = useTranslation()
+  const { socket, runtime } = useStationRuntime(token, station.cameraFacing)
+  const socketStatus = useStore(socket.statusStore)
+  const { status: cameraStatus, capture } = useStore(runtime.camera.store)
+  const battery = useStore(runtime.batteryStore)
+  const watcherNames = useStore(runtime.host.watcherStore)
+  const updateStation = useUpdatePairedStation(station.id)
+  useWakeLock()
+
+  if (socketStatus === "replaced") {
+    return (
+      <StationBlockedScreen
+        reason="replaced"
+        onRetry={() => socket.verifyConnection()}
+        onExit={onExit}
+      />
+    )
+  }
+  if (cameraStatus === "denied" || cameraStatus === "insecure_context") {
+    return (
+      <StationBlockedScreen
+        reason={cameraStatus}
+        onRetry={() => runtime.camera.start()}
+        onExit={onExit}
+      />
+    )
+  }
+
+  return (
+    <View style={styles.screen}>
+      {capture && <VideoView stream={capture.stream} fit="cover" />}
+      <SafeAreaView style={styles.scrim}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <View style={styles.chips}>
+            <StationBadge
+              socketStatus={socketStatus}
+              cameraStatus={cameraStatus}
+              isLocked={station.locked}
+            />
+            {battery && <BatteryChip battery={battery} />}
+          </View>
+          <StationClock
+            stationName={station.name}
+            watcherNames={watcherNames}
+          />
+          <View style={styles.controls}>
+            {station.locked && (
+              <Banner
+                tone="info"
+                icon="lock"
+                title={t("station.lockedDescription")}
+              />
+            )}
+            {cameraStatus === "unavailable" && (
+              <Banner
+                tone="warning"
+                icon="video-off"
+                title={t("stationMode.cameraUnavailable")}
+              />
+            )}
+            {capture?.audioTrack === null && (
+              <Banner
+                tone="warning"
+                icon="mic-off"
+                title={t("stationMode.noMicrophone")}
+              />
+            )}
+            {battery?.batteryPct != null && !battery.charging && (
+              <Banner
+                tone="primary"
+                icon="plug-zap"
+                title={t("stationMode.unplugged")}
+              />
+            )}
+            <Card>
+              <MonitoringRow station={station} updateStation={updateStation} />
+            </Card>
+            <HoldToExitButton onExit={onExit} />
+          </View>
+        </ScrollView>
+      </SafeAreaView>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: MEDIA_COLORS.backdrop },
+  scrim: { flex: 1, backgroundColor: MEDIA_COLORS.scrim },
+  content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.screen },
+  chips: {
+    flexDirection: "row",
+    justifyContent: "space-between",
+    gap: SPACING.sm,
+  },
+  controls: {
+    width: "100%",
+    maxWidth: CONTENT_WIDTH.narrow,
+    alignSelf: "center",
+    gap: SPACING.md,
+  },
+})

@@ -1,0 +1,57 @@
+import type { CameraFacing } from "@/api/schema"
+import {
+  createSocket,
+  createStreamingDependencies,
+  runSocket,
+} from "@/api/socket"
+import type { SocketClient } from "@/api/SocketClient"
+import { readBatteryStatus } from "@/media/battery"
+import { camera } from "@/media/camera"
+import { StationRuntime } from "@/monitoring/StationRuntime"
+import { pairingActions } from "@/stores/pairing"
+import { useEffect, useState } from "react"
+
+export interface RunningStation {
+  socket: SocketClient
+  runtime: StationRuntime
+}
+
+function createStation(token: string): RunningStation {
+  const socket = createSocket("station", token)
+  socket.events.on("message", (message) => {
+    if (message.type === "station_status")
+      pairingActions.updateStation(message.station)
+  })
+  const runtime = new StationRuntime({
+    ...createStreamingDependencies(socket),
+    camera,
+    readBatteryStatus,
+  })
+  return { socket, runtime }
+}
+
+/** Runs this device as a Station while the component is mounted. Key the component by `token`. */
+export function useStationRuntime(
+  token: string,
+  cameraFacing: CameraFacing,
+): RunningStation {
+  const [station] = useState(() => createStation(token))
+  const { socket, runtime } = station
+
+  useEffect(() => {
+    pairingActions.setStationModeActive(true)
+    runtime.start()
+    const stopSocket = runSocket(socket)
+    return () => {
+      // Unmounting is a deliberate exit; a reload or a crash does not run this.
+      socket.send({ type: "station_stop" })
+      stopSocket()
+      runtime.stop()
+      pairingActions.setStationModeActive(false)
+    }
+  }, [socket, runtime])
+
+  useEffect(() => runtime.camera.start(cameraFacing), [runtime, cameraFacing])
+
+  return station
+}

@@ -1,0 +1,93 @@
+import { CONTENT_WIDTH, RADIUS, SPACING, useTheme } from "@/utils/theme"
+import { TrueSheet } from "@lodev09/react-native-true-sheet"
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react"
+import { useTranslation } from "react-i18next"
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
+import { IconButton } from "./IconButton"
+import { Text } from "./Text"
+
+const MAX_WINDOW_HEIGHT_RATIO = 0.85
+
+export interface SheetVisibility {
+  isOpen: boolean
+  onClose(): void
+}
+
+interface SheetProps extends SheetVisibility {
+  title: string
+  description?: string
+  children: ReactNode
+}
+
+export function useSheet(): SheetVisibility & { open(): void } {
+  const [isOpen, setOpen] = useState(false)
+  return { isOpen, open: () => setOpen(true), onClose: () => setOpen(false) }
+}
+
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  description,
+  children,
+}: SheetProps): ReactElement | null {
+  const { t } = useTranslation()
+  const theme = useTheme()
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO
+  const sheetRef = useRef<TrueSheet>(null)
+  // Mounted from opening until the closing animation ends.
+  const [isMounted, setMounted] = useState(false)
+  if (isOpen && !isMounted) setMounted(true)
+
+  useEffect(() => {
+    if (!isOpen) void sheetRef.current?.dismiss()
+  }, [isOpen])
+
+  if (!isMounted) return null
+  return (
+    <TrueSheet
+      ref={sheetRef}
+      detents={["auto"]}
+      initialDetentIndex={0}
+      grabber={false}
+      cornerRadius={RADIUS.card}
+      backgroundColor={theme.background}
+      maxContentWidth={CONTENT_WIDTH.narrow}
+      accessibilityOptions={{ paneTitle: title }}
+      onDidDismiss={() => {
+        setMounted(false)
+        onClose()
+      }}
+    >
+      <ScrollView
+        nestedScrollEnabled
+        keyboardShouldPersistTaps="handled"
+        style={{ maxHeight }}
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.header}>
+          <Text role="heading" variant="heading" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="x" label={t("common.close")} onPress={onClose} />
+        </View>
+        {description !== undefined && (
+          <Text color="onSurfaceVariant">{description}</Text>
+        )}
+        {children}
+      </ScrollView>
+    </TrueSheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, padding: SPACING.screen },
+  header: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  title: { flex: 1 },
+})

@@ -1,0 +1,49 @@
+import { useLocale } from "@/utils/i18n/i18n"
+import { useTheme, type ColorRole } from "@/utils/theme"
+import { getTextStyle, type TextVariant } from "@/utils/typography"
+import type { ReactElement } from "react"
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+} from "react-native"
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant
+  color?: ColorRole
+  isCentered?: boolean
+  /** Gives digits equal widths, so that a timer does not jitter. */
+  isTabular?: boolean
+}
+
+export function Text({
+  variant = "body",
+  color = "onSurface",
+  isCentered,
+  isTabular,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const theme = useTheme()
+  const locale = useLocale()
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[
+        styles.text,
+        getTextStyle(variant, locale),
+        { color: theme[color] },
+        isCentered && styles.centered,
+        isTabular && styles.tabular,
+        style,
+      ]}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  centered: { textAlign: "center" },
+  tabular: { fontVariant: ["tabular-nums"] },
+})

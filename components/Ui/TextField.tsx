@@ -1,0 +1,66 @@
+import { useLocale } from "@/utils/i18n/i18n"
+import { RADIUS, SPACING, useTheme } from "@/utils/theme"
+import { getTextStyle } from "@/utils/typography"
+import { useState, type ReactElement } from "react"
+import { StyleSheet, TextInput, View, type TextInputProps } from "react-native"
+import { FieldError } from "./FieldError"
+import { Text } from "./Text"
+
+interface TextFieldProps extends Omit<
+  TextInputProps,
+  "style" | "onFocus" | "onBlur"
+> {
+  label: string
+  error?: string
+}
+
+export function TextField({
+  label,
+  error,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const theme = useTheme()
+  const [isFocused, setFocused] = useState(false)
+  // A line height misaligns the text of a single-line input on iOS.
+  const { fontFamily, fontSize, fontWeight } = getTextStyle("body", useLocale())
+  const borderColor =
+    error ? theme.error
+    : isFocused ? theme.onPrimaryContainer
+    : theme.outlineVariant
+
+  return (
+    <View style={styles.field}>
+      <Text aria-hidden variant="caption" color="onSurfaceVariant">
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={theme.onSurfaceVariant}
+        keyboardAppearance={theme.isDark ? "dark" : "light"}
+        maxFontSizeMultiplier={2}
+        {...inputProps}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[
+          styles.input,
+          { fontFamily, fontSize, fontWeight, borderColor },
+          { color: theme.onSurface, backgroundColor: theme.surface },
+        ]}
+      />
+      {error !== undefined && <FieldError message={error} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.sm },
+  input: {
+    minHeight: 54,
+    paddingHorizontal: SPACING.lg,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.field,
+    // The border colour is the focus indicator.
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+})
