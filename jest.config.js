@@ -8,6 +8,7 @@ const TRANSPILED_PACKAGES = [
   "@expo",
   "@lodev09",
   "@formatjs",
+  "@iconify-icons",
 ]
 
 function createProject(platform) {
