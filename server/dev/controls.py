@@ -1,6 +1,7 @@
 """Routes and limits for end-to-end tests, enabled by --test-controls."""
 
-from dataclasses import fields
+from dataclasses import fields, replace
+from uuid import UUID
 
 from fastapi import APIRouter
 from pydantic import Field
@@ -10,12 +11,15 @@ from dev.clock import AdjustableClock
 from sunpatch.accounts.models import UserRow
 from sunpatch.accounts.schemas import Plan
 from sunpatch.accounts.service import set_plan, upsert_user
+from sunpatch.accounts.transaction import lock_account
 from sunpatch.auth.emails import normalize_email
 from sunpatch.context import Context
 from sunpatch.i18n import Locale
 from sunpatch.rate_limits import RateLimits
 from sunpatch.schemas import ApiModel
 from sunpatch.sweep import run_sweep
+from sunpatch.talkback.service import broadcast_allowance, get_current_week
+from sunpatch.talkback.week import WEEKLY_ALLOWANCE_SEC
 
 RAISED_RATE_LIMITS = RateLimits(**{field.name: "10000/minute" for field in fields(RateLimits)})
 MAX_ADVANCE_SEC = 365 * 24 * 3600
@@ -30,11 +34,28 @@ class PlanRequest(ApiModel):
     plan: Plan
 
 
-async def grant_plan(context: Context, email: str, plan: Plan) -> None:
-    """Set the plan of the account with `email`, creating the account if it is missing."""
+class TalkbackRequest(ApiModel):
+    email: str
+    remaining_sec: int = Field(ge=0, le=WEEKLY_ALLOWANCE_SEC)
+
+
+async def get_or_create_user_id(context: Context, email: str) -> UUID:
     async with context.database() as database:
         user_id = await database.scalar(select(UserRow.id).where(UserRow.email == email))
-    await set_plan(context, user_id or await upsert_user(context, email, Locale.EN), plan)
+    return user_id or await upsert_user(context, email, Locale.EN)
+
+
+async def grant_plan(context: Context, email: str, plan: Plan) -> None:
+    await set_plan(context, await get_or_create_user_id(context, email), plan)
+
+
+async def set_remaining_talkback(context: Context, email: str, remaining_sec: int) -> None:
+    async with lock_account(context, await get_or_create_user_id(context, email)) as transaction:
+        transaction.user.talkback_week = replace(
+            get_current_week(transaction.user, transaction.now),
+            used_sec=WEEKLY_ALLOWANCE_SEC - remaining_sec,
+        )
+        broadcast_allowance(transaction)
 
 
 def create_controls_router(context: Context, clock: AdjustableClock) -> APIRouter:
@@ -48,5 +69,9 @@ def create_controls_router(context: Context, clock: AdjustableClock) -> APIRoute
     @router.post("/plan", status_code=204)
     async def change_plan(body: PlanRequest) -> None:
         await grant_plan(context, normalize_email(body.email), body.plan)
+
+    @router.post("/talkback", status_code=204)
+    async def change_talkback(body: TalkbackRequest) -> None:
+        await set_remaining_talkback(context, normalize_email(body.email), body.remaining_sec)
 
     return router

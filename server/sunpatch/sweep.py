@@ -11,6 +11,8 @@ from sunpatch.sessions.models import SessionRow
 from sunpatch.sessions.service import expire_sessions
 from sunpatch.stations.models import StationRow
 from sunpatch.stations.presence import is_silent, mark_silent_stations_offline
+from sunpatch.talkback.models import TalkbackUsageRow
+from sunpatch.talkback.service import USAGE_RETENTION
 
 SWEEP_INTERVAL_SEC = 2
 
@@ -23,6 +25,9 @@ async def run_sweep(context: Context) -> None:
             delete(SignInCodeRow).where(
                 SignInCodeRow.expires_at <= now, SignInCodeRow.resend_at <= now
             )
+        )
+        await database.execute(
+            delete(TalkbackUsageRow).where(TalkbackUsageRow.started_at < now - USAGE_RETENTION)
         )
         user_ids = await database.scalars(
             union(

@@ -30,13 +30,13 @@ def test_openapi_file_is_current():
     assert json.loads(OPENAPI_PATH.read_text()) == create_openapi_document()
 
 
-def test_only_station_update_has_optional_fields():
+def test_only_listed_requests_have_optional_fields():
     names = [
         name
         for name, schema in SCHEMAS.items()
         if set(schema.get("properties", [])) != set(schema.get("required", []))
     ]
-    assert names == ["StationUpdate"]
+    assert names == ["AccountUpdate", "StationUpdate", "VerifyRequest"]
 
 
 def test_there_are_34_locales():

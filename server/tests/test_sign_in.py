@@ -28,7 +28,9 @@ async def test_verify_creates_free_account(server):
         "email": EMAIL,
         "plan": "free",
         "locale": "pt-BR",
+        "timeZone": "UTC",
         "stationLimit": 2,
+        "talkback": account["talkback"] | {"remainingSec": 300, "weeklySec": 300},
     }
 
 

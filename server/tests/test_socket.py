@@ -27,9 +27,14 @@ async def test_authorization_header_is_accepted(server, owner):
     assert await socket.receive() == {"type": "ice_servers", "iceServers": [], "expiresInSec": 3600}
 
 
-async def test_station_receives_access_and_status_on_connect(server, station):
+async def test_station_receives_access_status_and_allowance_on_connect(server, station):
     socket = await server.open_socket(station.token)
-    assert get_types(await socket.drain()) == ["ice_servers", "access", "station_status"]
+    assert get_types(await socket.drain()) == [
+        "ice_servers",
+        "access",
+        "station_status",
+        "talkback_allowance",
+    ]
 
 
 @pytest.mark.parametrize("token", [None, "invalid"])

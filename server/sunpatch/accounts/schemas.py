@@ -3,6 +3,8 @@ from uuid import UUID
 
 from sunpatch.i18n import Locale
 from sunpatch.schemas import ApiModel
+from sunpatch.talkback.schemas import TalkbackAllowance
+from sunpatch.time_zones import TimeZoneName
 
 
 class Plan(StrEnum):
@@ -16,8 +18,13 @@ class Account(ApiModel):
     email: str
     plan: Plan
     locale: Locale
+    time_zone: str
     station_limit: int
+    talkback: TalkbackAllowance
 
 
 class AccountUpdate(ApiModel):
-    locale: Locale
+    """A field that is absent or null keeps its value."""
+
+    locale: Locale | None = None
+    time_zone: TimeZoneName | None = None

@@ -53,6 +53,11 @@ class AccountTransaction:
     def send_to_role(self, role: Role, message: AnyServerMessage) -> None:
         self.call_after_commit(partial(self.hub.send_to_role, self.user.id, role, message))
 
+    def send_to_account(self, message: AnyServerMessage, excluded_device_id: UUID | None) -> None:
+        self.call_after_commit(
+            partial(self.hub.send_to_account, self.user.id, message, excluded_device_id)
+        )
+
     def set_socket_locked(self, station_id: UUID, locked: bool) -> None:
         self.call_after_commit(partial(self.hub.set_locked, self.user.id, station_id, locked))
 

@@ -18,6 +18,8 @@ class VerifyRequest(ApiModel):
     locale: Locale
     device_name: DeviceName
     platform: Platform
+    # Not a TimeZoneName, because an unknown zone must not block sign-in.
+    time_zone: str | None = None
 
 
 class SignInResponse(ApiModel):

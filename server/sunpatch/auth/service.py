@@ -14,12 +14,15 @@ from sunpatch.context import Context
 from sunpatch.sessions.access import send_access
 from sunpatch.sessions.models import SessionRow
 from sunpatch.sessions.service import end_open_sessions
+from sunpatch.time_zones import resolve_time_zone
 
 
 async def sign_in(context: Context, request: VerifyRequest) -> SignInResponse:
     email = normalize_email(request.email)
     await consume_code(context, email, request.code)
-    user_id = await upsert_user(context, email, request.locale)
+    user_id = await upsert_user(
+        context, email, request.locale, resolve_time_zone(request.time_zone)
+    )
     async with lock_account(context, user_id) as transaction:
         device = DeviceRow(
             id=uuid4(),
@@ -34,7 +37,8 @@ async def sign_in(context: Context, request: VerifyRequest) -> SignInResponse:
         transaction.database.add(device)
         await send_access(transaction, transaction.stations)
     return SignInResponse(
-        token=encode_token(context.settings, device), account=serialize_account(transaction.user)
+        token=encode_token(context.settings, device),
+        account=serialize_account(transaction.user, transaction.now),
     )
 
 

@@ -29,22 +29,31 @@ from sunpatch.realtime.schemas import (
     SessionStateMessage,
     SignallingMessage,
     StationStopMessage,
+    TalkbackUsageMessage,
 )
 from sunpatch.sessions.service import set_session_state, start_session
 from sunpatch.stations import presence
+from sunpatch.talkback.service import record_usage
 
 MAX_MESSAGE_BYTES = 64 * 1024
 
 REQUIRED_ROLE_BY_TYPE = {
     "heartbeat": Role.STATION,
     "station_stop": Role.STATION,
+    "talkback_usage": Role.STATION,
     "answer": Role.STATION,
     "session_start": Role.VIEWER,
     "session_state": Role.VIEWER,
     "offer": Role.VIEWER,
 }
 
-AccountMessage = HelloMessage | StationStopMessage | SessionStartMessage | SessionStateMessage
+AccountMessage = (
+    HelloMessage
+    | StationStopMessage
+    | SessionStartMessage
+    | SessionStateMessage
+    | TalkbackUsageMessage
+)
 
 logger = logging.getLogger(__name__)
 
@@ -126,5 +135,7 @@ async def dispatch_account_message(
                 await start_session(transaction, device_id, message.session_id, message.station_id)
             case SessionStateMessage():
                 await set_session_state(transaction, device_id, message.session_id, message.state)
+            case TalkbackUsageMessage():
+                await record_usage(transaction, device_id, message)
             case _:
                 assert_never(message)

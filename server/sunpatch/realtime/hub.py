@@ -43,6 +43,13 @@ class Hub:
         if connection := self.get_connection(user_id, device_id):
             connection.send(message)
 
+    def send_to_account(
+        self, user_id: UUID, message: AnyServerMessage, excluded_device_id: UUID | None
+    ) -> None:
+        for device_id, connection in self._connections.get(user_id, {}).items():
+            if device_id != excluded_device_id:
+                connection.send(message)
+
     def send_to_role(self, user_id: UUID, role: Role, message: AnyServerMessage) -> None:
         for connection in self._connections.get(user_id, {}).values():
             if connection.identity.role is role:

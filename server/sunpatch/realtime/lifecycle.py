@@ -17,6 +17,7 @@ from sunpatch.sessions.models import SessionRow
 from sunpatch.sessions.service import end_open_sessions
 from sunpatch.stations import presence
 from sunpatch.stations.changes import serialize_station
+from sunpatch.talkback.service import create_allowance_message
 
 
 async def register_connection(context: Context, connection: Connection) -> None:
@@ -39,6 +40,7 @@ async def register_connection(context: Context, connection: Connection) -> None:
             transaction.send_to_device(
                 station.id, StationStatusMessage(station=serialize_station(transaction, station))
             )
+            transaction.send_to_device(station.id, create_allowance_message(transaction))
 
 
 async def handle_hello(

@@ -9,8 +9,10 @@ from sunpatch.errors import ErrorCode
 from sunpatch.schemas import ApiModel
 from sunpatch.sessions.schemas import AuthorizedViewer, SessionEndReason, SessionState
 from sunpatch.stations.schemas import Station
+from sunpatch.talkback.schemas import TalkbackAllowance, TalkbackReceipt
 
 MAX_HELLO_SESSION_IDS = 16
+MAX_TALKBACK_PRESS_SEC = 24 * 3600
 
 
 class IceCandidate(ApiModel):
@@ -93,6 +95,15 @@ class SessionStateMessage(ApiModel):
     state: SessionState
 
 
+class TalkbackUsageMessage(ApiModel):
+    """`usedSec` is cumulative over one press, which began `ageSec` ago."""
+
+    type: Literal["talkback_usage"]
+    usage_id: UUID
+    used_sec: Annotated[int, Field(ge=1, le=MAX_TALKBACK_PRESS_SEC)]
+    age_sec: Annotated[float, Field(ge=0, allow_inf_nan=False)]
+
+
 AnyClientMessage = (
     HelloMessage
     | PingMessage
@@ -101,6 +112,7 @@ AnyClientMessage = (
     | StationStopMessage
     | SessionStartMessage
     | SessionStateMessage
+    | TalkbackUsageMessage
     | SignallingMessage
 )
 
@@ -156,6 +168,12 @@ class SessionEndedMessage(ApiModel):
     reason: SessionEndReason
 
 
+class TalkbackAllowanceMessage(ApiModel):
+    type: Literal["talkback_allowance"] = "talkback_allowance"
+    allowance: TalkbackAllowance
+    receipt: TalkbackReceipt | None
+
+
 class ErrorMessage(ApiModel):
     type: Literal["error"] = "error"
     code: ErrorCode
@@ -173,6 +191,7 @@ AnyServerMessage = (
     | AccessMessage
     | SessionStartedMessage
     | SessionEndedMessage
+    | TalkbackAllowanceMessage
     | ErrorMessage
     | SignallingMessage
 )
