@@ -46,6 +46,10 @@ export class DeviceHost {
     this.setLinkUp()
   }
 
+  get activeUplink(): Uplink {
+    return this.uplink
+  }
+
   get privateAddress(): string {
     return `${this.getSubnet(this.uplink)}.2`
   }
@@ -55,10 +59,10 @@ export class DeviceHost {
   }
 
   /** Removes the interface's address and route, as turning Wi-Fi off does. */
-  setLinkDown(): void {
+  setLinkDown(uplink: Uplink = this.uplink): void {
     this.namespace.runIp(
-      `address flush dev ${this.uplink}`,
-      `link set ${this.uplink} down`,
+      `address flush dev ${uplink}`,
+      `link set ${uplink} down`,
     )
   }
 
@@ -83,6 +87,21 @@ export class DeviceHost {
     await delay(gapMs)
     this.uplink = uplink
     this.setLinkUp()
+  }
+
+  /** Raises `uplink` before it drops the active one, so the host is never offline. */
+  switchUplinkWithoutGap(uplink: Uplink): void {
+    const previousUplink = this.uplink
+    this.uplink = uplink
+    this.setLinkUp()
+    this.setLinkDown(previousUplink)
+  }
+
+  /** Stops or continues the host's browsers, as a phone suspends an app. */
+  setSuspended(isSuspended: boolean): void {
+    this.namespace.signalProcesses(isSuspended ? "SIGSTOP" : "SIGCONT")
+    // A stopped browser cannot close.
+    if (isSuspended) this.sandbox.addCleanup(() => this.setSuspended(false))
   }
 
   /** Makes the routers discard every packet while the host's link stays up. */

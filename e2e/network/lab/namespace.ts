@@ -38,10 +38,14 @@ export class Namespace {
     )
   }
 
-  /** Kills the processes in the namespace, all of which the lab started, and deletes it. */
-  destroy(): void {
+  /** Signals the processes in the namespace, all of which the lab started. */
+  signalProcesses(signal: NodeJS.Signals): void {
     const pids = runCommand(["ip", "netns", "pids", this.name]).match(/\d+/g)
-    for (const pid of pids ?? []) signalProcess(Number(pid), "SIGKILL")
+    for (const pid of pids ?? []) signalProcess(Number(pid), signal)
+  }
+
+  destroy(): void {
+    this.signalProcesses("SIGKILL")
     runCommand(["ip", "netns", "delete", this.name])
   }
 }
