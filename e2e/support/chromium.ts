@@ -18,6 +18,8 @@ export interface ChromiumOptions {
   mediaPermission?: keyof typeof MEDIA_PERMISSION_ARGS
   /** The number of fake cameras. Above 1 they show Chromium's test pattern, not the footage. */
   cameraCount?: number
+  /** A Y4M file that the camera shows in place of the footage. */
+  videoPath?: string
   /** Replaces the default, which lets peers connect on a host with only loopback. */
   networkArgs?: string[]
 }
@@ -41,6 +43,7 @@ export function findChromium(): string {
 export function createLaunchOptions({
   mediaPermission = "granted",
   cameraCount = 1,
+  videoPath,
   networkArgs = LOOPBACK_ARGS,
 }: ChromiumOptions = {}): LaunchOptions {
   return {
@@ -55,7 +58,7 @@ export function createLaunchOptions({
       ...(cameraCount === 1 ?
         [
           "--use-fake-device-for-media-stream",
-          `--use-file-for-fake-video-capture=${prepareFakeVideo()}`,
+          `--use-file-for-fake-video-capture=${videoPath ?? prepareFakeVideo()}`,
         ]
       : [`--use-fake-device-for-media-stream=device-count=${cameraCount}`]),
       `--use-file-for-fake-audio-capture=${prepareFakeAudio()}`,

@@ -23,6 +23,22 @@ export function prepareFakeAudio(fixture = "bark.wav"): string {
   ])
 }
 
+/** Returns the path of a video, written beside `imagePath`, that shows the image on white. */
+export function convertImageToVideo(imagePath: string): string {
+  const outputPath = `${imagePath}.y4m`
+  const filter = "scale=-2:360,pad=640:480:-1:-1:white,format=yuv420p"
+  execFileSync("ffmpeg", [
+    "-v",
+    "error",
+    "-i",
+    imagePath,
+    "-vf",
+    filter,
+    outputPath,
+  ])
+  return outputPath
+}
+
 function convertFixture(
   fixture: string,
   extension: string,

@@ -8,6 +8,8 @@ import type {
 } from "./peerProbe.page"
 import { waitUntil } from "./waitUntil"
 
+const IDLE_DURATION_MS = 2000
+
 /** Counters are sums over the open connections, so they fall when one closes. */
 export interface PeerStats extends MediaCounters {
   openConnectionCount: number
@@ -58,6 +60,26 @@ export async function waitForDecodedFrames(
       decodedCount += Math.max(0, framesDecoded - previousTotal)
       previousTotal = framesDecoded
       return decodedCount >= frameCount
+    },
+    timeoutMs,
+  )
+}
+
+/** Waits until `counter` on `page` has not grown for IDLE_DURATION_MS. */
+export async function waitForIdleCounter(
+  page: Page,
+  counter: keyof MediaCounters,
+  timeoutMs: number = 15_000,
+): Promise<void> {
+  let previousValue = 0
+  let grewAtMs = performance.now()
+  await waitUntil(
+    `${counter} to stop growing`,
+    async () => {
+      const value = (await readPeerStats(page))[counter]
+      if (value > previousValue) grewAtMs = performance.now()
+      previousValue = value
+      return performance.now() - grewAtMs >= IDLE_DURATION_MS
     },
     timeoutMs,
   )

@@ -1,0 +1,77 @@
+import type { Page } from "@playwright/test"
+import path from "node:path"
+import { isLocale } from "../../utils/i18n/locales"
+import { emulateBattery } from "../support/browserState"
+import { PHONE_VIEWPORT } from "../support/chromium"
+import { pairStation, signIn, STATION_NAME } from "../support/flows"
+import { REPOSITORY_ROOT } from "../support/paths"
+import { test as base } from "../support/test"
+import { createTranslator } from "../support/translator"
+import { waitForStableLayout, type Tour } from "./tour"
+
+const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, "screenshots")
+
+const VARIANTS = [
+  { name: "phone-light", colorScheme: "light", viewport: PHONE_VIEWPORT },
+  { name: "phone-dark", colorScheme: "dark", viewport: PHONE_VIEWPORT },
+  {
+    name: "small",
+    colorScheme: "light",
+    viewport: { width: 320, height: 568 },
+  },
+  {
+    name: "desktop",
+    colorScheme: "light",
+    viewport: { width: 1280, height: 800 },
+  },
+] as const
+
+async function applyVariant(
+  page: Page,
+  { colorScheme, viewport }: (typeof VARIANTS)[number],
+): Promise<void> {
+  await page.emulateMedia({ colorScheme })
+  await page.setViewportSize(viewport)
+  await waitForStableLayout(page)
+}
+
+/** `tour.capture` writes screenshots/<locale>/<variant>/<name>.png for every variant. */
+export const test = base.extend<{ tour: Tour }>({
+  email: "sam@example.com",
+
+  tour: async ({ locale }, provide) => {
+    if (!isLocale(locale))
+      throw new Error(`SCREENSHOT_LOCALES has an unknown locale: ${locale}`)
+    await provide({
+      t: createTranslator(locale),
+      async capture(page, name) {
+        for (const variant of VARIANTS) {
+          await applyVariant(page, variant)
+          await page.screenshot({
+            path: path.join(
+              OUTPUT_DIRECTORY,
+              locale,
+              variant.name,
+              `${name}.png`,
+            ),
+          })
+        }
+        await applyVariant(page, VARIANTS[0])
+      },
+    })
+  },
+
+  viewerPage: async ({ page, server, email, tour }, provide) => {
+    await signIn(page, server, email, tour.t)
+    await provide(page)
+  },
+
+  stationPage: async ({ viewerPage, openDevice, server, tour }, provide) => {
+    const stationPage = await openDevice()
+    await emulateBattery(stationPage, { level: 0.86, charging: true })
+    await pairStation(viewerPage, stationPage, server, STATION_NAME, tour.t)
+    await provide(stationPage)
+  },
+})
+
+export { expect } from "@playwright/test"
