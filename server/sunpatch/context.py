@@ -28,3 +28,4 @@ class Context:
         self.rate_limiter = RateLimiter()
         self.hub = Hub()
         self.account_locks = WeakValueDictionary[UUID, Lock]()
+        self.mailbox_locks = WeakValueDictionary[str, Lock]()

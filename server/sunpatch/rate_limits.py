@@ -15,7 +15,9 @@ class RateLimits:
     """HTTP rate limits, in the notation of the `limits` package."""
 
     code_requests_per_address: str = "30/hour"
-    code_requests_per_email: str = "10/hour;30/day"
+    code_mails_per_mailbox: str = "30/day"
+    # A fraction of the mailbox's limit, so that one address cannot lock the owner out.
+    code_mails_per_mailbox_and_address: str = "10/hour;12/day"
     verifications_per_address: str = "60/hour"
     redemptions_per_address: str = "10/minute;30/hour"
     pairing_codes_per_account: str = "60/hour"

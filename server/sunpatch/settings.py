@@ -70,6 +70,12 @@ class SmtpSettings(EnvironmentSettings):
     smtp_password: SecretStr | None = None
     mail_from: NameEmail
 
+    @model_validator(mode="after")
+    def require_complete_login(self) -> Self:
+        if (self.smtp_username is None) != (self.smtp_password is None):
+            raise ValueError("SMTP_USERNAME and SMTP_PASSWORD must be set together")
+        return self
+
 
 class ProductionSettings(Settings, SmtpSettings):
     turn_secret: StrongSecret | None = None

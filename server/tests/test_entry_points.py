@@ -103,6 +103,8 @@ def production_environment(monkeypatch):
         ("TOKEN_SECRET", DevSettings.model_construct().token_secret.get_secret_value(), "TOKEN"),
         ("SMTP_HOST", "", "SMTP_HOST"),
         ("MAIL_FROM", "", "MAIL_FROM"),
+        ("SMTP_USERNAME", "mailer", "SMTP_PASSWORD"),
+        ("SMTP_PASSWORD", "hunter2", "SMTP_USERNAME"),
         ("TURN_URLS", "turn:turn.example.com", "TURN_SECRET"),
         ("TURN_SECRET", "changeme", "TURN_SECRET"),
         ("STUN_URLS", "turn.example.com", "STUN_URLS"),
@@ -141,6 +143,15 @@ async def test_plan_control_changes_plan(dev_server):
     headers = await sign_in(process, http, "new@example.com")
     await http.post("/api/dev/plan", json={"email": "new@example.com", "plan": "founders"})
     assert (await http.get("/api/account", headers=headers)).json()["plan"] == "founders"
+
+
+async def test_talkback_control_sets_and_broadcasts_allowance(dev_server):
+    process, http = dev_server
+    async with connect_socket(http, await sign_in(process, http, "talk@example.com")) as websocket:
+        socket = Socket(websocket)
+        await socket.drain()
+        await http.post("/api/dev/talkback", json={"email": "talk@example.com", "remainingSec": 5})
+        assert (await socket.receive())["allowance"]["remainingSec"] == 5
 
 
 async def test_clock_control_expires_token(dev_server):

@@ -1,5 +1,4 @@
 import re
-from email import message_from_bytes, policy
 from pathlib import Path
 from string import Formatter
 
@@ -12,26 +11,11 @@ from sunpatch.i18n import Locale, load_catalogs
 from sunpatch.mail.smtp import SmtpMailSender
 from sunpatch.settings import SmtpSettings
 from tests.support.server import EMAIL, find_free_port, get_error
+from tests.support.smtp import Inbox
 
 CATALOGS = load_catalogs()
 ENGLISH = CATALOGS[Locale.EN]
 MAIL_UNAVAILABLE = (503, "mail_unavailable")
-
-
-class Inbox:
-    def __init__(self):
-        self.port = find_free_port()
-        self.reply = "250 OK"
-        self.recipients = []
-        self.messages = []
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802
-        self.recipients += envelope.rcpt_tos
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return self.reply
-
-    def get_code(self, index):
-        return re.search(r"\d{6}", self.messages[index].get_body(("plain",)).get_content())[0]
 
 
 def create_sender(port, security="none"):
@@ -92,6 +76,20 @@ async def test_starttls_setting_refuses_plaintext_server(server, context, inbox)
     context.mail_sender = create_sender(inbox.port, "starttls")
     assert get_error(await server.request_code()) == MAIL_UNAVAILABLE
     assert inbox.messages == []
+
+
+@pytest.mark.parametrize(
+    "email", ["=?utf-8?q?a=0Ab?=@example.com", "=?utf-8?q?other?=@example.com"]
+)
+async def test_encoded_word_in_email_is_refused(server, inbox, email):
+    assert get_error(await server.request_code(email)) == (400, "invalid_email")
+
+
+async def test_refused_recipient_is_not_logged(server, inbox, caplog):
+    inbox.refuses_recipients = True
+    assert get_error(await server.request_code()) == MAIL_UNAVAILABLE
+    assert "SMTP status 550" in caplog.text
+    assert EMAIL not in caplog.text
 
 
 def test_locale_without_catalog_falls_back_to_english(monkeypatch):

@@ -134,10 +134,22 @@ async def test_concurrent_requests_send_one_mail(server, context):
 
 
 async def test_request_code_is_rate_limited_by_email(server, context):
-    for _ in range(10):
-        await server.obtain_code()
+    for index in range(30):
+        (await server.request_code(address=f"192.0.2.{index}")).raise_for_status()
         context.clock.advance(30)
     assert get_error(await server.request_code()) == RATE_LIMITED
+
+
+async def test_one_address_cannot_exhaust_limit_of_email(server, context):
+    for _ in range(30):
+        await server.request_code(address="192.0.2.1")
+        context.clock.advance(30)
+    assert (await server.request_code(address="192.0.2.2")).status_code == 202
+
+
+async def test_subaddresses_share_limit_of_their_mailbox(server, context):
+    await asyncio.gather(*(server.request_code(f"owner+{tag}@example.com") for tag in range(20)))
+    assert len(context.mail_sender.mails) == 10
 
 
 async def test_request_code_is_rate_limited_by_address(server):

@@ -16,7 +16,7 @@ async def request_code(
 ) -> CodeResponse:
     limit = context.rate_limits.code_requests_per_address
     await context.rate_limiter.consume(limit, "code-address", address)
-    await send_code(context, normalize_email(body.email), body.locale)
+    await send_code(context, normalize_email(body.email), body.locale, address)
     return CodeResponse(resend_after_sec=RESEND_COOLDOWN_SEC)
 
 

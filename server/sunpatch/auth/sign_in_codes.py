@@ -3,11 +3,13 @@
 import hmac
 import logging
 import math
+from asyncio import Lock
 from datetime import timedelta
 
 from sqlalchemy import update
 from sqlalchemy.dialects.postgresql import insert
 
+from sunpatch.auth.emails import get_mailbox
 from sunpatch.auth.models import SignInCodeRow
 from sunpatch.auth.sign_in_mail import create_sign_in_mail
 from sunpatch.codes import generate_code, normalize_code
@@ -29,10 +31,24 @@ def hash_code(context: Context, email: str, code: str) -> str:
     return hmac.new(key, f"sign-in-code:{email}:{code}".encode(), "sha256").hexdigest()
 
 
-async def send_code(context: Context, email: str, locale: Locale) -> None:
+async def send_code(context: Context, email: str, locale: Locale, address: str) -> None:
+    """Mail a code within the limits of its mailbox, which count only accepted mails."""
+    mailbox = get_mailbox(email)
+    limits = [
+        (context.rate_limits.code_mails_per_mailbox_and_address, "code-sender", mailbox, address),
+        (context.rate_limits.code_mails_per_mailbox, "code-mailbox", mailbox),
+    ]
+    # Without the lock, concurrent requests would all pass `check` before the first `consume`.
+    async with context.mailbox_locks.setdefault(mailbox, Lock()):
+        for limit in limits:
+            await context.rate_limiter.check(*limit)
+        await deliver_code(context, email, locale)
+        for limit in limits:
+            await context.rate_limiter.consume(*limit)
+
+
+async def deliver_code(context: Context, email: str, locale: Locale) -> None:
     """Mail a new code. It replaces the earlier code only once the mail is accepted."""
-    email_limit = (context.rate_limits.code_requests_per_email, "code-email", email)
-    await context.rate_limiter.check(*email_limit)
     await start_cooldown(context, email)
     code = generate_code()
     try:
@@ -42,7 +58,6 @@ async def send_code(context: Context, email: str, locale: Locale) -> None:
         await cancel_cooldown(context, email)
         raise ApiError(ErrorCode.MAIL_UNAVAILABLE, "The mail could not be sent") from error
     await store_code(context, email, code)
-    await context.rate_limiter.consume(*email_limit)
 
 
 async def start_cooldown(context: Context, email: str) -> None:

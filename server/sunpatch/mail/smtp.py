@@ -34,6 +34,9 @@ class SmtpMailSender:
         except aiosmtplib.SMTPResponseException as error:
             # The reply text is omitted because a server can quote the message in it.
             raise MailError(f"{type(error).__name__}: SMTP status {error.code}") from error
+        except aiosmtplib.SMTPRecipientsRefused as error:
+            status = error.recipients[0].code
+            raise MailError(f"{type(error).__name__}: SMTP status {status}") from error
         except (aiosmtplib.SMTPException, OSError) as error:
             raise MailError(repr(error)) from error
 

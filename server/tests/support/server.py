@@ -47,8 +47,11 @@ class ServerClient:
         self.socket_url = str(http.base_url.copy_with(scheme="ws", path="/socket"))
         self._exit_stack = exit_stack
 
-    async def request_code(self, email=EMAIL, locale="en"):
-        return await self.http.post("/auth/code", json={"email": email, "locale": locale})
+    async def request_code(self, email=EMAIL, locale="en", address=None):
+        """`address` is the client address that a proxy on the loopback interface forwards."""
+        headers = {"X-Forwarded-For": address} if address else {}
+        body = {"email": email, "locale": locale}
+        return await self.http.post("/auth/code", json=body, headers=headers)
 
     async def obtain_code(self, email=EMAIL):
         (await self.request_code(email)).raise_for_status()
