@@ -28,13 +28,15 @@ OTHER_ACCOUNT_STATUS_BY_ROUTE = {
 }
 
 VIEWER_TYPES = ["offer", "session_start", "session_state"]
-STATION_TYPES = ["answer", "heartbeat", "station_stop"]
+STATION_TYPES = ["answer", "heartbeat", "station_stop", "talkback_usage"]
 SHARED_TYPES = ["hello", "ice", "ice_servers_request", "ping"]
 
 
 async def call_route(server, route, resource_id, headers):
     method, path = route
-    body = {"name": "Changed", "locale": "de"} if method == "PATCH" else None
+    body = (
+        {"name": "Changed", "locale": "de", "timeZone": "Asia/Tokyo"} if method == "PATCH" else None
+    )
     return await server.http.request(
         method, path.format(id=resource_id), json=body, headers=headers
     )
@@ -49,6 +51,7 @@ def create_fields(message_type, peer_id=None, session_id=None):
         "session_state": {"sessionId": session_id, "state": "ended"},
         "heartbeat": {"batteryPct": 1, "charging": False, "cameraAvailable": True},
         "station_stop": {},
+        "talkback_usage": {"usageId": session_id, "usedSec": 1, "ageSec": 0},
     }[message_type]
 
 
@@ -146,9 +149,18 @@ async def test_other_account_cannot_use_session(
     assert await viewer_socket.drain() == []
 
 
+async def test_usage_id_is_scoped_to_account(server, station_socket, other_owner):
+    fields = create_fields("talkback_usage")
+    other_socket = await server.connect(await server.pair_station(other_owner))
+    for socket in (other_socket, station_socket):
+        [reply] = await socket.request("talkback_usage", **fields)
+        assert reply["allowance"]["remainingSec"] == 299
+
+
 async def test_broadcasts_stay_within_account(server, viewer_socket, station_socket, other_owner):
     other_station_socket = await server.connect(await server.pair_station(other_owner))
     await other_station_socket.request("hello", sessionIds=[])
     await other_station_socket.send_heartbeat()
+    await other_station_socket.request("talkback_usage", **create_fields("talkback_usage"))
     await (await server.connect(other_owner)).request("hello", sessionIds=[])
     assert await viewer_socket.drain() == await station_socket.drain() == []

@@ -1,12 +1,17 @@
 import json
 from io import StringIO
+from uuid import uuid4
 
+import psycopg
 from alembic import command
 
-from dev.database import create_alembic_config, prepare_database
+from dev.database import create_alembic_config, create_database_if_missing, prepare_database
+from sunpatch.accounts.service import get_account
+from sunpatch.context import Context
 from sunpatch.database import parse_database_url
 from sunpatch.export_openapi import OPENAPI_PATH, create_openapi_document
 from sunpatch.i18n import Locale
+from tests.support.server import RecordingMailSender
 
 SCHEMAS = create_openapi_document()["components"]["schemas"]
 
@@ -20,6 +25,23 @@ def test_migrations_match_models_after_downgrade_and_upgrade(create_database_url
     command.upgrade(config, "head")
     command.check(config)
     assert "No new upgrade operations" in config.stdout.getvalue()
+
+
+async def test_talkback_migration_keeps_existing_account(create_database_url, settings):
+    database_url, user_id = create_database_url(), uuid4()
+    create_database_if_missing(database_url)
+    command.upgrade(create_alembic_config(database_url), "0001")
+    with psycopg.connect(database_url) as connection:
+        connection.execute(
+            "INSERT INTO users VALUES (%s, 'old@example.com', 'free', 'de', now())", [user_id]
+        )
+    prepare_database(database_url)
+    settings.database_url = database_url
+    context = Context(settings, RecordingMailSender())
+    account = await get_account(context, user_id)
+    await context.engine.dispose()
+    assert (account.email, account.locale, account.time_zone) == ("old@example.com", "de", "UTC")
+    assert account.talkback.remaining_sec == 300
 
 
 def test_postgres_scheme_selects_psycopg():
