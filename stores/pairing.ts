@@ -2,7 +2,7 @@ import type { Station } from "@/api/schema"
 import { create } from "zustand"
 import { persist } from "zustand/middleware"
 import { createPersistStorage, deviceStorage } from "./storage"
-import { tokenActions } from "./tokens"
+import { getToken, tokenActions } from "./tokens"
 
 interface PairingState {
   /** This device's Station as the server last sent it, kept so that it starts without the server. */
@@ -36,7 +36,9 @@ export const pairingActions = {
     usePairingStore.setState({ station })
   },
 
+  /** Does nothing if a later pairing has replaced `token`. */
   erasePairing(token: string): void {
+    if (getToken("station") !== token) return
     tokenActions.discardToken("station", token)
     usePairingStore.setState(UNPAIRED_STATE)
   },
