@@ -1,4 +1,4 @@
-// Packages that publish only ES modules or untranspiled React Native source.
+// Packages that publish only ES modules, untranspiled React Native source or font files.
 const TRANSPILED_PACKAGES = [
   "react-native",
   "@react-native",
@@ -9,14 +9,20 @@ const TRANSPILED_PACKAGES = [
   "@lodev09",
   "@formatjs",
   "@iconify-icons",
+  "lucide-static",
+  "uuid",
 ]
 
 function createProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`)
+  const [babelJest, babelOptions] = transform["\\.[jt]sx?$"]
+  // Components run through the React Compiler, as they do in a build.
+  const caller = { ...babelOptions.caller, supportsReactCompiler: true }
+  const transformer = [babelJest, { ...babelOptions, caller }]
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+    transform: { "\\.[jt]sx?$": transformer, "\\.mjs$": transformer },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSPILED_PACKAGES.join("|")}))`,
       "/node_modules/react-native-reanimated/plugin/",
@@ -31,4 +37,6 @@ function createProject(platform) {
 /** @type {import("jest").Config} */
 module.exports = {
   projects: [createProject("ios"), createProject("android")],
+  // With a cold cache, a file's first render includes transpiling React Native's lazy modules.
+  testTimeout: 120_000,
 }

@@ -1,0 +1,99 @@
+import { FakeCamera } from "@/test/fakes/FakeCamera"
+import { FakePeerConnection } from "@/test/fakes/FakePeerConnection"
+import { createFakeDependencies } from "@/test/fakes/FakeSignalling"
+import { createAuthorizedViewer, createOffer } from "@/test/fixtures"
+import { StationRuntime } from "../StationRuntime"
+
+let camera
+let readBatteryStatus
+let runtime
+let signalling
+
+const getHeartbeat = () => signalling.getSentMessages("heartbeat").at(-1)
+const advanceTime = (durationMs = 0) =>
+  jest.advanceTimersByTimeAsync(durationMs)
+
+async function startCamera() {
+  runtime.camera.start("back")
+  await advanceTime()
+}
+
+async function connectViewer() {
+  signalling.receiveMessage({
+    type: "access",
+    viewers: [createAuthorizedViewer()],
+  })
+  signalling.receiveMessage(createOffer())
+  await advanceTime()
+  const connection = FakePeerConnection.getLatest()
+  connection.connect()
+  await advanceTime()
+  return connection
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers()
+  const dependencies = createFakeDependencies()
+  signalling = dependencies.signalling
+  camera = new FakeCamera()
+  readBatteryStatus = jest.fn(async () => ({ batteryPct: 80, charging: true }))
+  runtime = new StationRuntime({ ...dependencies, camera, readBatteryStatus })
+  runtime.start()
+  await advanceTime()
+})
+
+afterEach(() => runtime.stop())
+
+test("sends no heartbeat while the camera is starting", () => {
+  expect(getHeartbeat()).toBeUndefined()
+})
+
+test("sends hello before the heartbeat on a new socket", async () => {
+  await startCamera()
+  signalling.sentMessages = []
+  signalling.open()
+  const types = signalling.sentMessages.map(({ type }) => type)
+  expect(types).toEqual(["hello", "heartbeat"])
+})
+
+test("reports a battery change within 5 s", async () => {
+  await startCamera()
+  readBatteryStatus.mockResolvedValue({ batteryPct: 79, charging: false })
+  await advanceTime(5000)
+  expect(getHeartbeat()).toMatchObject({ batteryPct: 79, charging: false })
+})
+
+test("reports a camera that stopped", async () => {
+  await startCamera()
+  camera.hasFrames = false
+  await advanceTime(1000)
+  expect(getHeartbeat().cameraAvailable).toBe(false)
+})
+
+test("sends a reopened camera's tracks to a Viewer", async () => {
+  await startCamera()
+  const connection = await connectViewer()
+  camera.hasFrames = false
+  await advanceTime(2000)
+  const { videoTrack, audioTrack } = camera.captures[1]
+  expect(connection.getSentTracks()).toEqual([videoTrack, audioTrack])
+})
+
+test("keeps streaming when a picture capture fails", async () => {
+  jest.spyOn(console, "warn").mockImplementation()
+  await startCamera()
+  camera.captures[0].captureJpeg.mockRejectedValue(new Error("No module"))
+  const connection = await connectViewer()
+  connection.channel.receiveMessage({ type: "picture_request" })
+  await advanceTime()
+  expect(connection.channel.getSentMessages("picture")).toEqual([])
+  expect(connection.getSentTracks()).toHaveLength(2)
+})
+
+test("releases the camera, the connections and the timers on stop", async () => {
+  await startCamera()
+  const connection = await connectViewer()
+  runtime.stop()
+  expect(camera.captures[0].close).toHaveBeenCalled()
+  expect([connection.isClosed, jest.getTimerCount()]).toEqual([true, 0])
+})

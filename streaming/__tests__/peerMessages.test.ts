@@ -1,0 +1,61 @@
+import * as fc from "fast-check"
+import { MAX_PEER_MESSAGE_LENGTH, parsePeerMessage } from "../peerMessages"
+
+const SEED = 20260314
+
+test.each([
+  { type: "watch", sessionId: "session-1", isDataSaverActive: true },
+  { type: "watch", sessionId: null, isDataSaverActive: false },
+  { type: "picture_request" },
+  { type: "picture", jpegBase64: "anBlZw==" },
+])("accepts %j", (message) => {
+  expect(parsePeerMessage(JSON.stringify(message))).toEqual(message)
+})
+
+test.each([
+  ["invalid JSON", "{"],
+  ["null", "null"],
+  ["an unknown type", '{"type":"unknown"}'],
+  ["a missing field", '{"type":"watch","isDataSaverActive":true}'],
+  ["a field that is not base64", '{"type":"picture","jpegBase64":"a b"}'],
+  [
+    "a field of another type",
+    '{"type":"watch","sessionId":1,"isDataSaverActive":"true"}',
+  ],
+  ["binary data", new ArrayBuffer(8)],
+])("rejects %s", (_, data) => {
+  expect(parsePeerMessage(data)).toBeNull()
+})
+
+test("rejects an oversized message", () => {
+  const jpegBase64 = "A".repeat(MAX_PEER_MESSAGE_LENGTH)
+  const data = JSON.stringify({ type: "picture", jpegBase64 })
+  expect(parsePeerMessage(data)).toBeNull()
+})
+
+test("returns null for arbitrary text and JSON", () => {
+  fc.assert(
+    fc.property(fc.oneof(fc.string(), fc.json()), (data) => {
+      expect(parsePeerMessage(data)).toBeNull()
+    }),
+    { seed: SEED, numRuns: 300 },
+  )
+})
+
+test("accepts a watch message exactly when its fields have the declared types", () => {
+  const value = fc.oneof(fc.string(), fc.boolean(), fc.jsonValue())
+  const fields = fc.record(
+    { sessionId: value, isDataSaverActive: value },
+    { requiredKeys: [] },
+  )
+  fc.assert(
+    fc.property(fields, (message) => {
+      const isValid =
+        (message.sessionId === null || typeof message.sessionId === "string") &&
+        typeof message.isDataSaverActive === "boolean"
+      const data = JSON.stringify({ type: "watch", ...message })
+      expect(parsePeerMessage(data) !== null).toBe(isValid)
+    }),
+    { seed: SEED, numRuns: 300 },
+  )
+})
