@@ -78,6 +78,13 @@ export class SocketClient implements Signalling {
     if (this.statusStore.getState() !== "replaced") this.reconnectNow()
   }
 
+  /** Drops the socket without a new attempt. Retries continue, in case the report is wrong. */
+  handleNetworkLoss(): void {
+    if (!this.isStarted || this.statusStore.getState() === "replaced") return
+    this.discardSocket("unreachable")
+    this.setTimer(() => this.connect(), PROBE_INTERVAL_MS)
+  }
+
   /** Pings an open socket, and otherwise connects without waiting for the backoff. */
   verifyConnection(): void {
     if (this.isOpen) this.sendPing()

@@ -31,8 +31,9 @@ export function runSocket(
   onNetworkChange?: () => void,
 ): () => void {
   socket.start()
-  const unsubscribeFromNetwork = subscribeToNetworkChange(() => {
-    socket.handleNetworkChange()
+  const unsubscribeFromNetwork = subscribeToNetworkChange((isOnline) => {
+    if (isOnline) socket.handleNetworkChange()
+    else socket.handleNetworkLoss()
     onNetworkChange?.()
   })
   const appStateSubscription = AppState.addEventListener("change", (state) => {

@@ -7,12 +7,14 @@ function getNetworkKey({ type, isConnected, details }: NetInfoState): string {
 }
 
 /** Calls `listener` when the device's network changes, and returns the unsubscribe function. */
-export function subscribeToNetworkChange(listener: () => void): () => void {
+export function subscribeToNetworkChange(
+  listener: (isOnline: boolean) => void,
+): () => void {
   let previousKey: string | undefined
   return NetInfo.addEventListener((state) => {
     const key = getNetworkKey(state)
     const hasChanged = previousKey !== undefined && key !== previousKey
     previousKey = key
-    if (hasChanged) listener()
+    if (hasChanged) listener(state.isConnected !== false)
   })
 }

@@ -2,12 +2,16 @@ import type { OfferMessage } from "@/api/schema"
 import type { PeerMessage, WatchRequest } from "../peerMessages"
 import { PeerTransport } from "../PeerTransport"
 import type { StreamingDependencies } from "../signalling"
+import { addStartBitrate } from "./startBitrate"
 
 const FULL_QUALITY_ENCODING = {
   maxBitrate: 2_000_000,
   maxFramerate: 30,
   scaleResolutionDownBy: 1,
 }
+/** A small first key frame is encoded and sent sooner, and the link is probed meanwhile. */
+const STARTUP_ENCODING = { ...FULL_QUALITY_ENCODING, scaleResolutionDownBy: 2 }
+export const STARTUP_DURATION_MS = 800
 const DATA_SAVER_ENCODING = {
   maxBitrate: 250_000,
   maxFramerate: 15,
@@ -34,6 +38,8 @@ export class StationConnection {
   watchRequest: WatchRequest
   tracks: LocalTracks | null = null
   hasConnected = false
+  private isStarting = true
+  private startupTimer: ReturnType<typeof setTimeout> | undefined
 
   constructor(
     private readonly dependencies: StreamingDependencies,
@@ -51,7 +57,7 @@ export class StationConnection {
         const isQualityChanged =
           message.isDataSaverActive !== this.watchRequest.isDataSaverActive
         this.watchRequest = message
-        if (isQualityChanged) this.updateSenders()
+        if (isQualityChanged) this.updateEncoding()
         options.onStateChange()
       },
       onStateChange: () => {
@@ -64,7 +70,10 @@ export class StationConnection {
   answerOffer(sdp: string): void {
     const { peerConnection } = this.transport
     this.transport.enqueueOperation(async () => {
-      await peerConnection.setRemoteDescription({ type: "offer", sdp })
+      await peerConnection.setRemoteDescription({
+        type: "offer",
+        sdp: addStartBitrate(sdp),
+      })
       for (const transceiver of peerConnection.getTransceivers()) {
         transceiver.direction = "sendonly"
       }
@@ -78,7 +87,7 @@ export class StationConnection {
       })
       await peerConnection.setLocalDescription(answer)
     })
-    this.updateSenders()
+    this.updateEncoding()
   }
 
   /** Null stops the media. */
@@ -86,23 +95,39 @@ export class StationConnection {
     if (tracks === this.tracks) return
     this.tracks = tracks
     this.updateSenders()
+    if (tracks && this.startupTimer === undefined) {
+      this.startupTimer = setTimeout(() => {
+        this.isStarting = false
+        this.updateEncoding()
+      }, STARTUP_DURATION_MS)
+    }
   }
 
   private updateSenders(): void {
     this.transport.enqueueOperation(async () => {
-      const [video, audio] = this.transport.peerConnection.getTransceivers()
-      if (!video || !audio) throw new Error("The offer lacks video or audio")
-      await this.configureVideoSender(video.sender)
+      const { video, audio } = this.getTransceivers()
       await video.sender.replaceTrack(this.tracks?.videoTrack ?? null)
       await audio.sender.replaceTrack(this.tracks?.audioTrack ?? null)
     })
   }
 
+  private updateEncoding(): void {
+    this.transport.enqueueOperation(() =>
+      this.configureVideoSender(this.getTransceivers().video.sender),
+    )
+  }
+
+  private getTransceivers(): Record<"video" | "audio", RTCRtpTransceiver> {
+    const [video, audio] = this.transport.peerConnection.getTransceivers()
+    if (!video || !audio) throw new Error("The offer lacks video or audio")
+    return { video, audio }
+  }
+
   private async configureVideoSender(sender: RTCRtpSender): Promise<void> {
     const parameters = sender.getParameters()
     const limits =
-      this.watchRequest.isDataSaverActive ?
-        DATA_SAVER_ENCODING
+      this.watchRequest.isDataSaverActive ? DATA_SAVER_ENCODING
+      : this.isStarting ? STARTUP_ENCODING
       : FULL_QUALITY_ENCODING
     for (const encoding of parameters.encodings) Object.assign(encoding, limits)
     // On a poor link the resolution drops, so that frames keep arriving.

@@ -101,7 +101,10 @@ export class ViewerConnection {
     const hasNewFrame =
       frameCount !== null &&
       this.frameCounter.recordSample(frameCount, requestedAtMs, Date.now())
-    if (hasNewFrame) this.lastFrameAtMs = Date.now()
+    if (hasNewFrame) {
+      this.lastFrameAtMs = Date.now()
+      this.offerAudioIfRequired()
+    }
     return hasNewFrame
   }
 
@@ -109,8 +112,10 @@ export class ViewerConnection {
     this.transport.send({ type: "watch", ...this.watchRequest })
   }
 
+  /** Waits for the first frame, which renegotiating and opening the audio device would delay. */
   private offerAudioIfRequired(): void {
-    const isRequired = this.watchRequest.sessionId !== null
+    const isRequired =
+      this.watchRequest.sessionId !== null && this.lastFrameAtMs !== null
     if (isRequired && !this.isAudioOffered && !this.isAwaitingAnswer) {
       this.sendOffer()
     }
