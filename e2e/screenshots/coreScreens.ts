@@ -22,11 +22,12 @@ import type { Tour } from "./tour"
 export async function visitSignedOutScreens(
   { t, capture }: Tour,
   page: Page,
+  email: string,
 ): Promise<void> {
   await expect(getHeading(page, t("signIn.title"))).toBeVisible()
   await capture(page, "sign-in")
 
-  await requestSignInCode(page, "alex@example.com", t)
+  await requestSignInCode(page, email, t)
   await expect(getField(page, t("verify.codeLabel"))).toBeVisible()
   await capture(page, "sign-in-code")
   await getButton(page, t("common.back")).click()

@@ -5,7 +5,7 @@ import { expect, test } from "./test"
 test("sign-in", async ({ tour, page, email }) => {
   const { t, capture } = tour
   await page.goto("/")
-  await visitSignedOutScreens(tour, page)
+  await visitSignedOutScreens(tour, page, email)
 
   await requestSignInCode(page, "sam@example", t)
   await expect(page.getByRole("alert")).toBeVisible()

@@ -1,8 +1,12 @@
-import type { Page } from "@playwright/test"
+import type { Page, ViewportSize } from "@playwright/test"
 import path from "node:path"
 import { isLocale } from "../../utils/i18n/locales"
 import { emulateBattery } from "../support/browserState"
-import { PHONE_VIEWPORT } from "../support/chromium"
+import {
+  createLaunchOptions,
+  LANDSCAPE_VIEWPORT,
+  PHONE_VIEWPORT,
+} from "../support/chromium"
 import { pairStation, signIn, STATION_NAME } from "../support/flows"
 import { REPOSITORY_ROOT } from "../support/paths"
 import { test as base } from "../support/test"
@@ -10,6 +14,19 @@ import { createTranslator } from "../support/translator"
 import { waitForStableLayout, type Tour } from "./tour"
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, "screenshots")
+
+interface Variant {
+  name: string
+  colorScheme: "light" | "dark"
+  viewport: ViewportSize
+}
+
+/** The only variant captured of a page whose viewport is already wider than tall. */
+const LANDSCAPE_VARIANT: Variant = {
+  name: "landscape",
+  colorScheme: "light",
+  viewport: LANDSCAPE_VIEWPORT,
+}
 
 const VARIANTS = [
   { name: "phone-light", colorScheme: "light", viewport: PHONE_VIEWPORT },
@@ -28,7 +45,7 @@ const VARIANTS = [
 
 async function applyVariant(
   page: Page,
-  { colorScheme, viewport }: (typeof VARIANTS)[number],
+  { colorScheme, viewport }: Variant,
 ): Promise<void> {
   await page.emulateMedia({ colorScheme })
   await page.setViewportSize(viewport)
@@ -37,6 +54,8 @@ async function applyVariant(
 
 /** `tour.capture` writes screenshots/<locale>/<variant>/<name>.png for every variant. */
 export const test = base.extend<{ tour: Tour }>({
+  launchOptions: ({}, provide) => provide(createLaunchOptions()),
+
   email: "sam@example.com",
 
   tour: async ({ locale }, provide) => {
@@ -45,7 +64,8 @@ export const test = base.extend<{ tour: Tour }>({
     await provide({
       t: createTranslator(locale),
       async capture(page, name) {
-        for (const variant of VARIANTS) {
+        const { width, height } = page.viewportSize() ?? PHONE_VIEWPORT
+        for (const variant of width > height ? [LANDSCAPE_VARIANT] : VARIANTS) {
           await applyVariant(page, variant)
           await page.screenshot({
             path: path.join(

@@ -4,6 +4,7 @@ import path from "node:path"
 import { prepareFakeAudio, prepareFakeVideo } from "./fakeMedia"
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 }
+export const LANDSCAPE_VIEWPORT = { width: 844, height: 390 }
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser"]
 const LOOPBACK_ARGS = ["--allow-loopback-in-peer-connection"]

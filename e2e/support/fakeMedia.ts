@@ -5,13 +5,22 @@ import path from "node:path"
 import { REPOSITORY_ROOT } from "./paths"
 
 const FIXTURE_DIRECTORY = path.join(REPOSITORY_ROOT, "e2e/fixtures")
+const FOOTAGE_FIXTURE = "dog_hallway_loop.mp4"
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, "build/fake-media")
 
 /** Returns the path of 1280x720, 30 fps footage that Chromium loops as its camera. */
-export function prepareFakeVideo(fixture = "dog_hallway_loop.mp4"): string {
+export function prepareFakeVideo(fixture = FOOTAGE_FIXTURE): string {
   return convertFixture(fixture, "y4m", [
     "-vf",
     "scale=1280:720,fps=30,format=yuv420p",
+  ])
+}
+
+/** Returns the path of the footage at 640x360 and 15 fps, which has an eighth of the pixel rate. */
+export function prepareSmallFakeVideo(): string {
+  return convertFixture(FOOTAGE_FIXTURE, "y4m", [
+    "-vf",
+    "scale=640:360,fps=15,format=yuv420p",
   ])
 }
 

@@ -7,6 +7,7 @@ import {
 import { randomBytes } from "node:crypto"
 import { createLaunchOptions, type ChromiumOptions } from "./chromium"
 import { openDevicePage } from "./devicePage"
+import { prepareSmallFakeVideo } from "./fakeMedia"
 import { pairStation, signIn } from "./flows"
 import { installPeerProbe } from "./peerProbe"
 import { TestServer } from "./testServer"
@@ -30,6 +31,10 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
   serverEnvironment: [{}, { option: true }],
+
+  // Two workers that each encode full-size footage would saturate a two-core machine.
+  launchOptions: ({}, provide) =>
+    provide(createLaunchOptions({ videoPath: prepareSmallFakeVideo() })),
 
   server: async ({ serverEnvironment }, provide, testInfo) => {
     const server = await TestServer.start({ environment: serverEnvironment })
