@@ -178,12 +178,24 @@ export class SocketClient implements Signalling {
 
   private discardSocket(status: SocketStatus): void {
     clearTimeout(this.timer)
-    if (this.socket) {
-      this.socket.onmessage = this.socket.onclose = null
-      this.socket.close()
+    const socket = this.socket
+    if (socket) {
+      socket.onmessage = socket.onclose = null
+      socket.onopen = () => this.handleDiscardedSocketOpen(socket)
+      socket.close()
       this.socket = null
     }
     this.statusStore.setState(status, true)
+  }
+
+  /**
+   * React Native on Android ignores close() during the handshake. The server then
+   * replaces the current socket with the discarded one.
+   */
+  private handleDiscardedSocketOpen(socket: WebSocket): void {
+    socket.close()
+    const status = this.statusStore.getState()
+    if (status === "open" || status === "replaced") this.reconnectNow()
   }
 
   private setTimer(callback: () => void, delayMs: number): void {

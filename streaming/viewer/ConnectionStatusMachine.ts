@@ -57,9 +57,9 @@ export class ConnectionStatusMachine {
   getStatus(): ConnectionStatus {
     const nowMs = this.getNowMs()
     if (this.hasEnded) return "ended"
-    if (!this.isInterrupted && isFrameRecent(this.lastFrameAtMs, nowMs)) {
-      return "connected"
-    }
+    // Latched, so that a clock that was set back cannot make an old frame recent again.
+    this.isInterrupted ||= !isFrameRecent(this.lastFrameAtMs, nowMs)
+    if (!this.isInterrupted) return "connected"
     if (
       this.isStationOffline ||
       nowMs - this.lastSuccessAtMs >= OFFLINE_TIMEOUT_MS

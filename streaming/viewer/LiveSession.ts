@@ -138,6 +138,10 @@ export class LiveSession {
       if (message.reason === "expired") this.end()
       else this.start()
     } else if (message.type === "error") {
+      // A server failure on a repeated session_start leaves the Session valid.
+      const hasStarted =
+        (this.startedAtMs ?? this.machine.lastFrameAtMs) !== null
+      if (message.code === "internal_error" && hasStarted) return
       this.refusalCode = message.code
       this.end()
     }
