@@ -13,6 +13,27 @@ const MEDIA_PERMISSION_ARGS = {
   denied: ["--use-fake-ui-for-media-stream=deny"],
   prompt: [],
 }
+const DISABLED_FEATURES = [
+  // Each context would load the address bar's popups, at over 1 s of CPU time.
+  "WebUIOmniboxAimPopup",
+  "WebUIOmniboxFullPopup",
+  "WebUIOmniboxPopup",
+  // Playwright's own list, which a second --disable-features replaces.
+  "AimEnabled",
+  "AvoidCorsURLLoaderRestartOnRedirect",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsFirstBalancedModeAutoEnable",
+  "HttpsUpgrades",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+  "SuppressFullscreenFromUnfocusedView",
+  "ThirdPartyStoragePartitioning",
+]
 
 export interface ChromiumOptions {
   /** With "prompt", a page has no camera or microphone until its context grants them. */
@@ -53,6 +74,7 @@ export function createLaunchOptions({
       "--disable-background-networking",
       "--disable-component-update",
       "--disable-domain-reliability",
+      `--disable-features=${DISABLED_FEATURES.join(",")}`,
       "--no-pings",
       "--no-proxy-server",
       "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1, EXCLUDE 203.0.113.*",
