@@ -1,5 +1,10 @@
 import type { Page } from "@playwright/test"
-import { LOCALE_NAMES, LOCALES, type Locale } from "../utils/i18n/locales"
+import {
+  isLocale,
+  LOCALE_NAMES,
+  LOCALES,
+  type Locale,
+} from "../utils/i18n/locales"
 import {
   visitEmptyHome,
   visitSettings,
@@ -9,10 +14,18 @@ import {
 import { waitForStableLayout, type Tour } from "./screenshots/tour"
 import { emulateBattery } from "./support/browserState"
 import { openDevicePage } from "./support/devicePage"
-import { getOption, pairStation, signIn } from "./support/flows"
+import {
+  exitStationMode,
+  getButton,
+  getOption,
+  getRowButton,
+  openTab,
+  pairStation,
+  signIn,
+} from "./support/flows"
 import { expect, sharedServerTest } from "./support/test"
 import { findTextFaults } from "./support/textFaults"
-import { createTranslator } from "./support/translator"
+import { createTranslator, type Translate } from "./support/translator"
 
 const NARROW_VIEWPORT = { width: 360, height: 740 }
 const ACTION_TIMEOUT_MS = 20_000
@@ -44,6 +57,7 @@ const test = sharedServerTest.extend<object, { devices: Devices }>({
       }
       // "Battery unknown" is the widest label that shares a row with a badge or a title.
       await emulateBattery(devices.stationPage, null)
+      await devices.signedOutPage.goto("/")
       await signIn(devices.emptyHomePage, workerServer, "robin@example.com")
       await signIn(devices.viewerPage, workerServer, "sam@example.com")
       await pairStation(devices.viewerPage, devices.stationPage, workerServer)
@@ -56,12 +70,44 @@ const test = sharedServerTest.extend<object, { devices: Devices }>({
   ],
 })
 
-/** Selects `locale` in the picker and returns to the device's start screen. */
+// The language changes through the app's own screens, which is faster than loading the page again.
+
+async function createPageTranslator(page: Page): Promise<Translate> {
+  const locale = await page.locator("html").getAttribute("lang")
+  if (!isLocale(locale))
+    throw new Error(`The page has an unknown locale: lang=${locale}`)
+  return createTranslator(locale)
+}
+
 async function selectLocale(page: Page, locale: Locale): Promise<void> {
-  await page.goto("/language")
   await getOption(page, LOCALE_NAMES[locale]).click()
   await expect(page.locator("html")).toHaveAttribute("lang", locale)
-  await page.goto("/")
+  await getButton(page, createTranslator(locale)("common.back")).click()
+}
+
+async function switchLocaleOnSignIn(page: Page, locale: Locale): Promise<void> {
+  const t = await createPageTranslator(page)
+  await getButton(page, t("language.title")).click()
+  await selectLocale(page, locale)
+}
+
+async function switchLocaleOnHome(page: Page, locale: Locale): Promise<void> {
+  const t = await createPageTranslator(page)
+  await openTab(page, t("settings.title"))
+  await getRowButton(page, t("language.title")).click()
+  await selectLocale(page, locale)
+  await openTab(page, createTranslator(locale)("home.title"))
+}
+
+async function switchLocaleOnStation(
+  page: Page,
+  locale: Locale,
+): Promise<void> {
+  await exitStationMode(page, await createPageTranslator(page))
+  await switchLocaleOnSignIn(page, locale)
+  const t = createTranslator(locale)
+  await getButton(page, t("stationPair.title")).click()
+  await getButton(page, t("stationPair.resume")).click()
 }
 
 test.describe.configure({ mode: "parallel" })
@@ -81,16 +127,20 @@ for (const locale of LOCALES) {
         }
       },
     }
-    await Promise.all(
-      Object.values(devices).map((page) => selectLocale(page, locale)),
-    )
+    const { signedOutPage, emptyHomePage, viewerPage, stationPage } = devices
 
     await Promise.all([
-      visitSignedOutScreens(tour, devices.signedOutPage, email),
-      visitEmptyHome(tour, devices.emptyHomePage).then(() =>
-        visitSettings(tour, devices.emptyHomePage),
+      switchLocaleOnSignIn(signedOutPage, locale),
+      switchLocaleOnHome(emptyHomePage, locale),
+      switchLocaleOnHome(viewerPage, locale),
+      switchLocaleOnStation(stationPage, locale),
+    ])
+    await Promise.all([
+      visitSignedOutScreens(tour, signedOutPage, email),
+      visitEmptyHome(tour, emptyHomePage).then(() =>
+        visitSettings(tour, emptyHomePage),
       ),
-      visitStationScreens(tour, devices.viewerPage, devices.stationPage),
+      visitStationScreens(tour, viewerPage, stationPage),
     ])
 
     expect(faults).toEqual([])
