@@ -11,6 +11,7 @@ import {
 import { Dimensions, Linking, Platform } from "react-native"
 import { FakeServer } from "./fakes/FakeServer"
 import { OWNER_TOKEN } from "./fakes/routes"
+import { presentedSheets } from "./mocks/trueSheet"
 import { resetState } from "./resetState"
 
 /** Long enough for a few round trips to the FakeServer. */
@@ -25,6 +26,7 @@ export let server: FakeServer
 
 beforeEach(() => {
   resetState()
+  presentedSheets.clear()
   setWindowSize(390, 844)
   server = FakeServer.install()
 })

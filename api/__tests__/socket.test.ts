@@ -31,6 +31,19 @@ test("opens a new socket on a network change", () => {
   expect(FakeWebSocket.instances).toHaveLength(2)
 })
 
+test("is unreachable at once when the network is lost", () => {
+  FakeWebSocket.getLatest().accept()
+  changeNetwork({ type: "none", isConnected: false, details: null })
+  expect(client.statusStore.getState()).toBe("unreachable")
+})
+
+test("reconnects although the network is reported lost", () => {
+  changeNetwork({ type: "none", isConnected: false, details: null })
+  jest.advanceTimersByTime(2000)
+  FakeWebSocket.getLatest().accept()
+  expect(client.statusStore.getState()).toBe("open")
+})
+
 test("pings on a return to the foreground", () => {
   const socket = FakeWebSocket.getLatest()
   socket.accept()
@@ -63,4 +76,16 @@ describe("when an abandoned attempt completes its handshake", () => {
     FakeWebSocket.getLatest().accept()
     expect(client.statusStore.getState()).toBe("open")
   })
+})
+
+test("reconnects when an abandoned attempt opens before the current socket's first message and replaces it", () => {
+  const abandonedSocket = FakeWebSocket.getLatest()
+  changeNetwork(CELLULAR)
+  const currentSocket = FakeWebSocket.getLatest()
+  abandonedSocket.accept()
+  currentSocket.accept()
+  currentSocket.closeFromServer(4409)
+  jest.advanceTimersByTime(1000)
+  FakeWebSocket.getLatest().accept()
+  expect(client.statusStore.getState()).toBe("open")
 })

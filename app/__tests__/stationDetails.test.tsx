@@ -11,6 +11,7 @@ import {
   server,
 } from "@/test/app"
 import { createStation } from "@/test/fixtures"
+import { presentedSheets } from "@/test/mocks/trueSheet"
 import { screen } from "@testing-library/react-native"
 
 async function renameStation(name) {
@@ -72,6 +73,11 @@ describe("removing the Station", () => {
     await pressSheetButton("Remove Station")
     await pressButton("Go to Home")
     expect(getHeading("Add your first Station")).toBeOnTheScreen()
+  })
+
+  test("dismisses the native sheet", async () => {
+    await pressSheetButton("Remove Station")
+    expect(presentedSheets.size).toBe(0)
   })
 
   test("shows a failure in the sheet", async () => {
