@@ -41,17 +41,17 @@ export function LiveHeader({
         label={t("common.close")}
         onPress={onClose}
       />
-      <View style={styles.labels}>
-        <Text role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
-          {station.name}
-        </Text>
-        <Footnote icon="lock" text={subtitle} />
-      </View>
-      {station.lastHeartbeat !== null && (
-        <View style={styles.battery}>
-          <BatteryChip battery={station} tone="neutral" />
+      <View style={styles.summary}>
+        <View style={styles.labels}>
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
+            {station.name}
+          </Text>
+          <Footnote icon="lock" text={subtitle} />
         </View>
-      )}
+        {station.lastHeartbeat !== null && (
+          <BatteryChip battery={station} tone="neutral" />
+        )}
+      </View>
       <IconButton
         icon="ellipsis"
         label={t("station.details")}
@@ -69,6 +69,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  labels: { flex: 1, paddingStart: SPACING.xs },
-  battery: { maxWidth: "32%" },
+  // A battery chip that does not fit wraps below the labels instead of squeezing them.
+  summary: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACING.xs,
+    paddingStart: SPACING.xs,
+  },
+  labels: { flexShrink: 1 },
 })

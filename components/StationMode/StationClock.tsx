@@ -7,6 +7,9 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 
+/** Hours and minutes, in any digit set, without a day period such as "PM". */
+const DIGITS_PATTERN = /(\p{Nd}+[:.]\p{Nd}+)/u
+
 interface StationClockProps {
   stationName: string
   watcherNames: string[]
@@ -20,17 +23,21 @@ export function StationClock({
   const { t } = useTranslation()
   const { formatTime } = useFormatters()
   const nowMs = useNow(1000)
+  const [prefix, digits, suffix] = formatTime(nowMs).split(DIGITS_PATTERN)
   const count = watcherNames.length
   return (
     <View style={styles.clock}>
       <Text
-        variant="display"
+        variant="heading"
         maxFontSizeMultiplier={1}
         isCentered
-        isTabular
         style={styles.time}
       >
-        {formatTime(nowMs)}
+        {prefix}
+        <Text variant="display" maxFontSizeMultiplier={1} isTabular>
+          {digits}
+        </Text>
+        {suffix}
       </Text>
       <Text role="heading" variant="heading" isCentered>
         {stationName}
@@ -66,6 +73,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: SPACING.xs,
   },
-  time: { opacity: 0.85 },
+  time: { lineHeight: 84, opacity: 0.85 },
   watchers: { alignItems: "center", gap: SPACING.xs, marginTop: SPACING.sm },
 })

@@ -57,7 +57,8 @@ export function Sheet({
       initialDetentIndex={0}
       grabber={false}
       cornerRadius={RADIUS.card}
-      backgroundColor={theme.background}
+      // The dark background would not stand out from the dimmed screen behind it.
+      backgroundColor={theme.isDark ? theme.surface : theme.background}
       maxContentWidth={CONTENT_WIDTH.narrow}
       accessibilityOptions={{ paneTitle: title }}
       onDidDismiss={() => {

@@ -43,7 +43,8 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  // Without minWidth, a browser lets a long word, such as an email address, overflow its row.
+  text: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: "center" },
   tabular: { fontVariant: ["tabular-nums"] },
 })
