@@ -24,6 +24,14 @@ test("Station mode", async ({ tour: { t, capture }, stationPage }) => {
   await capture(stationPage, "station-mode-unplugged")
 
   await stationPage.context().setOffline(false)
+  await expect(getBadge(stationPage)).toContainText(t("status.connected"))
+  const secondTab = await stationPage.context().newPage()
+  await secondTab.goto("/")
+  await expect(getButton(stationPage, t("connection.useHere"))).toBeVisible()
+  await secondTab.close()
+  await capture(stationPage, "station-mode-other-tab")
+
+  await getButton(stationPage, t("connection.useHere")).click()
   await exitStationMode(stationPage, t)
   await getButton(stationPage, t("stationPair.title")).click()
   await expect(getButton(stationPage, t("stationPair.resume"))).toBeVisible()
@@ -37,6 +45,11 @@ test("camera denied", async ({
   server,
 }) => {
   const stationPage = await launchDevice({ mediaPermission: "denied" })
+  await stationPage.goto("/pair")
+  await getButton(stationPage, t("scanner.start")).click()
+  await expect(stationPage.getByText(t("scanner.failed"))).toBeVisible()
+  await capture(stationPage, "use-as-station-camera-denied")
+
   const code = await showPairingCode(viewerPage, t)
   await setUpStation(stationPage, server, code, STATION_NAME, t)
   await expect(
