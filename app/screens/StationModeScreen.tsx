@@ -1,6 +1,6 @@
 import { StationDashboard } from "@/components/StationMode/StationDashboard"
 import { DarkTheme } from "@/components/Ui/DarkTheme"
-import { usePairedStation } from "@/stores/pairing"
+import { pairingActions, usePairedStation } from "@/stores/pairing"
 import { useToken } from "@/stores/tokens"
 import { StatusBar } from "expo-status-bar"
 import { useEffect, type ReactElement } from "react"
@@ -23,6 +23,12 @@ export function StationModeScreen(): ReactElement {
     return () => subscription.remove()
   }, [])
 
+  // Not done on unmount: Android also unmounts the app when it destroys the activity.
+  function exitStationMode(): void {
+    pairingActions.setStationModeActive(false)
+    resetToStart()
+  }
+
   if (token === null || station === null) return <RedirectToStart />
   return (
     <DarkTheme>
@@ -31,7 +37,7 @@ export function StationModeScreen(): ReactElement {
         key={token}
         token={token}
         station={station}
-        onExit={resetToStart}
+        onExit={exitStationMode}
       />
     </DarkTheme>
   )

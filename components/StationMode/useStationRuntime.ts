@@ -43,11 +43,10 @@ export function useStationRuntime(
     runtime.start()
     const stopSocket = runSocket(socket)
     return () => {
-      // Unmounting is a deliberate exit; a reload or a crash does not run this.
+      // A reload or a crash does not run this, so the Station then reads Reconnecting.
       socket.send({ type: "station_stop" })
       stopSocket()
       runtime.stop()
-      pairingActions.setStationModeActive(false)
     }
   }, [socket, runtime])
 
