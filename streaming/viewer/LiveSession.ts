@@ -9,7 +9,7 @@ import {
 } from "./ConnectionStatusMachine"
 import type { StationLink } from "./StationLink"
 
-const SAMPLE_INTERVAL_MS = 250
+const SAMPLE_INTERVAL_MS = 100
 const FIRST_FRAME_SAMPLE_INTERVAL_MS = 25
 
 export interface LiveState {
