@@ -2,11 +2,12 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query"
 import { sendRequest } from "./client"
-import type { Account, AccountUpdate } from "./schema"
+import type { Account, AccountUpdate, TalkbackAllowance } from "./schema"
 
 export const ACCOUNT_KEY = ["account"]
 
@@ -15,6 +16,13 @@ export function useAccount(): UseQueryResult<Account> {
     queryKey: ACCOUNT_KEY,
     queryFn: () => sendRequest<Account>("owner", { url: "/account" }),
   })
+}
+
+export function cacheTalkback(queryClient: QueryClient, update: Partial<TalkbackAllowance>): void {
+  queryClient.setQueryData<Account>(
+    ACCOUNT_KEY,
+    (account) => account && { ...account, talkback: { ...account.talkback, ...update } },
+  )
 }
 
 export function useUpdateAccount(): UseMutationResult<

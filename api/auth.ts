@@ -1,6 +1,6 @@
 import { signInActions } from "@/stores/signIn"
 import { getToken, tokenActions } from "@/stores/tokens"
-import { describeDevice } from "@/utils/device"
+import { describeDevice, getTimeZone } from "@/utils/device"
 import { getActiveLocale } from "@/utils/i18n/i18n"
 import { useMutation, type UseMutationResult } from "@tanstack/react-query"
 import { sendRequest } from "./client"
@@ -44,6 +44,7 @@ export function useVerifyCode(): UseMutationResult<
           ...credentials,
           ...describeDevice(),
           locale: getActiveLocale(),
+          timeZone: getTimeZone(),
         } satisfies VerifyRequest,
       }),
     onSuccess: ({ token }) => {

@@ -1,3 +1,5 @@
+import { StorageFullError } from "@/services/fileStoreTypes"
+import { ClipLimitError, MAX_CLIP_COUNT } from "@/stores/comfortClips"
 import { useTranslation } from "react-i18next"
 import { convertToApiError, type ApiErrorCode } from "./errors"
 
@@ -12,10 +14,12 @@ const MESSAGE_KEYS = {
   not_found: "errors.notFound",
 } as const satisfies Partial<Record<ApiErrorCode, string>>
 
-/** Returns a function that translates a failed request into the owner's words. */
+/** Returns a function that translates a failed request or file operation into the owner's words. */
 export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation()
   return (error) => {
+    if (error instanceof StorageFullError) return t("errors.storageFull")
+    if (error instanceof ClipLimitError) return t("clips.limit", { count: MAX_CLIP_COUNT })
     const { code, retryAfterSec } = convertToApiError(error)
     if (code === "rate_limited") {
       const count = Math.max(1, Math.ceil((retryAfterSec ?? 0) / 60))

@@ -8,7 +8,7 @@ export function AudioOutput({
 }: AudioOutputProps): ReactElement {
   const audioRef = useRef<HTMLAudioElement>(null)
   const handlePlayError = useEffectEvent((error: DOMException) => {
-    if (error.name === "NotAllowedError") onPlaybackBlocked()
+    if (error.name === "NotAllowedError") onPlaybackBlocked?.()
   })
 
   useEffect(() => {

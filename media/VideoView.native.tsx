@@ -6,12 +6,15 @@ import type { VideoViewProps } from "./viewTypes"
 export function VideoView({
   stream,
   fit,
+  isSelfView = false,
   onSizeChange,
 }: VideoViewProps): ReactElement {
   return (
     <RTCView
       streamURL={(stream as unknown as NativeStream).toURL()}
       objectFit={fit}
+      mirror={isSelfView}
+      zOrder={isSelfView ? 1 : 0}
       onDimensionsChange={({ nativeEvent: { width, height } }) =>
         onSizeChange?.({ width, height })
       }

@@ -5,6 +5,7 @@ import type { VideoViewProps } from "./viewTypes"
 export function VideoView({
   stream,
   fit,
+  isSelfView,
   onSizeChange,
 }: VideoViewProps): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null)
@@ -38,6 +39,7 @@ export function VideoView({
         width: "100%",
         height: "100%",
         objectFit: fit,
+        transform: isSelfView ? "scaleX(-1)" : undefined,
         pointerEvents: "none",
       }}
     />

@@ -1,21 +1,9 @@
-import {
-  captureJpegFile,
-  captureLumaFrame,
-  isFrameTimeoutError,
-  type TrackReference,
-} from "@/modules/media-capture"
-import { createId } from "@/utils/ids"
+import { captureLumaFrame, isFrameTimeoutError } from "@/modules/media-capture"
 import { Camera as ExpoCamera } from "expo-camera"
-import { File, Paths } from "expo-file-system"
-import { mediaDevices } from "react-native-webrtc"
-import {
-  CameraError,
-  JPEG_QUALITY,
-  VIDEO_CONSTRAINTS,
-  type Camera,
-} from "./cameraTypes"
+import { CaptureError, VIDEO_CONSTRAINTS, type Camera } from "./captureTypes"
+import { getTrackReference } from "./trackReference"
+import { closeStream, openStream } from "./userMedia"
 
-const LOCAL_PEER_CONNECTION_ID = -1
 const FRAME_CHECK_DIMENSION = 16
 
 /** Android's names for the constraints; noise suppression attenuates a pet's sounds. */
@@ -26,9 +14,9 @@ const AUDIO_CONSTRAINTS = {
   googHighpassFilter: false,
 }
 
-async function checkFrames(track: TrackReference): Promise<boolean> {
+async function checkFrames(track: MediaStreamTrack): Promise<boolean> {
   try {
-    await captureLumaFrame(track, FRAME_CHECK_DIMENSION)
+    await captureLumaFrame(getTrackReference(track), FRAME_CHECK_DIMENSION)
     return true
   } catch (error) {
     // Any other error is a fault of the capture call, not of the camera.
@@ -36,51 +24,24 @@ async function checkFrames(track: TrackReference): Promise<boolean> {
   }
 }
 
-async function captureJpeg(
-  track: TrackReference,
-  maxDimension: number,
-): Promise<string> {
-  const file = new File(Paths.cache, `${createId()}.jpg`)
-  try {
-    await captureJpegFile(track, file.uri, maxDimension, JPEG_QUALITY)
-    return await file.base64()
-  } finally {
-    if (file.exists) file.delete()
-  }
-}
-
 export const camera: Camera = {
   async open(facing) {
-    // getUserMedia resolves with the permitted tracks, and rejects only if both are denied.
-    const stream = await mediaDevices
-      .getUserMedia({
-        video: VIDEO_CONSTRAINTS[facing],
-        audio: AUDIO_CONSTRAINTS as object,
-      })
-      .catch(() => null)
-    const videoTrack = stream?.getVideoTracks()[0]
-    if (!stream || !videoTrack) {
-      stream?.release()
+    const stream = await openStream({
+      video: VIDEO_CONSTRAINTS[facing],
+      audio: AUDIO_CONSTRAINTS as MediaTrackConstraints,
+    })
+    const [videoTrack] = stream.getVideoTracks()
+    if (!videoTrack) {
+      closeStream(stream)
       const isPermitted = await camera.checkPermission()
-      throw new CameraError(isPermitted ? "unavailable" : "denied")
+      throw new CaptureError(isPermitted ? "unavailable" : "denied")
     }
-
-    const track = {
-      peerConnectionId: LOCAL_PEER_CONNECTION_ID,
-      trackId: videoTrack.id,
-    }
-    // react-native-webrtc implements the subset of the DOM types that the app uses.
-    const domStream = stream as unknown as MediaStream
     return {
-      stream: domStream,
-      videoTrack: videoTrack as unknown as MediaStreamTrack,
-      audioTrack: domStream.getAudioTracks()[0] ?? null,
-      checkFrames: () => checkFrames(track),
-      captureJpeg: (maxDimension) => captureJpeg(track, maxDimension),
-      close: () => {
-        for (const mediaTrack of stream.getTracks()) mediaTrack.stop()
-        stream.release()
-      },
+      stream,
+      videoTrack,
+      audioTrack: stream.getAudioTracks()[0] ?? null,
+      checkFrames: () => checkFrames(videoTrack),
+      close: () => closeStream(stream),
     }
   },
 

@@ -7,6 +7,8 @@ export interface VideoSize {
 export interface VideoViewProps {
   stream: MediaStream
   fit: "contain" | "cover"
+  /** Mirrors the picture and draws it above other video, as a self-view needs. */
+  isSelfView?: boolean
   onSizeChange?(size: VideoSize): void
 }
 
@@ -14,7 +16,18 @@ export interface AudioOutputProps {
   stream: MediaStream
   isMuted: boolean
   /** Called when a browser refuses to play sound without a tap. */
-  onPlaybackBlocked(): void
+  onPlaybackBlocked?(): void
+}
+
+export interface NightEnhanceLayerProps {
+  /** The stream of the VideoView below. */
+  stream: MediaStream
+  onFailure(): void
+}
+
+export interface PlaybackOptions {
+  signal: AbortSignal
+  onStart?(): void
 }
 
 export interface QrScannerProps {

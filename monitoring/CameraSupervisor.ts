@@ -1,9 +1,9 @@
 import type { CameraFacing } from "@/api/schema"
 import {
-  CameraError,
+  CaptureError,
   type Camera,
   type CameraCapture,
-} from "@/media/cameraTypes"
+} from "@/media/captureTypes"
 import { createStore } from "zustand/vanilla"
 
 const CHECK_INTERVAL_MS = 1000
@@ -70,7 +70,7 @@ export class CameraSupervisor {
       this.scheduleFrameCheck(capture, 0)
     } catch (error) {
       if (generation !== this.generation) return
-      const status = error instanceof CameraError ? error.reason : "unavailable"
+      const status = error instanceof CaptureError ? error.reason : "unavailable"
       this.store.setState({ status })
       if (status === "denied") this.schedulePermissionCheck()
       if (status === "unavailable") {

@@ -1,27 +1,40 @@
 import type { BatteryStatus } from "@/media/battery"
-import type { Camera } from "@/media/cameraTypes"
+import type { Camera, JpegOptions } from "@/media/captureTypes"
 import type { StreamingDependencies } from "@/streaming/signalling"
+import type { ClipCache } from "@/streaming/station/ClipCache"
+import { ClipReceiver, type PlayAudioFile } from "@/streaming/station/ClipReceiver"
+import { sendSoundLevels } from "@/streaming/station/soundLevels"
 import { StationHost } from "@/streaming/station/StationHost"
+import { TalkbackLedger } from "@/streaming/station/TalkbackLedger"
+import { UplinkReceiver } from "@/streaming/station/UplinkReceiver"
+import { fromByteArray } from "base64-js"
 import { createStore } from "zustand/vanilla"
 import { CameraSupervisor } from "./CameraSupervisor"
 import { HeartbeatSender } from "./HeartbeatSender"
 
 /** Polled, because Android reports level changes only at its low and okay thresholds. */
 const BATTERY_POLL_INTERVAL_MS = 5000
-const PICTURE_MAX_DIMENSION = 800
+const PICTURE_OPTIONS: JpegOptions = { maxDimension: 800, quality: 0.6 }
 
 export interface StationRuntimeDependencies extends StreamingDependencies {
   camera: Camera
   readBatteryStatus(): Promise<BatteryStatus>
+  captureJpeg(track: MediaStreamTrack, options: JpegOptions): Promise<Uint8Array>
+  playAudioFile: PlayAudioFile
+  clipCache: ClipCache
+  storage: Pick<Storage, "getItem" | "setItem">
 }
 
 /** Everything that runs while a device is in Station mode. */
 export class StationRuntime {
   readonly camera: CameraSupervisor
   readonly host: StationHost
+  readonly uplink: UplinkReceiver
+  readonly clips: ClipReceiver
   /** Null until the first reading. */
   readonly batteryStore = createStore<BatteryStatus | null>(() => null)
   private readonly heartbeat: HeartbeatSender
+  private readonly ledger: TalkbackLedger
   private batteryTimer: ReturnType<typeof setInterval> | undefined
 
   constructor(private readonly dependencies: StationRuntimeDependencies) {
@@ -33,6 +46,10 @@ export class StationRuntime {
       this.host.checkEncoderProgress(),
     )
     this.heartbeat = new HeartbeatSender(dependencies.signalling)
+    this.ledger = new TalkbackLedger(dependencies.signalling, dependencies.storage)
+    this.uplink = new UplinkReceiver(this.host, this.ledger, dependencies.createId)
+    this.clips = new ClipReceiver(this.host, dependencies.clipCache, dependencies.playAudioFile)
+    sendSoundLevels(this.host)
 
     this.camera.store.subscribe(({ capture }) => {
       this.host.setTracks(capture)
@@ -45,6 +62,7 @@ export class StationRuntime {
   start(): void {
     this.host.start()
     this.heartbeat.start()
+    this.ledger.start()
     void this.pollBattery()
     this.batteryTimer = setInterval(
       () => void this.pollBattery(),
@@ -55,6 +73,9 @@ export class StationRuntime {
   stop(): void {
     clearInterval(this.batteryTimer)
     this.heartbeat.stop()
+    this.uplink.stop()
+    this.clips.stop()
+    this.ledger.stop()
     this.host.stop()
     this.camera.stop()
   }
@@ -81,7 +102,7 @@ export class StationRuntime {
     const { status, capture } = this.camera.store.getState()
     if (status !== "running" || !capture) return null
     try {
-      return await capture.captureJpeg(PICTURE_MAX_DIMENSION)
+      return fromByteArray(await this.dependencies.captureJpeg(capture.videoTrack, PICTURE_OPTIONS))
     } catch (error) {
       console.warn(
         "captureJpeg failed; the Viewer keeps its last picture",

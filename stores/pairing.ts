@@ -1,8 +1,12 @@
 import type { Station } from "@/api/schema"
+import { fileStore } from "@/services/fileStore"
 import { create } from "zustand"
 import { persist } from "zustand/middleware"
-import { createPersistStorage, deviceStorage } from "./storage"
+import { createPersistStorage, deviceStorage, stationStorage } from "./storage"
 import { tokenActions } from "./tokens"
+
+const STATION_DIRECTORY = "station"
+export const STATION_CLIP_DIRECTORY = `${STATION_DIRECTORY}/clips`
 
 interface PairingState {
   /** This device's Station as the server last sent it, kept so that it starts without the server. */
@@ -39,6 +43,8 @@ export const pairingActions = {
   erasePairing(token: string): void {
     tokenActions.discardToken("station", token)
     usePairingStore.setState(UNPAIRED_STATE)
+    stationStorage.clear()
+    void fileStore.removeDirectory(STATION_DIRECTORY)
   },
 
   updateStation(station: Station): void {

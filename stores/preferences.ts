@@ -1,3 +1,4 @@
+import type { InputKind } from "@/media/captureTypes"
 import type { Locale } from "@/utils/i18n/locales"
 import { create } from "zustand"
 import { persist } from "zustand/middleware"
@@ -12,6 +13,8 @@ interface Preferences {
   dataSaverMode: DataSaverMode
   isMuted: boolean
   hasSeenMicrophoneNotice: boolean
+  /** The inputs whose permission has been explained and granted once. */
+  approvedInputs: InputKind[]
 }
 
 const usePreferenceStore = create<Preferences>()(
@@ -21,6 +24,7 @@ const usePreferenceStore = create<Preferences>()(
       dataSaverMode: "off",
       isMuted: false,
       hasSeenMicrophoneNotice: false,
+      approvedInputs: [],
     }),
     {
       name: "preferences",

@@ -26,6 +26,9 @@ export const deviceStorage = createStorage("device")
 /** The signed-in account's cached data. A sign-out clears it. */
 export const accountStorage = createStorage("account")
 
+/** What this device stores as a Station. Losing the pairing clears it. */
+export const stationStorage = createStorage("station")
+
 export function createPersistStorage<State>(
   storage: KeyValueStorage,
 ): PersistStorage<State> | undefined {

@@ -7,12 +7,25 @@ export interface PeerTransportOptions {
   connectionId: string
   onMessage(message: PeerMessage): void
   onChannelOpen?(): void
+  onTrack?(track: MediaStreamTrack): void
   onStateChange(): void
+}
+
+/**
+ * Tracks are attached after negotiation, so the SDP names no stream ("msid:-").
+ * react-native-webrtc renders only streams, so each track gets one named after itself.
+ * Separate streams also keep audio buffering from delaying the video.
+ */
+function assignStreamIds(sdp: string): string {
+  return sdp.replace(/msid:- (\S+)/g, "msid:$1 $1")
 }
 
 /** One peer connection and its data channel: the part that Viewer and Station have in common. */
 export class PeerTransport {
   readonly peerConnection: RTCPeerConnection
+  /** The streams received from the peer. */
+  videoStream: MediaStream | null = null
+  audioStream: MediaStream | null = null
   private readonly channel: RTCDataChannel
   private operationQueue: Promise<void> = Promise.resolve()
   private hasFailedOperation = false
@@ -41,6 +54,13 @@ export class PeerTransport {
       })
     }
     this.peerConnection.onconnectionstatechange = () => this.notifyStateChange()
+
+    this.peerConnection.ontrack = ({ track, streams: [stream = null] }) => {
+      if (track.kind === "video") this.videoStream = stream
+      else this.audioStream = stream
+      options.onTrack?.(track)
+      this.notifyStateChange()
+    }
 
     // A negotiated channel opens without the in-band handshake's round trip.
     this.channel = this.peerConnection.createDataChannel("control", {
@@ -89,6 +109,10 @@ export class PeerTransport {
         this.hasFailedOperation = true
         this.notifyStateChange()
       })
+  }
+
+  setRemoteDescription(type: "offer" | "answer", sdp: string): Promise<void> {
+    return this.peerConnection.setRemoteDescription({ type, sdp: assignStreamIds(sdp) })
   }
 
   addIceCandidate(candidate: IceCandidate): void {

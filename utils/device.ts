@@ -1,4 +1,5 @@
 import * as Device from "expo-device"
+import { getCalendars } from "expo-localization"
 import { Platform } from "react-native"
 
 const MAX_DEVICE_NAME_LENGTH = 60
@@ -21,6 +22,11 @@ function getBrowserName(): string | undefined {
   return Object.entries(BROWSER_PATTERNS).find(([, pattern]) =>
     pattern.test(navigator.userAgent),
   )?.[0]
+}
+
+/** Returns the device's IANA time zone. */
+export function getTimeZone(): string {
+  return getCalendars()[0].timeZone ?? "UTC"
 }
 
 export function describeDevice(): DeviceDescription {

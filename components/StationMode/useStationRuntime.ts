@@ -5,10 +5,15 @@ import {
   runSocket,
 } from "@/api/socket"
 import type { SocketClient } from "@/api/SocketClient"
+import { playAudioFile } from "@/media/audioFilePlayer"
 import { readBatteryStatus } from "@/media/battery"
 import { camera } from "@/media/camera"
+import { captureJpeg } from "@/media/frameCapture"
 import { StationRuntime } from "@/monitoring/StationRuntime"
-import { pairingActions } from "@/stores/pairing"
+import { fileStore } from "@/services/fileStore"
+import { pairingActions, STATION_CLIP_DIRECTORY } from "@/stores/pairing"
+import { stationStorage } from "@/stores/storage"
+import { ClipCache } from "@/streaming/station/ClipCache"
 import { useEffect, useState } from "react"
 
 export interface RunningStation {
@@ -26,6 +31,10 @@ function createStation(token: string): RunningStation {
     ...createStreamingDependencies(socket),
     camera,
     readBatteryStatus,
+    captureJpeg,
+    playAudioFile,
+    clipCache: new ClipCache(fileStore, STATION_CLIP_DIRECTORY),
+    storage: stationStorage,
   })
   return { socket, runtime }
 }

@@ -1,3 +1,4 @@
+import { cacheTalkback } from "@/api/account"
 import { cachePicture } from "@/api/pictures"
 import { createQueryClient } from "@/api/queryClient"
 import type { ServerMessage } from "@/api/schema"
@@ -32,6 +33,7 @@ function applyMessage(queryClient: QueryClient, message: ServerMessage): void {
     cacheStation(queryClient, message.station)
   if (message.type === "station_removed")
     evictStation(queryClient, message.stationId)
+  if (message.type === "talkback_allowance") cacheTalkback(queryClient, message.allowance)
 }
 
 function createAccountRuntime(token: string): AccountRuntime {
@@ -54,7 +56,7 @@ function createAccountRuntime(token: string): AccountRuntime {
     maxAge: Infinity,
     // The default would drop a query's data as soon as one refetch fails.
     dehydrateOptions: {
-      shouldDehydrateQuery: ({ state }) => state.data !== undefined,
+      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.isTransient,
     },
   }
   return { queryClient, socket, client, persistOptions }

@@ -1,5 +1,6 @@
 import { useAccount, useUpdateAccount } from "@/api/account"
 import { useStations } from "@/api/stations"
+import { getTimeZone } from "@/utils/device"
 import { useLocale } from "@/utils/i18n/i18n"
 import { useIsForeground } from "@/utils/useIsForeground"
 import { useEffect } from "react"
@@ -7,7 +8,7 @@ import { Platform } from "react-native"
 import { useIsDataSaverActive } from "./useIsDataSaverActive"
 import { useSocketStatus, useViewer } from "./viewerContext"
 
-/** Passes the app's state to the streaming logic, and the app's language to the server. */
+/** Passes the app's state to the streaming logic, and the device's language and time zone to the server. */
 export function ViewerSync(): null {
   const { client } = useViewer()
   const stations = useStations().data
@@ -27,12 +28,12 @@ export function ViewerSync(): null {
 
   const locale = useLocale()
   const isSocketOpen = useSocketStatus() === "open"
-  const storedLocale = useAccount().data?.locale
+  const hasAccount = useAccount().data !== undefined
   const { mutate: updateAccount } = useUpdateAccount()
+  // Sent on each new socket and not on a change of the account, so that two devices cannot contend.
   useEffect(() => {
-    if (isSocketOpen && storedLocale && storedLocale !== locale)
-      updateAccount({ locale })
-  }, [isSocketOpen, storedLocale, locale, updateAccount])
+    if (isSocketOpen && hasAccount) updateAccount({ locale, timeZone: getTimeZone() })
+  }, [isSocketOpen, hasAccount, locale, updateAccount])
 
   return null
 }

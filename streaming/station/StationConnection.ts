@@ -54,6 +54,10 @@ export class StationConnection {
         if (isQualityChanged) this.updateSenders()
         options.onStateChange()
       },
+      // A phone plays every enabled remote audio track, so the Viewer's starts disabled.
+      onTrack: (track) => {
+        if (track.kind === "audio") track.enabled = false
+      },
       onStateChange: () => {
         this.hasConnected ||= this.transport.isConnected
         options.onStateChange()
@@ -64,9 +68,9 @@ export class StationConnection {
   answerOffer(sdp: string): void {
     const { peerConnection } = this.transport
     this.transport.enqueueOperation(async () => {
-      await peerConnection.setRemoteDescription({ type: "offer", sdp })
+      await this.transport.setRemoteDescription("offer", sdp)
       for (const transceiver of peerConnection.getTransceivers()) {
-        transceiver.direction = "sendonly"
+        transceiver.direction = "sendrecv"
       }
       const answer = await peerConnection.createAnswer()
       // Sent before setLocalDescription, so that it precedes every ICE candidate.
@@ -86,6 +90,23 @@ export class StationConnection {
     if (tracks === this.tracks) return
     this.tracks = tracks
     this.updateSenders()
+  }
+
+  setTalkbackAudible(isAudible: boolean): void {
+    for (const track of this.transport.audioStream?.getAudioTracks() ?? []) {
+      track.enabled = isAudible
+    }
+  }
+
+  /** Resolves to the microphone's level from 0 to 1, or to null while no audio is sent. */
+  async readMicrophoneLevel(): Promise<number | null> {
+    const [, audio] = this.transport.peerConnection.getTransceivers()
+    const report = await audio?.sender.getStats()
+    let level: number | null = null
+    report?.forEach((stats) => {
+      if (stats.type === "media-source") level = stats.audioLevel ?? null
+    })
+    return level
   }
 
   private updateSenders(): void {

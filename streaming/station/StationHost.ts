@@ -1,4 +1,5 @@
 import type { OfferMessage, ServerMessage } from "@/api/schema"
+import mitt from "mitt"
 import { createStore } from "zustand/vanilla"
 import { shallow } from "zustand/vanilla/shallow"
 import { MAX_PEER_MESSAGE_LENGTH, type PeerMessage } from "../peerMessages"
@@ -15,8 +16,17 @@ export interface StationHostDependencies extends StreamingDependencies {
   capturePicture(): Promise<string | null>
 }
 
+export interface WatcherMessage {
+  connection: StationConnection
+  message: PeerMessage
+}
+
 /** Answers Viewers, and sends media only to those with an unexpired Session. */
 export class StationHost {
+  /** "watcherMessage" carries only the messages of a Viewer with a Session. */
+  readonly events = mitt<{ watcherMessage: WatcherMessage }>()
+  /** The connections that are receiving media. */
+  watchingConnections: StationConnection[] = []
   /** The names of the devices that are receiving media. */
   readonly watcherStore = createStore<string[]>(() => [])
   /** Oldest first. */
@@ -43,6 +53,7 @@ export class StationHost {
     this.dependencies.signalling.events.off("message", this.handleSignal)
     clearInterval(this.enforcementTimer)
     this.closeConnections(() => true)
+    this.enforceAccess()
   }
 
   setTracks(tracks: LocalTracks | null): void {
@@ -120,6 +131,9 @@ export class StationHost {
     message: PeerMessage,
   ): void {
     if (message.type === "picture_request") void this.sendPicture(connection)
+    else if (this.watchingConnections.includes(connection)) {
+      this.events.emit("watcherMessage", { connection, message })
+    }
   }
 
   private async sendPicture(connection: StationConnection): Promise<void> {
@@ -138,7 +152,7 @@ export class StationHost {
         (!hasConnected && nowMs - createdAtMs > CONNECT_TIMEOUT_MS),
     )
 
-    const watcherNames: string[] = []
+    this.watchingConnections = []
     for (const connection of this.connections) {
       const { viewerDeviceId, watchRequest, transport } = connection
       const isWatching =
@@ -149,10 +163,13 @@ export class StationHost {
         ) && !this.isSuperseded(connection)
       connection.setTracks(isWatching ? this.tracks : null)
       if (isWatching && transport.isConnected) {
-        watcherNames.push(this.accessList.getDeviceName(viewerDeviceId))
+        this.watchingConnections.push(connection)
       }
     }
 
+    const watcherNames = this.watchingConnections.map(({ viewerDeviceId }) =>
+      this.accessList.getDeviceName(viewerDeviceId),
+    )
     if (!shallow(watcherNames, this.watcherStore.getState())) {
       this.watcherStore.setState(watcherNames, true)
     }

@@ -59,7 +59,7 @@ export class LiveSession {
   constructor(
     private readonly dependencies: StreamingDependencies,
     private readonly stationId: string,
-    private readonly link: StationLink,
+    readonly link: StationLink,
   ) {
     link.events.on("frame", this.handleFrame)
     link.events.on("change", this.handleLinkChange)
@@ -194,8 +194,8 @@ export class LiveSession {
       refusalCode: this.refusalCode,
       startedAtMs: this.startedAtMs,
       staleFrameAtMs: status === "connected" ? null : lastFrameAtMs,
-      videoStream: connection?.videoStream ?? null,
-      audioStream: connection?.audioStream ?? null,
+      videoStream: connection?.transport.videoStream ?? null,
+      audioStream: connection?.transport.audioStream ?? null,
     }
     const previousState = this.store.getState()
     if (shallow(state, previousState)) return

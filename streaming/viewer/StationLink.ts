@@ -4,7 +4,7 @@ import type { PeerMessage, WatchRequest } from "../peerMessages"
 import { getRetryDelayMs } from "../retryPolicy"
 import type { StreamingDependencies } from "../signalling"
 import { isFrameRecent } from "./ConnectionStatusMachine"
-import { ViewerConnection } from "./ViewerConnection"
+import { ViewerConnection, type UplinkTracks } from "./ViewerConnection"
 
 export const ANSWER_TIMEOUT_MS = 4000
 export const ATTEMPT_TIMEOUT_MS = 12_000
@@ -31,6 +31,7 @@ export class StationLink {
     sessionId: null,
     isDataSaverActive: false,
   }
+  private uplinkTracks: UplinkTracks = { audio: null, video: null }
   private watchStartedAtMs: number | null = null
   private isCameraUnavailable = false
   /** Set by a network change: the active connection is replaced even if it still works. */
@@ -82,6 +83,11 @@ export class StationLink {
     this.watchStartedAtMs = Date.now()
     this.resetBackoff()
     this.reconcile()
+  }
+
+  setUplinkTracks(uplinkTracks: UplinkTracks): void {
+    this.uplinkTracks = uplinkTracks
+    this.activeConnection?.setUplinkTracks(uplinkTracks)
   }
 
   send(message: PeerMessage): void {
@@ -230,6 +236,7 @@ export class StationLink {
     this.activeConnection = connection
     this.pendingConnection = null
     this.isReplacementRequired = false
+    connection.setUplinkTracks(this.uplinkTracks)
     this.events.emit("open")
   }
 

@@ -10,25 +10,21 @@ export interface ViewerConnectionOptions {
   onStateChange(): void
 }
 
-/**
- * The Station attaches tracks after negotiation, so its SDP names no stream ("msid:-").
- * react-native-webrtc renders only streams, so each track gets one named after itself.
- * Separate streams also keep audio buffering from delaying the video.
- */
-function assignStreamIds(sdp: string): string {
-  return sdp.replace(/msid:- (\S+)/g, "msid:$1 $1")
-}
+/** The Viewer's microphone and front camera; null while not in use. */
+export type UplinkTracks = Record<"audio" | "video", MediaStreamTrack | null>
+
+/** An active audio encoding opens a phone's microphone even without a track. */
+const INACTIVE_ENCODINGS = [{ active: false }]
 
 /** The Viewer's end of one peer connection. The Viewer always offers, so offers never collide. */
 export class ViewerConnection {
   readonly id: string
   readonly transport: PeerTransport
-  videoStream: MediaStream | null = null
-  audioStream: MediaStream | null = null
   lastFrameAtMs: number | null = null
   hasAnswer = false
 
   private readonly frameCounter = new FrameCounter()
+  private readonly videoTransceiver: RTCRtpTransceiver
   private readonly audioTransceiver: RTCRtpTransceiver
   private watchRequest: WatchRequest
   private isAwaitingAnswer = false
@@ -50,17 +46,13 @@ export class ViewerConnection {
     })
 
     const { peerConnection } = this.transport
-    peerConnection.addTransceiver("video", { direction: "recvonly" })
+    this.videoTransceiver = peerConnection.addTransceiver("video", { direction: "sendrecv", sendEncodings: INACTIVE_ENCODINGS })
     // Audio stays inactive until a Session starts: receiving it opens the audio
     // device, which on iOS stops other apps' playback and asks for the microphone.
     this.audioTransceiver = peerConnection.addTransceiver("audio", {
       direction: "inactive",
+      sendEncodings: INACTIVE_ENCODINGS,
     })
-    peerConnection.ontrack = ({ track, streams: [stream = null] }) => {
-      if (track.kind === "video") this.videoStream = stream
-      else this.audioStream = stream
-      options.onStateChange()
-    }
     this.sendOffer()
   }
 
@@ -70,15 +62,17 @@ export class ViewerConnection {
     this.offerAudioIfRequired()
   }
 
+  setUplinkTracks({ audio, video }: UplinkTracks): void {
+    this.setSenderTrack(this.audioTransceiver.sender, audio)
+    this.setSenderTrack(this.videoTransceiver.sender, video)
+  }
+
   acceptAnswer(sdp: string): void {
     if (!this.isAwaitingAnswer) return
     this.isAwaitingAnswer = false
     this.hasAnswer = true
     this.transport.enqueueOperation(() =>
-      this.transport.peerConnection.setRemoteDescription({
-        type: "answer",
-        sdp: assignStreamIds(sdp),
-      }),
+      this.transport.setRemoteDescription("answer", sdp),
     )
     this.offerAudioIfRequired()
   }
@@ -105,6 +99,16 @@ export class ViewerConnection {
     return hasNewFrame
   }
 
+  private setSenderTrack(sender: RTCRtpSender, track: MediaStreamTrack | null): void {
+    this.transport.enqueueOperation(async () => {
+      if (sender.track === track) return
+      await sender.replaceTrack(track)
+      const parameters = sender.getParameters()
+      for (const encoding of parameters.encodings) encoding.active = track !== null
+      await sender.setParameters(parameters)
+    })
+  }
+
   private sendWatchRequest(): void {
     this.transport.send({ type: "watch", ...this.watchRequest })
   }
@@ -123,7 +127,7 @@ export class ViewerConnection {
     this.isAudioOffered ||= sessionId !== null
 
     this.transport.enqueueOperation(async () => {
-      if (this.isAudioOffered) this.audioTransceiver.direction = "recvonly"
+      if (this.isAudioOffered) this.audioTransceiver.direction = "sendrecv"
       const offer = await peerConnection.createOffer()
       // Sent before setLocalDescription, so that it precedes every ICE candidate.
       this.dependencies.signalling.send({

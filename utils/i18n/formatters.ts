@@ -13,6 +13,8 @@ export type Formatters = {
   formatTime: (epochMs: number) => string
   /** The time, with the date unless it is today and the year unless it is this year. */
   formatDateTime: (epochMs: number, nowMs: number) => string
+  /** The weekday and date, with the year unless it is this year. */
+  formatDay: (epochMs: number, nowMs: number) => string
   /** "5 minutes ago". Under a minute ago, or in the future through clock skew, is "now". */
   formatRelativeTime: (epochMs: number, nowMs: number) => string
   /** m:ss or h:mm:ss. The bidi algorithm treats it as one number, so it is never mirrored. */
@@ -62,6 +64,9 @@ export function createFormatters({
     ...dateOptions,
     year: "numeric",
   })
+  const dayOptions = { weekday: "long", month: "long", day: "numeric" } as const
+  const dayFormat = new Intl.DateTimeFormat(regionalTag, dayOptions)
+  const dayYearFormat = new Intl.DateTimeFormat(regionalTag, { ...dayOptions, year: "numeric" })
   const numberFormat = new Intl.NumberFormat(regionalTag)
   const percentFormat = new Intl.NumberFormat(regionalTag, { style: "percent" })
   // "always": 30 hours ago is not necessarily "yesterday".
@@ -88,6 +93,11 @@ export function createFormatters({
         return timeFormat.format(epochMs)
       const isCurrentYear = date.getFullYear() === now.getFullYear()
       return (isCurrentYear ? dateFormat : yearFormat).format(epochMs)
+    },
+
+    formatDay(epochMs, nowMs) {
+      const isCurrentYear = new Date(epochMs).getFullYear() === new Date(nowMs).getFullYear()
+      return (isCurrentYear ? dayFormat : dayYearFormat).format(epochMs)
     },
 
     formatRelativeTime(epochMs, nowMs) {

@@ -1,0 +1,28 @@
+import { fileStore } from "@/services/fileStore"
+import { createAudioPlayer } from "expo-audio"
+import type { PlaybackOptions } from "./viewTypes"
+
+/** Plays a stored file to its end, or until `signal` aborts. Rejects if it cannot be played. */
+export async function playAudioFile(path: string, { signal, onStart }: PlaybackOptions): Promise<void> {
+  const { uri } = await fileStore.openUri(path)
+  if (signal.aborted) return
+  // Deactivating the audio session after the clip would silence WebRTC's audio.
+  const player = createAudioPlayer({ uri }, { keepAudioSessionActive: true })
+  try {
+    await new Promise<void>((resolve, reject) => {
+      let hasStarted = false
+      signal.addEventListener("abort", () => resolve())
+      player.addListener("playbackStatusUpdate", ({ playing, didJustFinish, error }) => {
+        if (error) return reject(new Error(error))
+        if (didJustFinish) return resolve()
+        if (playing && !hasStarted && !signal.aborted) onStart?.()
+        hasStarted ||= playing
+      })
+      player.play()
+    })
+  } finally {
+    player.pause()
+    player.remove()
+    player.release()
+  }
+}

@@ -1,0 +1,39 @@
+import { createId } from "@/utils/ids"
+import { Directory, File, Paths } from "expo-file-system"
+import { StorageFullError, type FileStore } from "./fileStoreTypes"
+
+/** Both systems refuse writes before the disk is entirely full. */
+const RESERVED_BYTES = 20_000_000
+
+export const fileStore: FileStore = {
+  async writeFile(path, bytes) {
+    if (Paths.availableDiskSpace < bytes.length + RESERVED_BYTES) {
+      throw new StorageFullError(bytes.length)
+    }
+    const file = new File(Paths.document, path)
+    file.parentDirectory.create({ intermediates: true, idempotent: true })
+    // Written elsewhere and then moved, so that an interrupted write leaves no partial file.
+    const temporaryFile = new File(Paths.cache, createId())
+    temporaryFile.write(bytes)
+    await temporaryFile.move(file, { overwrite: true })
+  },
+
+  readFile: (path) => new File(Paths.document, path).bytes(),
+
+  openUri: async (path) => ({ uri: new File(Paths.document, path).uri }),
+
+  async listFiles(path) {
+    const directory = new Directory(Paths.document, path)
+    return directory.exists ? directory.list().map(({ name }) => name) : []
+  },
+
+  async removeFile(path) {
+    const file = new File(Paths.document, path)
+    if (file.exists) file.delete()
+  },
+
+  async removeDirectory(path) {
+    const directory = new Directory(Paths.document, path)
+    if (directory.exists) directory.delete()
+  },
+}
