@@ -18,10 +18,14 @@ export function useAccount(): UseQueryResult<Account> {
   })
 }
 
-export function cacheTalkback(queryClient: QueryClient, update: Partial<TalkbackAllowance>): void {
+export function cacheTalkback(
+  queryClient: QueryClient,
+  update: Partial<TalkbackAllowance>,
+): void {
   queryClient.setQueryData<Account>(
     ACCOUNT_KEY,
-    (account) => account && { ...account, talkback: { ...account.talkback, ...update } },
+    (account) =>
+      account && { ...account, talkback: { ...account.talkback, ...update } },
   )
 }
 

@@ -46,6 +46,7 @@ export function useLibraryMutation<Variables = void, Result = void>(
       if (accountId === undefined) throw new ApiError("unreachable")
       return changeFiles(accountId, variables)
     },
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: [LIBRARY_KEY] }),
+    onSuccess: () =>
+      void queryClient.invalidateQueries({ queryKey: [LIBRARY_KEY] }),
   })
 }

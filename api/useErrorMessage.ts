@@ -19,7 +19,8 @@ export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation()
   return (error) => {
     if (error instanceof StorageFullError) return t("errors.storageFull")
-    if (error instanceof ClipLimitError) return t("clips.limit", { count: MAX_CLIP_COUNT })
+    if (error instanceof ClipLimitError)
+      return t("clips.limit", { count: MAX_CLIP_COUNT })
     const { code, retryAfterSec } = convertToApiError(error)
     if (code === "rate_limited") {
       const count = Math.max(1, Math.ceil((retryAfterSec ?? 0) / 60))

@@ -8,7 +8,10 @@ import type { NightEnhanceLayerProps } from "./viewTypes"
  * Covers the video with the browser's soft-light curve. Android draws video on a
  * SurfaceView, which nothing can blend with, so a shader draws the track again there.
  */
-export function NightEnhanceLayer({ stream, onFailure }: NightEnhanceLayerProps): ReactElement | null {
+export function NightEnhanceLayer({
+  stream,
+  onFailure,
+}: NightEnhanceLayerProps): ReactElement | null {
   if (Platform.OS !== "android") return <View style={styles.softLight} />
   const [track] = stream.getVideoTracks()
   if (!track) return null

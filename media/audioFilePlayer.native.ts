@@ -3,7 +3,10 @@ import { createAudioPlayer } from "expo-audio"
 import type { PlaybackOptions } from "./viewTypes"
 
 /** Plays a stored file to its end, or until `signal` aborts. Rejects if it cannot be played. */
-export async function playAudioFile(path: string, { signal, onStart }: PlaybackOptions): Promise<void> {
+export async function playAudioFile(
+  path: string,
+  { signal, onStart }: PlaybackOptions,
+): Promise<void> {
   const { uri } = await fileStore.openUri(path)
   if (signal.aborted) return
   // Deactivating the audio session after the clip would silence WebRTC's audio.
@@ -12,12 +15,15 @@ export async function playAudioFile(path: string, { signal, onStart }: PlaybackO
     await new Promise<void>((resolve, reject) => {
       let hasStarted = false
       signal.addEventListener("abort", () => resolve())
-      player.addListener("playbackStatusUpdate", ({ playing, didJustFinish, error }) => {
-        if (error) return reject(new Error(error))
-        if (didJustFinish) return resolve()
-        if (playing && !hasStarted && !signal.aborted) onStart?.()
-        hasStarted ||= playing
-      })
+      player.addListener(
+        "playbackStatusUpdate",
+        ({ playing, didJustFinish, error }) => {
+          if (error) return reject(new Error(error))
+          if (didJustFinish) return resolve()
+          if (playing && !hasStarted && !signal.aborted) onStart?.()
+          hasStarted ||= playing
+        },
+      )
       player.play()
     })
   } finally {

@@ -2,7 +2,10 @@ import { fileStore } from "@/services/fileStore"
 import type { PlaybackOptions } from "./viewTypes"
 
 /** Plays a stored file to its end, or until `signal` aborts. Rejects if it cannot be played. */
-export async function playAudioFile(path: string, { signal, onStart }: PlaybackOptions): Promise<void> {
+export async function playAudioFile(
+  path: string,
+  { signal, onStart }: PlaybackOptions,
+): Promise<void> {
   const { uri, release } = await fileStore.openUri(path)
   const audio = new Audio(uri)
   try {

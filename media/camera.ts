@@ -12,7 +12,9 @@ export const camera: Camera = {
   async open(facing) {
     const video = VIDEO_CONSTRAINTS[facing]
     // A browser refuses the whole request when only the microphone is missing or denied.
-    const stream = await openStream({ video, audio: AUDIO_CONSTRAINTS }).catch(() => openStream({ video }))
+    const stream = await openStream({ video, audio: AUDIO_CONSTRAINTS }).catch(
+      () => openStream({ video }),
+    )
     const [videoTrack] = stream.getVideoTracks()
     if (!videoTrack) throw new CaptureError("unavailable")
     return {

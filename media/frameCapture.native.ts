@@ -11,7 +11,12 @@ export async function captureJpeg(
 ): Promise<Uint8Array> {
   const file = new File(Paths.cache, `${createId()}.jpg`)
   try {
-    await captureJpegFile(getTrackReference(track), file.uri, maxDimension, quality)
+    await captureJpegFile(
+      getTrackReference(track),
+      file.uri,
+      maxDimension,
+      quality,
+    )
     return await file.bytes()
   } finally {
     if (file.exists) file.delete()

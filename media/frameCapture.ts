@@ -29,7 +29,10 @@ export async function captureJpeg(
     await waitForFrame(video)
     const { videoWidth, videoHeight } = video
     const scale = Math.min(1, maxDimension / Math.max(videoWidth, videoHeight))
-    const canvas = new OffscreenCanvas(Math.round(videoWidth * scale), Math.round(videoHeight * scale))
+    const canvas = new OffscreenCanvas(
+      Math.round(videoWidth * scale),
+      Math.round(videoHeight * scale),
+    )
     canvas.getContext("2d")?.drawImage(video, 0, 0, canvas.width, canvas.height)
     const blob = await canvas.convertToBlob({ type: "image/jpeg", quality })
     return new Uint8Array(await blob.arrayBuffer())

@@ -3,7 +3,9 @@ import { closeStream, openStream } from "./userMedia"
 
 const INPUT_CONSTRAINTS: Record<InputKind, MediaStreamConstraints> = {
   microphone: { audio: true },
-  camera: { video: { facingMode: "user", width: 640, height: 480, frameRate: 24 } },
+  camera: {
+    video: { facingMode: "user", width: 640, height: 480, frameRate: 24 },
+  },
 }
 
 /** Opens the Viewer's microphone or front camera. Rejects with CaptureError. */

@@ -1,4 +1,7 @@
-import { mediaDevices, type MediaStream as NativeStream } from "react-native-webrtc"
+import {
+  mediaDevices,
+  type MediaStream as NativeStream,
+} from "react-native-webrtc"
 import { CaptureError } from "./captureTypes"
 
 type NativeConstraints = Parameters<typeof mediaDevices.getUserMedia>[0]
@@ -7,9 +10,13 @@ type NativeConstraints = Parameters<typeof mediaDevices.getUserMedia>[0]
  * Prompts for permission if required. Resolves with the permitted tracks, and rejects
  * with CaptureError if there are none.
  */
-export async function openStream(constraints: MediaStreamConstraints): Promise<MediaStream> {
+export async function openStream(
+  constraints: MediaStreamConstraints,
+): Promise<MediaStream> {
   try {
-    const stream = await mediaDevices.getUserMedia(constraints as NativeConstraints)
+    const stream = await mediaDevices.getUserMedia(
+      constraints as NativeConstraints,
+    )
     // react-native-webrtc implements the subset of the DOM type that the app uses.
     return stream as unknown as MediaStream
   } catch (error) {

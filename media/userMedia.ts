@@ -1,7 +1,9 @@
 import { CaptureError } from "./captureTypes"
 
 /** Prompts for permission if required. Rejects with CaptureError. */
-export async function openStream(constraints: MediaStreamConstraints): Promise<MediaStream> {
+export async function openStream(
+  constraints: MediaStreamConstraints,
+): Promise<MediaStream> {
   if (!window.isSecureContext) throw new CaptureError("insecure_context")
   try {
     return await navigator.mediaDevices.getUserMedia(constraints)

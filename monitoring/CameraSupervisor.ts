@@ -70,7 +70,8 @@ export class CameraSupervisor {
       this.scheduleFrameCheck(capture, 0)
     } catch (error) {
       if (generation !== this.generation) return
-      const status = error instanceof CaptureError ? error.reason : "unavailable"
+      const status =
+        error instanceof CaptureError ? error.reason : "unavailable"
       this.store.setState({ status })
       if (status === "denied") this.schedulePermissionCheck()
       if (status === "unavailable") {

@@ -2,7 +2,10 @@ import type { BatteryStatus } from "@/media/battery"
 import type { Camera, JpegOptions } from "@/media/captureTypes"
 import type { StreamingDependencies } from "@/streaming/signalling"
 import type { ClipCache } from "@/streaming/station/ClipCache"
-import { ClipReceiver, type PlayAudioFile } from "@/streaming/station/ClipReceiver"
+import {
+  ClipReceiver,
+  type PlayAudioFile,
+} from "@/streaming/station/ClipReceiver"
 import { sendSoundLevels } from "@/streaming/station/soundLevels"
 import { StationHost } from "@/streaming/station/StationHost"
 import { TalkbackLedger } from "@/streaming/station/TalkbackLedger"
@@ -19,7 +22,10 @@ const PICTURE_OPTIONS: JpegOptions = { maxDimension: 800, quality: 0.6 }
 export interface StationRuntimeDependencies extends StreamingDependencies {
   camera: Camera
   readBatteryStatus(): Promise<BatteryStatus>
-  captureJpeg(track: MediaStreamTrack, options: JpegOptions): Promise<Uint8Array>
+  captureJpeg(
+    track: MediaStreamTrack,
+    options: JpegOptions,
+  ): Promise<Uint8Array>
   playAudioFile: PlayAudioFile
   clipCache: ClipCache
   storage: Pick<Storage, "getItem" | "setItem">
@@ -46,9 +52,20 @@ export class StationRuntime {
       this.host.checkEncoderProgress(),
     )
     this.heartbeat = new HeartbeatSender(dependencies.signalling)
-    this.ledger = new TalkbackLedger(dependencies.signalling, dependencies.storage)
-    this.uplink = new UplinkReceiver(this.host, this.ledger, dependencies.createId)
-    this.clips = new ClipReceiver(this.host, dependencies.clipCache, dependencies.playAudioFile)
+    this.ledger = new TalkbackLedger(
+      dependencies.signalling,
+      dependencies.storage,
+    )
+    this.uplink = new UplinkReceiver(
+      this.host,
+      this.ledger,
+      dependencies.createId,
+    )
+    this.clips = new ClipReceiver(
+      this.host,
+      dependencies.clipCache,
+      dependencies.playAudioFile,
+    )
     sendSoundLevels(this.host)
 
     this.camera.store.subscribe(({ capture }) => {
@@ -102,7 +119,12 @@ export class StationRuntime {
     const { status, capture } = this.camera.store.getState()
     if (status !== "running" || !capture) return null
     try {
-      return fromByteArray(await this.dependencies.captureJpeg(capture.videoTrack, PICTURE_OPTIONS))
+      return fromByteArray(
+        await this.dependencies.captureJpeg(
+          capture.videoTrack,
+          PICTURE_OPTIONS,
+        ),
+      )
     } catch (error) {
       console.warn(
         "captureJpeg failed; the Viewer keeps its last picture",

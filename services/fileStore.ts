@@ -20,7 +20,8 @@ export const fileStore: FileStore = {
     try {
       await set(path, bytes, database)
     } catch (error) {
-      const isFull = (error as DOMException | null)?.name === "QuotaExceededError"
+      const isFull =
+        (error as DOMException | null)?.name === "QuotaExceededError"
       throw isFull ? new StorageFullError(bytes.length, error) : error
     }
   },

@@ -30,5 +30,8 @@ const MIME_TYPES: Record<string, string> = {
 }
 
 export function getMimeType(path: string): string {
-  return MIME_TYPES[path.slice(path.lastIndexOf(".") + 1)] ?? "application/octet-stream"
+  return (
+    MIME_TYPES[path.slice(path.lastIndexOf(".") + 1)] ??
+    "application/octet-stream"
+  )
 }

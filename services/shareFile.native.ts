@@ -4,7 +4,10 @@ import { fileStore } from "./fileStore"
 import { getMimeType } from "./fileStoreTypes"
 
 /** Opens the share sheet with a copy named `sharedName`, so that the stored name stays private. */
-export async function shareFile(path: string, sharedName: string): Promise<void> {
+export async function shareFile(
+  path: string,
+  sharedName: string,
+): Promise<void> {
   const { uri } = await fileStore.openUri(path)
   const copy = new File(Paths.cache, sharedName)
   await new File(uri).copy(copy, { overwrite: true })

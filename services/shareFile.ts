@@ -5,7 +5,10 @@ import { getMimeType } from "./fileStoreTypes"
 const DOWNLOAD_URI_LIFETIME_MS = 60_000
 
 /** Opens the share sheet, or downloads the file in a browser that cannot share files. */
-export async function shareFile(path: string, sharedName: string): Promise<void> {
+export async function shareFile(
+  path: string,
+  sharedName: string,
+): Promise<void> {
   const bytes = (await fileStore.readFile(path)) as Uint8Array<ArrayBuffer>
   const file = new File([bytes], sharedName, { type: getMimeType(path) })
 

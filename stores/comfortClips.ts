@@ -37,7 +37,10 @@ function getMetadataPath(accountId: string, { id }: ClipMetadata): string {
   return `${getDirectory(accountId)}/${id}.json`
 }
 
-function writeMetadata(accountId: string, metadata: ClipMetadata): Promise<void> {
+function writeMetadata(
+  accountId: string,
+  metadata: ClipMetadata,
+): Promise<void> {
   const bytes = new TextEncoder().encode(JSON.stringify(metadata))
   return fileStore.writeFile(getMetadataPath(accountId, metadata), bytes)
 }
@@ -51,7 +54,9 @@ export async function listClips(accountId: string): Promise<ComfortClip[]> {
       .filter((fileName) => fileName.endsWith(".json"))
       .map(async (fileName) => {
         const bytes = await fileStore.readFile(`${directory}/${fileName}`)
-        const metadata: ClipMetadata = JSON.parse(new TextDecoder().decode(bytes))
+        const metadata: ClipMetadata = JSON.parse(
+          new TextDecoder().decode(bytes),
+        )
         return { ...metadata, path: getAudioPath(accountId, metadata) }
       }),
   )
@@ -62,8 +67,9 @@ export async function saveClip(
   accountId: string,
   name: string,
   { bytes, format, durationSec }: EncodedClip,
-): Promise<void> {
-  if ((await listClips(accountId)).length >= MAX_CLIP_COUNT) throw new ClipLimitError()
+): Promise<ComfortClip> {
+  if ((await listClips(accountId)).length >= MAX_CLIP_COUNT)
+    throw new ClipLimitError()
   const metadata: ClipMetadata = {
     version: 1,
     id: createId(),
@@ -80,6 +86,7 @@ export async function saveClip(
     await fileStore.removeFile(audioPath)
     throw error
   })
+  return { ...metadata, path: audioPath }
 }
 
 export function renameClip(
@@ -90,7 +97,10 @@ export function renameClip(
   return writeMetadata(accountId, { ...metadata, name })
 }
 
-export async function deleteClip(accountId: string, clip: ComfortClip): Promise<void> {
+export async function deleteClip(
+  accountId: string,
+  clip: ComfortClip,
+): Promise<void> {
   await fileStore.removeFile(getMetadataPath(accountId, clip))
   await fileStore.removeFile(clip.path)
 }

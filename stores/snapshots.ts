@@ -17,7 +17,14 @@ function getDirectory(accountId: string): string {
 function parseFileName(accountId: string, id: string): Snapshot[] {
   const [, takenAtMs, stationId] = FILE_NAME_PATTERN.exec(id) ?? []
   if (stationId === undefined) return []
-  return [{ id, path: `${getDirectory(accountId)}/${id}`, stationId, takenAtMs: Number(takenAtMs) }]
+  return [
+    {
+      id,
+      path: `${getDirectory(accountId)}/${id}`,
+      stationId,
+      takenAtMs: Number(takenAtMs),
+    },
+  ]
 }
 
 /** Returns the account's snapshots, newest first, without reading any image. */

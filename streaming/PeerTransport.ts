@@ -112,7 +112,10 @@ export class PeerTransport {
   }
 
   setRemoteDescription(type: "offer" | "answer", sdp: string): Promise<void> {
-    return this.peerConnection.setRemoteDescription({ type, sdp: assignStreamIds(sdp) })
+    return this.peerConnection.setRemoteDescription({
+      type,
+      sdp: assignStreamIds(sdp),
+    })
   }
 
   addIceCandidate(candidate: IceCandidate): void {

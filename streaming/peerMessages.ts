@@ -48,7 +48,10 @@ const MESSAGE_SCHEMAS = {
     remainingSec: count.nullable().defined(),
   }),
   /** Requests the bytes of a clip that is not cached, and acknowledges each chunk. */
-  clip_ack: object({ requestId: id.required(), receivedBytes: count.required() }),
+  clip_ack: object({
+    requestId: id.required(),
+    receivedBytes: count.required(),
+  }),
   clip_status: object({
     requestId: id.required(),
     status: string()

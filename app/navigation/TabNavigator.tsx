@@ -2,6 +2,7 @@ import { useIsWideLayout } from "@/utils/theme"
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import type { ReactElement } from "react"
 import { HomeScreen } from "../screens/HomeScreen"
+import { LibraryScreen } from "../screens/LibraryScreen"
 import { SettingsScreen } from "../screens/SettingsScreen"
 import type { TabParamList } from "./routes"
 import { TabBar } from "./TabBar"
@@ -19,6 +20,7 @@ export function TabNavigator(): ReactElement {
       screenOptions={{ headerShown: false, tabBarPosition }}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Library" component={LibraryScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   )

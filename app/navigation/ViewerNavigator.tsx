@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import type { ReactElement } from "react"
 import { LiveScreen } from "../screens/LiveScreen"
 import { PairScreen } from "../screens/PairScreen"
+import { RecordClipScreen } from "../screens/RecordClipScreen"
+import { SnapshotScreen } from "../screens/SnapshotScreen"
 import { StationDetailsScreen } from "../screens/StationDetailsScreen"
 import type { ViewerParamList } from "./routes"
 import { TabNavigator } from "./TabNavigator"
@@ -26,6 +28,12 @@ export function ViewerNavigator({ token }: { token: string }): ReactElement {
           }}
         />
         <Stack.Screen name="StationDetails" component={StationDetailsScreen} />
+        <Stack.Screen
+          name="Snapshot"
+          component={SnapshotScreen}
+          options={{ animation: "fade" }}
+        />
+        <Stack.Screen name="RecordClip" component={RecordClipScreen} />
       </Stack.Navigator>
     </ViewerProvider>
   )

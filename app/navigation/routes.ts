@@ -6,6 +6,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
 export type TabParamList = {
   Home: undefined
+  Library: { section: "snapshots" | "clips" } | undefined
   Settings: undefined
 }
 
@@ -15,6 +16,8 @@ export type ViewerParamList = {
   Pair: undefined
   Live: { stationId: string }
   StationDetails: { stationId: string }
+  Snapshot: { snapshotId: string }
+  RecordClip: undefined
 }
 
 export type RootParamList = {
@@ -40,8 +43,12 @@ export const LINKING: LinkingOptions<RootParamList> = {
       Viewer: {
         initialRouteName: "Tabs",
         screens: {
-          Tabs: { screens: { Home: "", Settings: "settings" } },
+          Tabs: {
+            screens: { Home: "", Library: "library", Settings: "settings" },
+          },
           Pair: "stations/add",
+          Snapshot: "library/snapshot",
+          RecordClip: "library/record",
           Live: "stations/:stationId/live",
           StationDetails: "stations/:stationId",
         },

@@ -17,6 +17,16 @@ export function LiveScreen({
   const { stationId } = route.params
   const isFocused = useIsFocused()
   const needsMicrophoneNotice = useNeedsMicrophoneNotice()
+
+  // Leaves Live first: on a phone, the recorder and WebRTC cannot share the audio session.
+  function recordClip(): void {
+    navigation.popTo("Tabs", {
+      screen: "Library",
+      params: { section: "clips" },
+    })
+    navigation.navigate("RecordClip")
+  }
+
   return (
     <DarkTheme>
       {isFocused && <StatusBar style="light" />}
@@ -27,6 +37,10 @@ export function LiveScreen({
           : <LivePlayer
               station={station}
               onClose={navigation.goBack}
+              onOpenSnapshot={(snapshotId) =>
+                navigation.navigate("Snapshot", { snapshotId })
+              }
+              onRecordClip={recordClip}
               onOpenDetails={() =>
                 navigation.navigate("StationDetails", { stationId })
               }

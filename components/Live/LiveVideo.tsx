@@ -1,7 +1,11 @@
 import type { Station } from "@/api/schema"
 import { Button } from "@/components/Ui/Button"
+import { Chip } from "@/components/Ui/Chip"
 import { IconButton } from "@/components/Ui/IconButton"
+import { Spacer } from "@/components/Ui/Spacer"
+import { ZoomView } from "@/components/Ui/ZoomView"
 import { AudioOutput } from "@/media/AudioOutput"
+import { NightEnhanceLayer } from "@/media/NightEnhanceLayer"
 import { VideoView } from "@/media/VideoView"
 import type { VideoSize } from "@/media/viewTypes"
 import { SPACING } from "@/utils/theme"
@@ -14,15 +18,19 @@ import { NotLiveOverlay } from "./NotLiveOverlay"
 import type { FullScreen } from "./useFullScreen"
 import type { Live } from "./useLiveSession"
 import { useLiveSound } from "./useLiveSound"
-import { ZoomView } from "./ZoomView"
 
 interface LiveVideoProps {
   station: Station
   live: Live
   fullScreen: FullScreen
+  isEnhanced: boolean
+  /** Silences the room while the owner talks, so that their voice cannot echo back. */
+  isTalking: boolean
+  onEnhanceFailure(): void
   onSizeChange(size: VideoSize): void
-  /** Shown opposite the badge. */
-  topEnd?: ReactNode
+  topEnd: ReactNode
+  bottomStart: ReactNode
+  bottomEnd: ReactNode
 }
 
 /** The picture with its badge, sound and full-screen controls. It fills its parent. */
@@ -30,12 +38,18 @@ export function LiveVideo({
   station,
   live,
   fullScreen,
+  isEnhanced,
+  isTalking,
+  onEnhanceFailure,
   onSizeChange,
   topEnd,
+  bottomStart,
+  bottomEnd,
 }: LiveVideoProps): ReactElement {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
   const sound = useLiveSound()
+  const { videoStream, audioStream } = live
   const isConnected = live.status === "connected"
   const safeAreaStyle = fullScreen.isActive && {
     marginTop: insets.top,
@@ -46,18 +60,24 @@ export function LiveVideo({
   return (
     <>
       <ZoomView>
-        {live.videoStream && (
+        {videoStream && (
           <VideoView
-            stream={live.videoStream}
+            stream={videoStream}
             fit="contain"
             onSizeChange={onSizeChange}
           />
         )}
+        {videoStream && isEnhanced && isConnected && (
+          <NightEnhanceLayer
+            stream={videoStream}
+            onFailure={onEnhanceFailure}
+          />
+        )}
       </ZoomView>
-      {live.audioStream && (
+      {audioStream && (
         <AudioOutput
-          stream={live.audioStream}
-          isMuted={sound.isMuted}
+          stream={audioStream}
+          isMuted={sound.isMuted || isTalking}
           onPlaybackBlocked={sound.handlePlaybackBlocked}
         />
       )}
@@ -65,10 +85,17 @@ export function LiveVideo({
 
       <View style={[styles.controls, safeAreaStyle]}>
         <View style={[styles.row, styles.topRow]}>
-          <LiveBadge status={live.status} />
+          <View style={[styles.row, styles.chips]}>
+            <LiveBadge status={live.status} />
+            {isEnhanced && isConnected && (
+              <Chip icon="moon-star" label={t("nightEnhance.label")} />
+            )}
+          </View>
           {topEnd}
         </View>
         <View style={[styles.row, styles.bottomRow]}>
+          {bottomStart}
+          <Spacer />
           {isConnected &&
             (sound.isBlocked ?
               <Button
@@ -94,6 +121,7 @@ export function LiveVideo({
               onPress={fullScreen.toggle}
             />
           )}
+          {bottomEnd}
         </View>
       </View>
     </>
@@ -104,10 +132,12 @@ const styles = StyleSheet.create({
   controls: {
     ...StyleSheet.absoluteFill,
     justifyContent: "space-between",
-    padding: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
     pointerEvents: "box-none",
   },
   row: { flexDirection: "row", gap: SPACING.sm, pointerEvents: "box-none" },
-  topRow: { alignItems: "flex-start", justifyContent: "space-between" },
-  bottomRow: { alignItems: "center", justifyContent: "flex-end" },
+  chips: { flex: 1, flexWrap: "wrap" },
+  topRow: { alignItems: "flex-start" },
+  bottomRow: { alignItems: "center" },
 })

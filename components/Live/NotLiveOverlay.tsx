@@ -24,7 +24,7 @@ function useExplanation(station: Station, live: Live): Explanation {
   const { socket } = useViewer()
   const socketStatus = useSocketStatus()
   const { name } = station
-  const restart = (): void => live.session?.start()
+  const restart = (): void => live.session.start()
   const unreachableTitle = t("live.unreachable", { name })
 
   if (live.refusalCode === "viewer_limit_reached") {

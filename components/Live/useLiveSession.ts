@@ -1,40 +1,34 @@
 import { useViewer } from "@/components/Viewer/viewerContext"
 import { playConnectionCue, prepareConnectionCue } from "@/media/connectionCue"
-import {
-  INITIAL_LIVE_STATE,
-  type LiveSession,
-  type LiveState,
-} from "@/streaming/viewer/LiveSession"
+import type { LiveSession, LiveState } from "@/streaming/viewer/LiveSession"
 import { useEffect } from "react"
-import { createStore, useStore } from "zustand"
-
-const INITIAL_STORE = createStore<LiveState>(() => INITIAL_LIVE_STATE)
+import { useStore } from "zustand"
 
 export interface Live extends LiveState {
-  /** Undefined until the Session has been opened. */
-  session: LiveSession | undefined
+  session: LiveSession
 }
 
-/** Watches `stationId` while the component is mounted. */
-export function useLiveSession(stationId: string): Live {
+/** Watches `stationId` while the component is mounted. Returns undefined until the Session is open. */
+export function useOpenSession(stationId: string): LiveSession | undefined {
   const { client } = useViewer()
-  const session = useStore(client.sessionStore, (sessions) =>
-    sessions.get(stationId),
-  )
-
   useEffect(() => {
     client.openSession(stationId)
     return () => client.closeSession(stationId)
   }, [client, stationId])
+  return useStore(client.sessionStore, (sessions) => sessions.get(stationId))
+}
 
+/** Returns the state of `session`, and plays the cue when its picture stops being live. */
+export function useLive(session: LiveSession): Live {
   useEffect(() => {
-    session?.events.on("connected", prepareConnectionCue)
-    session?.events.on("lost", playConnectionCue)
+    session.events.on("connected", prepareConnectionCue)
+    session.events.on("lost", playConnectionCue)
+    // The first frame can arrive before this screen has mounted.
+    if (session.store.getState().status === "connected") prepareConnectionCue()
     return () => {
-      session?.events.off("connected", prepareConnectionCue)
-      session?.events.off("lost", playConnectionCue)
+      session.events.off("connected", prepareConnectionCue)
+      session.events.off("lost", playConnectionCue)
     }
   }, [session])
-
-  return { ...useStore(session?.store ?? INITIAL_STORE), session }
+  return { ...useStore(session.store), session }
 }

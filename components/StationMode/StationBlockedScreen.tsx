@@ -1,6 +1,6 @@
 import { Button } from "@/components/Ui/Button"
 import { Notice } from "@/components/Ui/Notice"
-import { PermissionNotice } from "@/components/Ui/PermissionNotice"
+import { PermissionActions } from "@/components/Ui/PermissionActions"
 import { Screen } from "@/components/Ui/Screen"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
@@ -29,21 +29,22 @@ export function StationBlockedScreen({
   return (
     <Screen>
       {reason === "denied" && (
-        <PermissionNotice
+        <Notice
           icon="camera-off"
+          tone="warning"
           title={t("stationMode.deniedTitle")}
           description={t("stationMode.deniedDescription")}
-          onRetry={onRetry}
         >
+          <PermissionActions onRetry={onRetry} />
           {exitButton}
-        </PermissionNotice>
+        </Notice>
       )}
       {reason === "insecure_context" && (
         <Notice
           icon="shield-alert"
           tone="warning"
           title={t("stationMode.insecureTitle")}
-          description={t("stationMode.insecureDescription")}
+          description={t("permissions.insecure")}
         >
           {exitButton}
         </Notice>

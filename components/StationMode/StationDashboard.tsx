@@ -13,6 +13,7 @@ import { ScrollView, StyleSheet, View } from "react-native"
 import { SafeAreaView } from "react-native-safe-area-context"
 import { useStore } from "zustand"
 import { HoldToExitButton } from "./HoldToExitButton"
+import { OwnerPresence } from "./OwnerPresence"
 import { StationBadge } from "./StationBadge"
 import { StationBlockedScreen } from "./StationBlockedScreen"
 import { StationClock } from "./StationClock"
@@ -35,6 +36,8 @@ export function StationDashboard({
   const { status: cameraStatus, capture } = useStore(runtime.camera.store)
   const battery = useStore(runtime.batteryStore)
   const watcherNames = useStore(runtime.host.watcherStore)
+  const { talkerStream, faceCamStream } = useStore(runtime.uplink.store)
+  const isClipPlaying = useStore(runtime.clips.isPlayingStore)
   const updateStation = useUpdatePairedStation(station.id)
   useWakeLock()
 
@@ -59,7 +62,10 @@ export function StationDashboard({
 
   return (
     <View style={styles.screen}>
-      {capture && <VideoView stream={capture.stream} fit="cover" />}
+      {/* Android does not order two video surfaces, so the preview yields to Face Cam. */}
+      {capture && !faceCamStream && (
+        <VideoView stream={capture.stream} fit="cover" />
+      )}
       <SafeAreaView style={styles.scrim}>
         <ScrollView contentContainerStyle={styles.content}>
           <View style={styles.chips}>
@@ -75,6 +81,20 @@ export function StationDashboard({
             watcherNames={watcherNames}
           />
           <View style={styles.controls}>
+            {talkerStream && (
+              <Banner
+                tone="success"
+                icon="mic"
+                title={t("stationMode.talking")}
+              />
+            )}
+            {isClipPlaying && (
+              <Banner
+                tone="success"
+                icon="music"
+                title={t("stationMode.clipPlaying")}
+              />
+            )}
             {station.locked && (
               <Banner
                 tone="info"
@@ -110,6 +130,10 @@ export function StationDashboard({
           </View>
         </ScrollView>
       </SafeAreaView>
+      <OwnerPresence
+        talkerStream={talkerStream}
+        faceCamStream={faceCamStream}
+      />
     </View>
   )
 }

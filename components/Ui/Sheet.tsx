@@ -22,6 +22,8 @@ export interface SheetVisibility {
 interface SheetProps extends SheetVisibility {
   title: string
   description?: string
+  /** Called after the closing animation, when another sheet can open. */
+  onDismissed?(): void
   children: ReactNode
 }
 
@@ -35,6 +37,7 @@ export function Sheet({
   onClose,
   title,
   description,
+  onDismissed,
   children,
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation()
@@ -63,6 +66,7 @@ export function Sheet({
       onDidDismiss={() => {
         setMounted(false)
         onClose()
+        onDismissed?.()
       }}
     >
       <ScrollView

@@ -33,7 +33,8 @@ function applyMessage(queryClient: QueryClient, message: ServerMessage): void {
     cacheStation(queryClient, message.station)
   if (message.type === "station_removed")
     evictStation(queryClient, message.stationId)
-  if (message.type === "talkback_allowance") cacheTalkback(queryClient, message.allowance)
+  if (message.type === "talkback_allowance")
+    cacheTalkback(queryClient, message.allowance)
 }
 
 function createAccountRuntime(token: string): AccountRuntime {
@@ -56,7 +57,8 @@ function createAccountRuntime(token: string): AccountRuntime {
     maxAge: Infinity,
     // The default would drop a query's data as soon as one refetch fails.
     dehydrateOptions: {
-      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.isTransient,
+      shouldDehydrateQuery: ({ state, meta }) =>
+        state.data !== undefined && !meta?.isTransient,
     },
   }
   return { queryClient, socket, client, persistOptions }

@@ -32,7 +32,8 @@ export function ViewerSync(): null {
   const { mutate: updateAccount } = useUpdateAccount()
   // Sent on each new socket and not on a change of the account, so that two devices cannot contend.
   useEffect(() => {
-    if (isSocketOpen && hasAccount) updateAccount({ locale, timeZone: getTimeZone() })
+    if (isSocketOpen && hasAccount)
+      updateAccount({ locale, timeZone: getTimeZone() })
   }, [isSocketOpen, hasAccount, locale, updateAccount])
 
   return null

@@ -18,12 +18,17 @@ export class ClipCache {
 
   async findPath({ clipId, format }: ClipKey): Promise<string | null> {
     const fileNames = await this.fileStore.listFiles(this.directory)
-    const fileName = fileNames.find((name) => name.endsWith(`.${clipId}.${format}`))
+    const fileName = fileNames.find((name) =>
+      name.endsWith(`.${clipId}.${format}`),
+    )
     return fileName === undefined ? null : `${this.directory}/${fileName}`
   }
 
   /** Stores the clip, evicts the oldest beyond the limit, and returns the new file's path. */
-  async storeClip({ clipId, format }: ClipKey, bytes: Uint8Array): Promise<string> {
+  async storeClip(
+    { clipId, format }: ClipKey,
+    bytes: Uint8Array,
+  ): Promise<string> {
     const fileNames = (await this.fileStore.listFiles(this.directory)).sort()
     for (const fileName of fileNames.slice(0, 1 - MAX_CACHED_CLIP_COUNT)) {
       await this.fileStore.removeFile(`${this.directory}/${fileName}`)

@@ -36,21 +36,37 @@ export class ClipReceiver {
     if (this.request) this.endRequest(this.request, "finished")
   }
 
-  private readonly handleMessage = ({ connection, message }: WatcherMessage): void => {
+  private readonly handleMessage = ({
+    connection,
+    message,
+  }: WatcherMessage): void => {
     if (message.type === "clip_play") {
       this.stop()
       const abortController = new AbortController()
-      const request = { ...message, connection, abortController, bytes: null, receivedBytes: 0 }
+      const request = {
+        ...message,
+        connection,
+        abortController,
+        bytes: null,
+        receivedBytes: 0,
+      }
       this.request = request
       this.startRequest(request).catch(() => this.endRequest(request, "failed"))
       return
     }
 
     const request = this.request
-    if (!request || !("requestId" in message) || message.requestId !== request.requestId) return
+    if (
+      !request ||
+      !("requestId" in message) ||
+      message.requestId !== request.requestId
+    )
+      return
     if (message.type === "clip_stop") this.stop()
     if (message.type === "clip_chunk") {
-      this.appendChunk(request, message.base64).catch(() => this.endRequest(request, "failed"))
+      this.appendChunk(request, message.base64).catch(() =>
+        this.endRequest(request, "failed"),
+      )
     }
   }
 
@@ -61,7 +77,10 @@ export class ClipReceiver {
     this.sendAcknowledgement(request)
   }
 
-  private async appendChunk(request: ClipRequest, base64: string): Promise<void> {
+  private async appendChunk(
+    request: ClipRequest,
+    base64: string,
+  ): Promise<void> {
     if (!request.bytes) return
     const chunk = toByteArray(base64)
     // Throws a RangeError for more bytes than the request announced.
@@ -69,7 +88,10 @@ export class ClipReceiver {
     request.receivedBytes += chunk.length
     this.sendAcknowledgement(request)
     if (request.receivedBytes === request.byteLength) {
-      await this.playClip(request, await this.cache.storeClip(request, request.bytes))
+      await this.playClip(
+        request,
+        await this.cache.storeClip(request, request.bytes),
+      )
     }
   }
 
@@ -85,7 +107,10 @@ export class ClipReceiver {
     this.endRequest(request, "finished")
   }
 
-  private endRequest(request: ClipRequest, status: "finished" | "failed"): void {
+  private endRequest(
+    request: ClipRequest,
+    status: "finished" | "failed",
+  ): void {
     if (request !== this.request) return
     this.request = null
     request.abortController.abort()
@@ -93,7 +118,11 @@ export class ClipReceiver {
     this.sendStatus(request, status)
   }
 
-  private sendAcknowledgement({ connection, requestId, receivedBytes }: ClipRequest): void {
+  private sendAcknowledgement({
+    connection,
+    requestId,
+    receivedBytes,
+  }: ClipRequest): void {
     connection.transport.send({ type: "clip_ack", requestId, receivedBytes })
   }
 

@@ -60,11 +60,19 @@ export class TalkbackLedger {
     const unacknowledgedSec = this.queue
       .filter(({ startedAtMs }) => !isNewWeek || startedAtMs >= resetsAtMs)
       .reduce((sum, usage) => sum + usage.usedSec - usage.acknowledgedSec, 0)
-    return Math.max(0, (isNewWeek ? weeklySec : remainingSec) - unacknowledgedSec)
+    return Math.max(
+      0,
+      (isNewWeek ? weeklySec : remainingSec) - unacknowledgedSec,
+    )
   }
 
   beginPress(usageId: string): void {
-    this.currentUsage = { usageId, startedAtMs: Date.now(), usedSec: 0, acknowledgedSec: 0 }
+    this.currentUsage = {
+      usageId,
+      startedAtMs: Date.now(),
+      usedSec: 0,
+      acknowledgedSec: 0,
+    }
     this.isCurrentUsageRefused = false
   }
 
@@ -94,16 +102,27 @@ export class TalkbackLedger {
   private readonly handleSignal = (message: ServerMessage): void => {
     if (message.type !== "talkback_allowance") return
     const { remainingSec, weeklySec, resetsInSec } = message.allowance
-    this.allowance = { remainingSec, weeklySec, resetsAtMs: Date.now() + resetsInSec * 1000 }
+    this.allowance = {
+      remainingSec,
+      weeklySec,
+      resetsAtMs: Date.now() + resetsInSec * 1000,
+    }
     if (message.receipt) this.applyReceipt(message.receipt)
   }
 
-  private applyReceipt({ usageId, usedSec, grantedSec }: TalkbackReceipt): void {
+  private applyReceipt({
+    usageId,
+    usedSec,
+    grantedSec,
+  }: TalkbackReceipt): void {
     const usage = this.queue.find((queued) => queued.usageId === usageId)
     if (!usage) return
     usage.acknowledgedSec = Math.max(usage.acknowledgedSec, usedSec)
-    if (usage === this.currentUsage && grantedSec < usedSec) this.isCurrentUsageRefused = true
-    this.queue = this.queue.filter((queued) => queued.acknowledgedSec < queued.usedSec)
+    if (usage === this.currentUsage && grantedSec < usedSec)
+      this.isCurrentUsageRefused = true
+    this.queue = this.queue.filter(
+      (queued) => queued.acknowledgedSec < queued.usedSec,
+    )
     this.saveQueue()
   }
 

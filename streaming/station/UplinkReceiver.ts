@@ -52,7 +52,10 @@ export class UplinkReceiver {
     this.update()
   }
 
-  private readonly handleMessage = ({ connection, message }: WatcherMessage): void => {
+  private readonly handleMessage = ({
+    connection,
+    message,
+  }: WatcherMessage): void => {
     if (message.type !== "uplink") return
     this.signals.set(connection, { ...message, receivedAtMs: Date.now() })
     this.update()
@@ -65,7 +68,8 @@ export class UplinkReceiver {
       if (pressId !== null) this.requestPress(connection, pressId)
     }
 
-    const [faceCamConnection] = [...this.signals].find(([, signal]) => signal.isFaceCamActive) ?? []
+    const [faceCamConnection] =
+      [...this.signals].find(([, signal]) => signal.isFaceCamActive) ?? []
     const state = {
       talkerStream: this.press?.connection.transport.audioStream ?? null,
       faceCamStream: faceCamConnection?.transport.videoStream ?? null,
@@ -73,11 +77,13 @@ export class UplinkReceiver {
     if (!shallow(state, this.store.getState())) this.store.setState(state)
 
     clearTimeout(this.timer)
-    if (this.signals.size > 0) this.timer = setTimeout(() => this.update(), UPDATE_INTERVAL_MS)
+    if (this.signals.size > 0)
+      this.timer = setTimeout(() => this.update(), UPDATE_INTERVAL_MS)
   }
 
   private removeInactiveSignals(): void {
-    for (const [connection, { pressId, isFaceCamActive, receivedAtMs }] of this.signals) {
+    for (const [connection, { pressId, isFaceCamActive, receivedAtMs }] of this
+      .signals) {
       const isActive =
         (pressId !== null || isFaceCamActive) &&
         Math.abs(Date.now() - receivedAtMs) < UPLINK_TIMEOUT_MS &&
@@ -87,7 +93,9 @@ export class UplinkReceiver {
   }
 
   private requestPress(connection: StationConnection, pressId: string): void {
-    const isKnown = pressId === this.press?.id || pressId === this.endedPressIds.get(connection)
+    const isKnown =
+      pressId === this.press?.id ||
+      pressId === this.endedPressIds.get(connection)
     if (isKnown) return
     const press = { id: pressId, connection, chargedUntilMs: Date.now() }
     if (this.press) {

@@ -3,7 +3,9 @@ import type { StationHost } from "./StationHost"
 export const SOUND_LEVEL_INTERVAL_MS = 125
 
 async function sendLevel({ watchingConnections }: StationHost): Promise<void> {
-  const level = await watchingConnections[0]?.readMicrophoneLevel().catch(() => null)
+  const level = await watchingConnections[0]
+    ?.readMicrophoneLevel()
+    .catch(() => null)
   if (level === null || level === undefined) return
   for (const { transport } of watchingConnections) {
     transport.send({ type: "sound_level", level })

@@ -68,17 +68,25 @@ export class ClipSender {
   }
 
   stop(): void {
-    if (this.request) this.link.send({ type: "clip_stop", requestId: this.request.id })
+    if (this.request)
+      this.link.send({ type: "clip_stop", requestId: this.request.id })
     this.endRequest(null)
   }
 
   private readonly handlePeerMessage = (message: PeerMessage): void => {
     const request = this.request
-    if (!request || !("requestId" in message) || message.requestId !== request.id) return
+    if (
+      !request ||
+      !("requestId" in message) ||
+      message.requestId !== request.id
+    )
+      return
 
     if (message.type === "clip_ack") {
       this.recordProgress(request, message.receivedBytes)
-      this.sendChunks(request, message.receivedBytes).catch(() => this.failRequest(request))
+      this.sendChunks(request, message.receivedBytes).catch(() =>
+        this.failRequest(request),
+      )
     }
     if (message.type !== "clip_status") return
     if (message.status === "playing") this.recordPlaying(request)
@@ -86,27 +94,46 @@ export class ClipSender {
     if (message.status === "failed") this.failRequest(request)
   }
 
-  private async sendChunks(request: ClipRequest, receivedBytes: number): Promise<void> {
+  private async sendChunks(
+    request: ClipRequest,
+    receivedBytes: number,
+  ): Promise<void> {
     request.bytes ??= request.clip.readBytes()
     const bytes = await request.bytes
     const endOffset = Math.min(bytes.length, receivedBytes + WINDOW_BYTES)
     while (request === this.request && request.sentBytes < endOffset) {
-      const chunk = bytes.subarray(request.sentBytes, request.sentBytes + CHUNK_BYTES)
-      this.link.send({ type: "clip_chunk", requestId: request.id, base64: fromByteArray(chunk) })
+      const chunk = bytes.subarray(
+        request.sentBytes,
+        request.sentBytes + CHUNK_BYTES,
+      )
+      this.link.send({
+        type: "clip_chunk",
+        requestId: request.id,
+        base64: fromByteArray(chunk),
+      })
       request.sentBytes += chunk.length
     }
   }
 
   private recordProgress(request: ClipRequest, receivedBytes: number): void {
     const { id: clipId, byteLength } = request.clip
-    this.store.setState({ clipId, status: "sending", sentRatio: receivedBytes / byteLength }, true)
+    this.store.setState(
+      { clipId, status: "sending", sentRatio: receivedBytes / byteLength },
+      true,
+    )
     this.setTimer(() => this.failRequest(request), CLIP_PROGRESS_TIMEOUT_MS)
   }
 
   private recordPlaying({ clip }: ClipRequest): void {
-    this.store.setState({ clipId: clip.id, status: "playing", sentRatio: 1 }, true)
+    this.store.setState(
+      { clipId: clip.id, status: "playing", sentRatio: 1 },
+      true,
+    )
     // "finished" is lost if the connection is replaced during playback.
-    this.setTimer(() => this.endRequest(null), clip.durationSec * 1000 + CLIP_PROGRESS_TIMEOUT_MS)
+    this.setTimer(
+      () => this.endRequest(null),
+      clip.durationSec * 1000 + CLIP_PROGRESS_TIMEOUT_MS,
+    )
   }
 
   private failRequest(request: ClipRequest): void {

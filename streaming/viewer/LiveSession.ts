@@ -23,7 +23,7 @@ export interface LiveState {
   audioStream: MediaStream | null
 }
 
-export const INITIAL_LIVE_STATE: LiveState = {
+const INITIAL_LIVE_STATE: LiveState = {
   status: "connecting",
   refusalCode: null,
   startedAtMs: null,

@@ -22,7 +22,7 @@ export interface UplinkState {
   selfViewStream: MediaStream | null
 }
 
-export const IDLE_UPLINK_STATE: UplinkState = {
+const IDLE_UPLINK_STATE: UplinkState = {
   talkStatus: "idle",
   faceCamMode: null,
   selfViewStream: null,
@@ -83,7 +83,8 @@ export class Uplink {
   }
 
   stopTalk(): void {
-    if (this.closeInput("microphone")) this.store.setState({ talkStatus: "idle" })
+    if (this.closeInput("microphone"))
+      this.store.setState({ talkStatus: "idle" })
   }
 
   async startFaceCam(faceCamMode: FaceCamMode): Promise<void> {
@@ -94,7 +95,10 @@ export class Uplink {
     if (!device) return
     this.store.setState({ selfViewStream: device.stream })
     if (faceCamMode === "glimpse") {
-      this.glimpseTimer = setTimeout(() => this.stopFaceCam(), GLIMPSE_DURATION_MS)
+      this.glimpseTimer = setTimeout(
+        () => this.stopFaceCam(),
+        GLIMPSE_DURATION_MS,
+      )
     }
   }
 
@@ -127,7 +131,8 @@ export class Uplink {
         if (kind === "microphone") this.stopTalk()
         else this.stopFaceCam()
       }
-      const reason = error instanceof CaptureError ? error.reason : "unavailable"
+      const reason =
+        error instanceof CaptureError ? error.reason : "unavailable"
       this.events.emit("captureFailed", { kind, reason })
       return null
     }
@@ -161,7 +166,10 @@ export class Uplink {
     link.send(message)
     clearInterval(this.keepaliveTimer)
     if (microphone || camera) {
-      this.keepaliveTimer = setInterval(() => link.send(message), KEEPALIVE_INTERVAL_MS)
+      this.keepaliveTimer = setInterval(
+        () => link.send(message),
+        KEEPALIVE_INTERVAL_MS,
+      )
     }
   }
 
@@ -171,7 +179,8 @@ export class Uplink {
     if (remainingSec !== null) this.events.emit("remainingSec", remainingSec)
     if (pressId !== this.requestIds.microphone) return
 
-    if (status === "playing") return this.store.setState({ talkStatus: "talking" })
+    if (status === "playing")
+      return this.store.setState({ talkStatus: "talking" })
     this.stopTalk()
     this.events.emit("talkRefused", status)
   }

@@ -46,7 +46,10 @@ export class ViewerConnection {
     })
 
     const { peerConnection } = this.transport
-    this.videoTransceiver = peerConnection.addTransceiver("video", { direction: "sendrecv", sendEncodings: INACTIVE_ENCODINGS })
+    this.videoTransceiver = peerConnection.addTransceiver("video", {
+      direction: "sendrecv",
+      sendEncodings: INACTIVE_ENCODINGS,
+    })
     // Audio stays inactive until a Session starts: receiving it opens the audio
     // device, which on iOS stops other apps' playback and asks for the microphone.
     this.audioTransceiver = peerConnection.addTransceiver("audio", {
@@ -99,12 +102,16 @@ export class ViewerConnection {
     return hasNewFrame
   }
 
-  private setSenderTrack(sender: RTCRtpSender, track: MediaStreamTrack | null): void {
+  private setSenderTrack(
+    sender: RTCRtpSender,
+    track: MediaStreamTrack | null,
+  ): void {
     this.transport.enqueueOperation(async () => {
       if (sender.track === track) return
       await sender.replaceTrack(track)
       const parameters = sender.getParameters()
-      for (const encoding of parameters.encodings) encoding.active = track !== null
+      for (const encoding of parameters.encodings)
+        encoding.active = track !== null
       await sender.setParameters(parameters)
     })
   }

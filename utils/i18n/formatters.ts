@@ -66,7 +66,10 @@ export function createFormatters({
   })
   const dayOptions = { weekday: "long", month: "long", day: "numeric" } as const
   const dayFormat = new Intl.DateTimeFormat(regionalTag, dayOptions)
-  const dayYearFormat = new Intl.DateTimeFormat(regionalTag, { ...dayOptions, year: "numeric" })
+  const dayYearFormat = new Intl.DateTimeFormat(regionalTag, {
+    ...dayOptions,
+    year: "numeric",
+  })
   const numberFormat = new Intl.NumberFormat(regionalTag)
   const percentFormat = new Intl.NumberFormat(regionalTag, { style: "percent" })
   // "always": 30 hours ago is not necessarily "yesterday".
@@ -96,7 +99,8 @@ export function createFormatters({
     },
 
     formatDay(epochMs, nowMs) {
-      const isCurrentYear = new Date(epochMs).getFullYear() === new Date(nowMs).getFullYear()
+      const isCurrentYear =
+        new Date(epochMs).getFullYear() === new Date(nowMs).getFullYear()
       return (isCurrentYear ? dayFormat : dayYearFormat).format(epochMs)
     },
 

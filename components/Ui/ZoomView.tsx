@@ -1,3 +1,4 @@
+import { MEDIA_COLORS } from "@/utils/theme"
 import type { ReactElement, ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { Gesture, GestureDetector } from "react-native-gesture-handler"
@@ -7,12 +8,20 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from "react-native-reanimated"
+import { scheduleOnRN } from "react-native-worklets"
 
 const MAX_SCALE = 5
 const DOUBLE_TAP_SCALE = 2.5
+const MIN_SWIPE_DISTANCE = 60
+
+interface ZoomViewProps {
+  /** Called for a horizontal drag while not zoomed in. */
+  onSwipe?(direction: "left" | "right"): void
+  children: ReactNode
+}
 
 /** Fills its parent. Pinch or double-tap to zoom, and drag to pan within the content. */
-export function ZoomView({ children }: { children: ReactNode }): ReactElement {
+export function ZoomView({ onSwipe, children }: ZoomViewProps): ReactElement {
   const size = useSharedValue({ width: 0, height: 0 })
   const scale = useSharedValue(1)
   const offsetX = useSharedValue(0)
@@ -57,6 +66,15 @@ export function ZoomView({ children }: { children: ReactNode }): ReactElement {
       offsetX.set(clampOffset(offsetX.get() + changeX, width, scale.get()))
       offsetY.set(clampOffset(offsetY.get() + changeY, height, scale.get()))
     })
+    .onEnd(({ translationX }) => {
+      if (
+        onSwipe &&
+        scale.get() === 1 &&
+        Math.abs(translationX) >= MIN_SWIPE_DISTANCE
+      ) {
+        scheduleOnRN(onSwipe, translationX < 0 ? "left" : "right")
+      }
+    })
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
@@ -93,7 +111,7 @@ export function ZoomView({ children }: { children: ReactNode }): ReactElement {
           size.set({ width: layout.width, height: layout.height })
         }
       >
-        <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
+        <Animated.View style={[styles.content, zoomStyle]}>
           {children}
         </Animated.View>
       </View>
@@ -103,4 +121,9 @@ export function ZoomView({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   viewport: { ...StyleSheet.absoluteFill, overflow: "hidden" },
+  // Opaque, because a blending layer among the children would otherwise show its own colour.
+  content: {
+    ...StyleSheet.absoluteFill,
+    backgroundColor: MEDIA_COLORS.backdrop,
+  },
 })

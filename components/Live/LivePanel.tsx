@@ -1,0 +1,104 @@
+import { ComfortAction } from "@/components/Presence/ComfortAction"
+import { FaceCamAction } from "@/components/Presence/FaceCamAction"
+import { TalkButton } from "@/components/Presence/TalkButton"
+import { TalkCaption } from "@/components/Presence/TalkCaption"
+import { Footnote } from "@/components/Ui/Footnote"
+import { SPACING, useIsWideLayout } from "@/utils/theme"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { Platform, ScrollView, StyleSheet, View } from "react-native"
+import { LiveAction } from "./LiveAction"
+import type { LiveControls } from "./LiveStage"
+import { SoundMeter } from "./SoundMeter"
+
+interface LivePanelProps {
+  controls: LiveControls
+  remainingTalkSec: number | null
+  /** Hidden rather than unmounted in full screen, so that a clip keeps sending. */
+  isHidden: boolean
+  onRecordClip(): void
+}
+
+/** The controls under the video, or beside it in the wide layout. */
+export function LivePanel({
+  controls,
+  remainingTalkSec,
+  isHidden,
+  onRecordClip,
+}: LivePanelProps): ReactElement {
+  const { t } = useTranslation()
+  const isWide = useIsWideLayout()
+  const { live, presence, snapshot, canTalk, isEnhanced, setEnhanced } =
+    controls
+  const { link } = live.session
+  const isConnected = live.status === "connected"
+
+  return (
+    <ScrollView
+      // Scrolling would take over the touch and end a press of the talk button.
+      scrollEnabled={presence.talkStatus === "idle"}
+      style={[isWide && styles.wide, isHidden && styles.hidden]}
+      contentContainerStyle={[styles.content, isWide && styles.wideContent]}
+    >
+      <View style={styles.meter}>
+        <SoundMeter link={link} isConnected={isConnected && !isHidden} />
+      </View>
+      <View style={styles.actions}>
+        <LiveAction
+          icon="camera"
+          label={t("snapshots.take")}
+          isDisabled={!isConnected}
+          onPress={snapshot.takeSnapshot}
+        />
+        <FaceCamAction presence={presence} isConnected={isConnected} />
+        <ComfortAction
+          link={link}
+          isConnected={isConnected}
+          onRecordClip={onRecordClip}
+        />
+        <LiveAction
+          icon="moon-star"
+          label={t("nightEnhance.title")}
+          isSwitch
+          isActive={isEnhanced}
+          isDisabled={!isConnected}
+          onPress={() => setEnhanced(!isEnhanced)}
+        />
+      </View>
+      <View style={styles.talk}>
+        <TalkButton presence={presence} isDisabled={!canTalk} size="large" />
+        <TalkCaption
+          talkStatus={presence.talkStatus}
+          remainingSec={remainingTalkSec}
+        />
+        {isWide && Platform.OS === "web" && (
+          <Footnote icon="keyboard" text={t("talk.keyHint")} />
+        )}
+      </View>
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: "space-evenly",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.md,
+  },
+  wide: { flexGrow: 0, width: 400 },
+  wideContent: {
+    justifyContent: "center",
+    gap: SPACING.xxl,
+    paddingHorizontal: SPACING.lg,
+  },
+  hidden: { display: "none" },
+  meter: { paddingHorizontal: SPACING.lg },
+  actions: { flexDirection: "row" },
+  talk: {
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
+})

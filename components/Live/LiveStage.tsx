@@ -1,0 +1,160 @@
+import type { Station } from "@/api/schema"
+import { SelfView } from "@/components/Presence/SelfView"
+import { TalkButton } from "@/components/Presence/TalkButton"
+import type { Presence } from "@/components/Presence/usePresence"
+import { BatteryChip } from "@/components/Station/BatteryChip"
+import { IconButton } from "@/components/Ui/IconButton"
+import { showToast } from "@/components/Ui/Toast"
+import type { VideoSize } from "@/media/viewTypes"
+import { MEDIA_COLORS, RADIUS, SPACING, useIsWideLayout } from "@/utils/theme"
+import { useState, type ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from "react-native"
+import { LiveVideo } from "./LiveVideo"
+import { SnapshotConfirmation } from "./SnapshotConfirmation"
+import type { FullScreen } from "./useFullScreen"
+import type { Live } from "./useLiveSession"
+import type { SnapshotControl } from "./useSnapshot"
+
+/** Room above and below a landscape picture for the badge and the buttons. */
+const CONTROL_BANDS_HEIGHT = 132
+const MAX_WINDOW_HEIGHT_RATIO = 0.42
+
+/** The state that the stage and the panel share. */
+export interface LiveControls {
+  live: Live
+  presence: Presence
+  snapshot: SnapshotControl
+  canTalk: boolean
+  isEnhanced: boolean
+  setEnhanced(isEnhanced: boolean): void
+}
+
+interface LiveStageProps {
+  station: Station
+  controls: LiveControls
+  fullScreen: FullScreen
+  onClose(): void
+  onOpenSnapshot(snapshotId: string): void
+}
+
+/** Sizes the video for the layout. In full screen it also carries the panel's main controls. */
+export function LiveStage({
+  station,
+  controls,
+  fullScreen,
+  onClose,
+  onOpenSnapshot,
+}: LiveStageProps): ReactElement {
+  const { t } = useTranslation()
+  const window = useWindowDimensions()
+  const isWide = useIsWideLayout()
+  const [aspectRatio, setAspectRatio] = useState(16 / 9)
+  const { live, presence, snapshot, canTalk, isEnhanced, setEnhanced } =
+    controls
+  const { confirmedSnapshot } = snapshot
+
+  function handleSizeChange({ width, height }: VideoSize): void {
+    if (height > 0) setAspectRatio(width / height)
+  }
+
+  function handleEnhanceFailure(): void {
+    setEnhanced(false)
+    showToast({
+      tone: "error",
+      icon: "circle-alert",
+      title: t("errors.unknown"),
+    })
+  }
+
+  function getLayoutStyle(): ViewStyle {
+    if (fullScreen.isActive) return styles.fill
+    if (isWide) return styles.wide
+    const preferredHeight = window.width / aspectRatio + CONTROL_BANDS_HEIGHT
+    return {
+      height: Math.min(
+        preferredHeight,
+        window.height * MAX_WINDOW_HEIGHT_RATIO,
+      ),
+    }
+  }
+
+  return (
+    <View style={[styles.stage, getLayoutStyle()]}>
+      <LiveVideo
+        station={station}
+        live={live}
+        fullScreen={fullScreen}
+        isEnhanced={isEnhanced}
+        isTalking={presence.talkStatus !== "idle"}
+        onEnhanceFailure={handleEnhanceFailure}
+        onSizeChange={handleSizeChange}
+        topEnd={
+          <>
+            {presence.selfViewStream && (
+              <SelfView stream={presence.selfViewStream} />
+            )}
+            {fullScreen.isActive && (
+              <View style={styles.fullScreenHeader}>
+                <BatteryChip battery={station} />
+                <IconButton
+                  variant="media"
+                  icon="x"
+                  label={t("common.close")}
+                  onPress={onClose}
+                />
+              </View>
+            )}
+          </>
+        }
+        bottomStart={
+          confirmedSnapshot && (
+            <SnapshotConfirmation
+              snapshot={confirmedSnapshot}
+              onPress={() => onOpenSnapshot(confirmedSnapshot.id)}
+            />
+          )
+        }
+        bottomEnd={
+          fullScreen.isActive &&
+          live.status === "connected" && (
+            <>
+              <IconButton
+                variant="media"
+                icon="camera"
+                label={t("snapshots.take")}
+                onPress={snapshot.takeSnapshot}
+              />
+              <TalkButton
+                presence={presence}
+                isDisabled={!canTalk}
+                size="small"
+              />
+            </>
+          )
+        }
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  stage: { overflow: "hidden", backgroundColor: MEDIA_COLORS.backdrop },
+  fill: { flex: 1 },
+  wide: {
+    flex: 1,
+    marginStart: SPACING.screen,
+    marginBottom: SPACING.screen,
+    borderRadius: RADIUS.card,
+  },
+  fullScreenHeader: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+  },
+})

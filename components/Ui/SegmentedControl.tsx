@@ -1,0 +1,62 @@
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme } from "@/utils/theme"
+import type { ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { Text } from "./Text"
+import { Touchable } from "./Touchable"
+
+interface SegmentedControlProps<Value> {
+  segments: { value: Value; label: string }[]
+  value: Value
+  onChange(value: Value): void
+}
+
+export function SegmentedControl<Value extends string>({
+  segments,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const theme = useTheme()
+  const selectedStyle = {
+    backgroundColor: theme.isDark ? theme.outlineVariant : theme.surface,
+  }
+  return (
+    <View
+      role="tablist"
+      style={[styles.track, { backgroundColor: theme.surfaceContainer }]}
+    >
+      {segments.map((segment) => {
+        const isSelected = segment.value === value
+        return (
+          <Touchable
+            key={segment.value}
+            role="tab"
+            aria-selected={isSelected}
+            label={segment.label}
+            onPress={() => onChange(segment.value)}
+            style={[styles.segment, isSelected && selectedStyle]}
+          >
+            <Text
+              variant="caption"
+              color={isSelected ? "onSurface" : "onSurfaceVariant"}
+              maxFontSizeMultiplier={1.4}
+              isCentered
+            >
+              {segment.label}
+            </Text>
+          </Touchable>
+        )
+      })}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: "row", padding: 3, borderRadius: RADIUS.full },
+  segment: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: "center",
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.full,
+  },
+})
