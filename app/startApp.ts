@@ -1,6 +1,7 @@
 import { installServices, type Services } from "@/services/services"
 import NetInfo from "@react-native-community/netinfo"
 import { registerRootComponent } from "expo"
+import { setAudioModeAsync } from "expo-audio"
 import { preventAutoHideAsync } from "expo-splash-screen"
 import { App } from "./App"
 
@@ -12,6 +13,8 @@ export function startApp(services: Services): void {
     reachabilityUrl: `${services.serverUrl}/health`,
     reachabilityShouldRun: () => false,
   })
+  // Set once here, because changing the mode during a Session would disturb WebRTC.
+  void setAudioModeAsync({ playsInSilentMode: true })
   void preventAutoHideAsync()
   registerRootComponent(App)
 }

@@ -1,8 +1,16 @@
 import { CaptureError, type InputDevice, type InputKind } from "./captureTypes"
 import { closeStream, openStream } from "./userMedia"
 
+/** Android's names, which browsers ignore. There, Station mode's opposite values persist in the process. */
+const VOICE_CONSTRAINTS = {
+  echoCancellation: true,
+  googNoiseSuppression: true,
+  googAutoGainControl: true,
+  googHighpassFilter: true,
+}
+
 const INPUT_CONSTRAINTS: Record<InputKind, MediaStreamConstraints> = {
-  microphone: { audio: true },
+  microphone: { audio: VOICE_CONSTRAINTS },
   camera: {
     video: { facingMode: "user", width: 640, height: 480, frameRate: 24 },
   },

@@ -1,7 +1,6 @@
 import { useErrorToast } from "@/components/Ui/Toast"
 import { playAudioFile } from "@/media/audioFilePlayer"
 import { useIsFocused } from "@react-navigation/native"
-import { setAudioModeAsync } from "expo-audio"
 import { useEffect, useEffectEvent, useState } from "react"
 
 export interface ClipPlayback {
@@ -20,8 +19,7 @@ export function useClipPlayback(): ClipPlayback {
     if (playingPath === null) return
     const abortController = new AbortController()
     const { signal } = abortController
-    setAudioModeAsync({ playsInSilentMode: true })
-      .then(() => playAudioFile(playingPath, { signal }))
+    playAudioFile(playingPath, { signal })
       .catch((error) => showErrorToast(error))
       .finally(() => !signal.aborted && setPlayingPath(null))
     return () => abortController.abort()
