@@ -78,6 +78,13 @@ export class SocketClient implements Signalling {
     if (this.statusStore.getState() !== "replaced") this.reconnectNow()
   }
 
+  /** Drops the socket without a new attempt. Retries continue, in case the report is wrong. */
+  handleNetworkLoss(): void {
+    if (!this.isStarted || this.statusStore.getState() === "replaced") return
+    this.discardSocket("unreachable")
+    this.setTimer(() => this.connect(), PROBE_INTERVAL_MS)
+  }
+
   /** Pings an open socket, and otherwise connects without waiting for the backoff. */
   verifyConnection(): void {
     if (this.isOpen) this.sendPing()
@@ -171,12 +178,24 @@ export class SocketClient implements Signalling {
 
   private discardSocket(status: SocketStatus): void {
     clearTimeout(this.timer)
-    if (this.socket) {
-      this.socket.onmessage = this.socket.onclose = null
-      this.socket.close()
+    const socket = this.socket
+    if (socket) {
+      socket.onmessage = socket.onclose = null
+      socket.onopen = () => this.handleDiscardedSocketOpen(socket)
+      socket.close()
       this.socket = null
     }
     this.statusStore.setState(status, true)
+  }
+
+  /**
+   * React Native on Android ignores close() during the handshake. The server then
+   * replaces the current socket with the discarded one.
+   */
+  private handleDiscardedSocketOpen(socket: WebSocket): void {
+    socket.close()
+    const status = this.statusStore.getState()
+    if (status === "open" || status === "replaced") this.reconnectNow()
   }
 
   private setTimer(callback: () => void, delayMs: number): void {

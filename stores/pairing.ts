@@ -3,7 +3,7 @@ import { fileStore } from "@/services/fileStore"
 import { create } from "zustand"
 import { persist } from "zustand/middleware"
 import { createPersistStorage, deviceStorage, stationStorage } from "./storage"
-import { tokenActions } from "./tokens"
+import { getToken, tokenActions } from "./tokens"
 
 const STATION_DIRECTORY = "station"
 export const STATION_CLIP_DIRECTORY = `${STATION_DIRECTORY}/clips`
@@ -40,7 +40,9 @@ export const pairingActions = {
     usePairingStore.setState({ station })
   },
 
+  /** Does nothing if a later pairing has replaced `token`. */
   erasePairing(token: string): void {
+    if (getToken("station") !== token) return
     tokenActions.discardToken("station", token)
     usePairingStore.setState(UNPAIRED_STATE)
     stationStorage.clear()
