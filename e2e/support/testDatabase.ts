@@ -1,11 +1,14 @@
 import { randomBytes } from "node:crypto"
+import { existsSync } from "node:fs"
 import { userInfo } from "node:os"
 import { Client } from "pg"
 
 /** The PostgreSQL server to use. The database that the URL names is never touched. */
-const POSTGRES_URL = process.env.DATABASE_URL ?? "postgresql://127.0.0.1:5432"
+const POSTGRES_URL = process.env.DATABASE_URL ?? "postgresql:///postgres"
+/** Debian keeps the Unix socket in the first directory, and Homebrew in the second. */
 const SOCKET_DIRECTORY =
-  process.env.POSTGRES_SOCKET_DIRECTORY ?? "/var/run/postgresql"
+  process.env.POSTGRES_SOCKET_DIRECTORY ??
+  (existsSync("/var/run/postgresql") ? "/var/run/postgresql" : "/tmp")
 
 /** A uniquely named database. The server's dev entry creates and migrates it. */
 export class TestDatabase {
@@ -39,6 +42,10 @@ function createDatabaseUrl(databaseName: string): URL {
   // Node's URL parser and pg do not accept SQLAlchemy's "+driver" suffix.
   const url = new URL(POSTGRES_URL.replace(/^[\w+]+:/, "postgresql:"))
   url.pathname = `/${databaseName}`
+  // Without a host, libpq uses the Unix socket, whereas pg would use TCP.
+  if (!url.hostname && !url.searchParams.has("host")) {
+    url.searchParams.set("host", process.env.PGHOST ?? SOCKET_DIRECTORY)
+  }
   if (!url.username && !url.searchParams.has("user")) {
     url.searchParams.set("user", process.env.PGUSER ?? userInfo().username)
   }
