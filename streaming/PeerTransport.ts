@@ -111,6 +111,11 @@ export class PeerTransport {
       })
   }
 
+  /** Resolves when the operations enqueued so far have ended. Never rejects. */
+  waitForOperations(): Promise<void> {
+    return this.operationQueue
+  }
+
   setRemoteDescription(type: "offer" | "answer", sdp: string): Promise<void> {
     return this.peerConnection.setRemoteDescription({
       type,

@@ -24,9 +24,10 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   const needsMicrophoneNotice = useNeedsMicrophoneNotice()
   useStandbyConnections()
 
-  function watchStation(stationId: string): void {
-    // Opened before navigating, so that the media starts while the screen renders.
+  async function watchStation(stationId: string): Promise<void> {
+    // Rendering Live blocks the thread, so the Station is asked first and answers meanwhile.
     if (!needsMicrophoneNotice) client.openSession(stationId)
+    await client.waitForOffer(stationId)
     navigation.navigate("Live", { stationId })
   }
 
@@ -66,7 +67,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
             >
               <StationCard
                 station={station}
-                onWatch={() => watchStation(station.id)}
+                onWatch={() => void watchStation(station.id)}
                 onOpenDetails={() =>
                   navigation.navigate("StationDetails", {
                     stationId: station.id,

@@ -75,6 +75,12 @@ export class ViewerClient {
     this.setSessions(new Map(this.sessions).set(stationId, session))
   }
 
+  /** Resolves once the offer for `stationId` has been sent, or at once if none is needed. */
+  async waitForOffer(stationId: string): Promise<void> {
+    const connection = this.links.get(stationId)?.displayedConnection
+    await connection?.transport.waitForOperations()
+  }
+
   closeSession(stationId: string): void {
     const session = this.sessions.get(stationId)
     if (!session) return
