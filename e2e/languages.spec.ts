@@ -7,6 +7,7 @@ import {
 } from "../utils/i18n/locales"
 import {
   visitEmptyHome,
+  visitEmptyLibrary,
   visitSettings,
   visitSignedOutScreens,
   visitStationScreens,
@@ -137,9 +138,9 @@ for (const locale of LOCALES) {
     ])
     await Promise.all([
       visitSignedOutScreens(tour, signedOutPage, email),
-      visitEmptyHome(tour, emptyHomePage).then(() =>
-        visitSettings(tour, emptyHomePage),
-      ),
+      visitEmptyHome(tour, emptyHomePage)
+        .then(() => visitSettings(tour, emptyHomePage))
+        .then(() => visitEmptyLibrary(tour, emptyHomePage)),
       visitStationScreens(tour, viewerPage, stationPage),
     ])
 

@@ -16,6 +16,7 @@ import {
   STATION_NAME,
   watchStation,
 } from "../support/flows"
+import { closeSheet } from "../support/presenceFlows"
 import type { Tour } from "./tour"
 
 /** Starts on Sign-in. */
@@ -70,7 +71,46 @@ export async function visitStationScreens(
   await capture(viewerPage, "live")
   await expect(getBadge(stationPage)).toContainText(t("status.connected"))
   await capture(stationPage, "station-mode-watched")
+  await visitLiveSheets({ t, capture }, viewerPage)
   await getButton(viewerPage, t("common.close")).click()
+}
+
+/** Starts on Live, on a device that has not used its microphone. */
+async function visitLiveSheets(
+  { t, capture }: Tour,
+  page: Page,
+): Promise<void> {
+  for (const [buttonKey, name] of [
+    ["faceCam.title", "live-face-cam-sheet"],
+    ["comfort.action", "live-comfort-sheet-empty"],
+    ["talk.hold", "live-microphone-sheet"],
+  ] as const) {
+    await getButton(page, t(buttonKey)).click()
+    await expect(page.getByRole("dialog")).toBeVisible()
+    await capture(page, name)
+    await closeSheet(page, t)
+  }
+}
+
+/** Starts on Home, in an account without snapshots or clips. */
+export async function visitEmptyLibrary(
+  { t, capture }: Tour,
+  page: Page,
+): Promise<void> {
+  await openTab(page, t("library.title"))
+  await openTab(page, t("snapshots.title"))
+  await expect(getHeading(page, t("snapshots.emptyTitle"))).toBeVisible()
+  await capture(page, "snapshots-empty")
+
+  await openTab(page, t("clips.title"))
+  await expect(getHeading(page, t("clips.emptyTitle"))).toBeVisible()
+  await capture(page, "clips-empty")
+
+  await getButton(page, t("clips.record")).click()
+  await expect(getButton(page, t("clips.startRecording"))).toBeVisible()
+  await capture(page, "clip-recorder")
+  await getButton(page, t("common.back")).click()
+  await openTab(page, t("home.title"))
 }
 
 /** Starts on Home. */

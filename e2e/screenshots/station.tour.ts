@@ -58,6 +58,18 @@ test("camera denied", async ({
   await capture(stationPage, "station-mode-camera-denied")
 })
 
+test("insecure page", async ({ tour: { t, capture }, stationPage }) => {
+  // A loopback address is always a secure context.
+  await stationPage.addInitScript(() =>
+    Object.defineProperty(window, "isSecureContext", { value: false }),
+  )
+  await stationPage.reload()
+  await expect(
+    getHeading(stationPage, t("stationMode.insecureTitle")),
+  ).toBeVisible()
+  await capture(stationPage, "station-mode-insecure-page")
+})
+
 test("Station details", async ({
   tour: { t, capture },
   viewerPage,

@@ -42,6 +42,8 @@ export interface ChromiumOptions {
   cameraCount?: number
   /** A Y4M file that the camera shows in place of the footage. */
   videoPath?: string
+  /** A WAV file that the microphone plays in place of the bark. */
+  audioPath?: string
   /** Replaces the default, which lets peers connect on a host with only loopback. */
   networkArgs?: string[]
 }
@@ -66,6 +68,7 @@ export function createLaunchOptions({
   mediaPermission = "granted",
   cameraCount = 1,
   videoPath,
+  audioPath,
   networkArgs = LOOPBACK_ARGS,
 }: ChromiumOptions = {}): LaunchOptions {
   return {
@@ -84,7 +87,7 @@ export function createLaunchOptions({
           `--use-file-for-fake-video-capture=${videoPath ?? prepareFakeVideo()}`,
         ]
       : [`--use-fake-device-for-media-stream=device-count=${cameraCount}`]),
-      `--use-file-for-fake-audio-capture=${prepareFakeAudio()}`,
+      `--use-file-for-fake-audio-capture=${audioPath ?? prepareFakeAudio()}`,
       ...MEDIA_PERMISSION_ARGS[mediaPermission],
       ...networkArgs,
     ],

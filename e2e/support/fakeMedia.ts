@@ -4,6 +4,8 @@ import { existsSync, mkdirSync, readFileSync, renameSync } from "node:fs"
 import path from "node:path"
 import { REPOSITORY_ROOT } from "./paths"
 
+export const TONE_DURATION_SEC = 3
+
 const FIXTURE_DIRECTORY = path.join(REPOSITORY_ROOT, "e2e/fixtures")
 const FOOTAGE_FIXTURE = "dog_hallway_loop.mp4"
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, "build/fake-media")
@@ -21,6 +23,30 @@ export function prepareSmallFakeVideo(): string {
   return convertFixture(FOOTAGE_FIXTURE, "y4m", [
     "-vf",
     "scale=640:360,fps=15,format=yuv420p",
+  ])
+}
+
+/** Returns the path of the small footage at a sixth of its brightness. */
+export function prepareDimFakeVideo(): string {
+  return convertFixture(FOOTAGE_FIXTURE, "y4m", [
+    "-vf",
+    "scale=640:360,fps=15,lutrgb=r=val/6:g=val/6:b=val/6,format=yuv420p",
+  ])
+}
+
+/** Returns the path of a continuous tone. Its pitch sweeps, because noise suppression removes a steady one. */
+export function prepareTone(extension: "wav" | "m4a" = "wav"): string {
+  const source = `aevalsrc=0.5*sin(2*PI*900*t+250*sin(2*PI*2*t)):s=48000:d=${TONE_DURATION_SEC}`
+  return runCachedFfmpeg(["-f", "lavfi", "-i", source], extension)
+}
+
+/** Returns the path of a JPEG of the footage's first frame. */
+export function prepareStillFrame(): string {
+  return convertFixture(FOOTAGE_FIXTURE, "jpg", [
+    "-vf",
+    "scale=640:360",
+    "-frames:v",
+    "1",
   ])
 }
 
@@ -54,8 +80,21 @@ function convertFixture(
   ffmpegArgs: string[],
 ): string {
   const inputPath = path.resolve(FIXTURE_DIRECTORY, fixture)
+  return runCachedFfmpeg(
+    ["-i", inputPath, ...ffmpegArgs],
+    extension,
+    readFileSync(inputPath),
+  )
+}
+
+/** Returns the output's path. ffmpeg runs again only if `ffmpegArgs` or `inputBytes` change. */
+function runCachedFfmpeg(
+  ffmpegArgs: string[],
+  extension: string,
+  inputBytes = new Uint8Array(),
+): string {
   const cacheKey = createHash("sha256")
-    .update(readFileSync(inputPath))
+    .update(inputBytes)
     .update(ffmpegArgs.join(" "))
     .digest("hex")
     .slice(0, 12)
@@ -69,8 +108,6 @@ function convertFixture(
     "-v",
     "error",
     "-y",
-    "-i",
-    inputPath,
     ...ffmpegArgs,
     "-bitexact",
     temporaryPath,

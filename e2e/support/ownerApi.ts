@@ -1,5 +1,10 @@
 import type { Page } from "@playwright/test"
-import type { PairingCode, RedeemRequest, Station } from "../../api/schema"
+import type {
+  Account,
+  PairingCode,
+  RedeemRequest,
+  Station,
+} from "../../api/schema"
 import type { TestServer } from "./testServer"
 
 /** The server sends one sign-in code per address in this time. */
@@ -16,6 +21,10 @@ export class OwnerApi {
     const token = await page.evaluate(() => localStorage.getItem("ownerToken"))
     if (token === null) throw new Error("The page has no ownerToken")
     return new OwnerApi(server, token)
+  }
+
+  getAccount(): Promise<Account> {
+    return this.sendRequest("GET", "/api/account")
   }
 
   listStations(): Promise<Station[]> {

@@ -14,6 +14,7 @@ export interface MediaCounters {
   audioEnergy: number
   mediaBytesReceived: number
   mediaBytesSent: number
+  dataChannelBytesSent: number
 }
 
 export interface ConnectionStats extends MediaCounters {
@@ -61,6 +62,7 @@ async function readConnectionStats(
     audioEnergy: 0,
     mediaBytesReceived: 0,
     mediaBytesSent: 0,
+    dataChannelBytesSent: 0,
   }
   report.forEach((entry) => {
     if (entry.type === "inbound-rtp") {
@@ -70,6 +72,8 @@ async function readConnectionStats(
       stats.frameHeight ??= entry.frameHeight
     } else if (entry.type === "outbound-rtp") {
       stats.mediaBytesSent += entry.bytesSent ?? 0
+    } else if (entry.type === "data-channel") {
+      stats.dataChannelBytesSent += entry.bytesSent ?? 0
     } else if (entry.type === "transport" && entry.selectedCandidatePairId) {
       stats.selectedPair = readCandidatePair(
         report,

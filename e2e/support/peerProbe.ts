@@ -37,6 +37,7 @@ export async function readPeerStats(page: Page): Promise<PeerStats> {
     audioEnergy: sumCounter("audioEnergy"),
     mediaBytesReceived: sumCounter("mediaBytesReceived"),
     mediaBytesSent: sumCounter("mediaBytesSent"),
+    dataChannelBytesSent: sumCounter("dataChannelBytesSent"),
     openConnectionCount: connections.length,
     selectedPair: connections.findLast(
       (stats) => stats.mediaBytesReceived + stats.mediaBytesSent > 0,

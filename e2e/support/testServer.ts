@@ -118,6 +118,15 @@ export class TestServer {
     await this.sendRequest("POST", "/api/dev/plan", { body: { email, plan } })
   }
 
+  async setRemainingTalkSec(
+    email: string,
+    remainingSec: number,
+  ): Promise<void> {
+    await this.sendRequest("POST", "/api/dev/talkback", {
+      body: { email, remainingSec },
+    })
+  }
+
   /** Calls a JSON route and returns its body. Throws unless the status is 2xx. */
   async sendRequest<Body = unknown>(
     method: string,
