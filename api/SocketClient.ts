@@ -39,6 +39,7 @@ export class SocketClient implements Signalling {
   private socket: WebSocket | null = null
   private isStarted = false
   private isSessionActive = false
+  private hasDiscardedSocketOpened = false
   private failureCount = 0
   private connectStartedAtMs = 0
   private iceServersRefreshAtMs = Infinity
@@ -108,6 +109,7 @@ export class SocketClient implements Signalling {
     socket.onmessage = ({ data }) => this.handleMessage(JSON.parse(data))
     socket.onclose = ({ code }) => this.handleClose(code)
     this.socket = socket
+    this.hasDiscardedSocketOpened = false
     this.connectStartedAtMs = Date.now()
 
     const isProbe =
@@ -158,7 +160,8 @@ export class SocketClient implements Signalling {
       this.stop()
       this.options.onUnauthorized()
     } else if (code === REPLACED_CLOSE_CODE) {
-      this.discardSocket("replaced")
+      if (this.hasDiscardedSocketOpened) this.reconnectNow()
+      else this.discardSocket("replaced")
     } else {
       this.handleFailure()
     }
@@ -194,8 +197,8 @@ export class SocketClient implements Signalling {
    */
   private handleDiscardedSocketOpen(socket: WebSocket): void {
     socket.close()
-    const status = this.statusStore.getState()
-    if (status === "open" || status === "replaced") this.reconnectNow()
+    this.hasDiscardedSocketOpened = true
+    if (this.statusStore.getState() === "replaced") this.reconnectNow()
   }
 
   private setTimer(callback: () => void, delayMs: number): void {
