@@ -2,6 +2,7 @@ import { CONTENT_WIDTH, RADIUS, SPACING, useTheme } from "@/utils/theme"
 import { TrueSheet } from "@lodev09/react-native-true-sheet"
 import {
   useEffect,
+  useLayoutEffect,
   useRef,
   useState,
   type ReactElement,
@@ -51,6 +52,13 @@ export function Sheet({
   useEffect(() => {
     if (!isOpen) void sheetRef.current?.dismiss()
   }, [isOpen])
+
+  // On iOS a presented sheet outlives its component. The ref is still set during this cleanup.
+  useLayoutEffect(() => {
+    const dismissSheet = (): void =>
+      void sheetRef.current?.dismiss().catch(() => undefined)
+    return dismissSheet
+  }, [])
 
   if (!isMounted) return null
   return (
