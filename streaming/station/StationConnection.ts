@@ -121,6 +121,11 @@ export class StationConnection {
     return level
   }
 
+  close(): void {
+    clearTimeout(this.startupTimer)
+    this.transport.close()
+  }
+
   private updateSenders(): void {
     this.transport.enqueueOperation(async () => {
       const { video, audio } = this.getTransceivers()

@@ -195,6 +195,6 @@ export class StationHost {
     this.connections = this.connections.filter(
       (connection) => !closing.includes(connection),
     )
-    for (const { transport } of closing) transport.close()
+    for (const connection of closing) connection.close()
   }
 }
