@@ -51,12 +51,12 @@ export class TalkbackLedger {
   }
 
   /** Returns null for an unlimited plan, and 0 until the server has sent the allowance. */
-  getRemainingSec(): number | null {
+  getRemainingSec(atMs = Date.now()): number | null {
     if (!this.allowance) return 0
     const { remainingSec, weeklySec, resetsAtMs } = this.allowance
     if (remainingSec === null) return null
 
-    const isNewWeek = Date.now() >= resetsAtMs
+    const isNewWeek = atMs >= resetsAtMs
     const unacknowledgedSec = this.queue
       .filter(({ startedAtMs }) => !isNewWeek || startedAtMs >= resetsAtMs)
       .reduce((sum, usage) => sum + usage.usedSec - usage.acknowledgedSec, 0)
@@ -78,9 +78,10 @@ export class TalkbackLedger {
 
   /** Charges the current press for the second that is about to play. Returns false if none is left. */
   chargeSecond(): boolean {
-    const remainingSec = this.getRemainingSec()
-    if (remainingSec === null) return true
     const usage = this.currentUsage
+    // A press that is held across the reset charges the week in which it began.
+    const remainingSec = this.getRemainingSec(usage?.startedAtMs)
+    if (remainingSec === null) return true
     if (remainingSec === 0 || !usage) return false
 
     usage.usedSec += 1
