@@ -8,7 +8,7 @@ import type { LiveSession } from "@/streaming/viewer/LiveSession"
 import { useIsWideLayout, useTheme } from "@/utils/theme"
 import { useIsFocused } from "@react-navigation/native"
 import { StatusBar } from "expo-status-bar"
-import { useState, type ReactElement } from "react"
+import { useEffect, useEffectEvent, useState, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { SafeAreaView } from "react-native-safe-area-context"
 import { LiveHeader } from "./LiveHeader"
@@ -60,6 +60,9 @@ function SessionLayout({
     live.status === "connected" &&
     (remainingTalkSec !== 0 || presence.talkStatus !== "idle")
   useTalkKey(canTalk && isFocused, presence.startTalk, presence.stopTalk)
+  // Each layout has its own talk button, and one that disappears under the thumb reports no release.
+  const stopTalk = useEffectEvent(presence.stopTalk)
+  useEffect(() => stopTalk(), [fullScreen.isActive])
   const controls: LiveControls = {
     live,
     presence,

@@ -53,6 +53,7 @@ export class Uplink {
     microphone: null,
     camera: null,
   }
+  private isAttached = false
   private keepaliveTimer: ReturnType<typeof setInterval> | undefined
   private glimpseTimer: ReturnType<typeof setTimeout> | undefined
 
@@ -63,12 +64,14 @@ export class Uplink {
 
   /** Follows the Session until the returned function is called, which releases both inputs. */
   attach(): () => void {
+    this.isAttached = true
     this.session.link.events.on("message", this.handlePeerMessage)
     const unsubscribe = this.session.store.subscribe(({ status }) => {
       if (status !== "connected") this.stopTalk()
       if (status === "offline" || status === "ended") this.stopFaceCam()
     })
     return () => {
+      this.isAttached = false
       unsubscribe()
       this.session.link.events.off("message", this.handlePeerMessage)
       this.stopTalk()
@@ -77,7 +80,7 @@ export class Uplink {
   }
 
   async startTalk(): Promise<void> {
-    if (!this.isConnected || this.requestIds.microphone !== null) return
+    if (!this.canSend || this.requestIds.microphone !== null) return
     this.store.setState({ talkStatus: "starting" })
     await this.openInput("microphone")
   }
@@ -88,7 +91,7 @@ export class Uplink {
   }
 
   async startFaceCam(faceCamMode: FaceCamMode): Promise<void> {
-    if (!this.isConnected) return
+    if (!this.canSend) return
     this.stopFaceCam()
     this.store.setState({ faceCamMode })
     const device = await this.openInput("camera")
@@ -109,8 +112,11 @@ export class Uplink {
     }
   }
 
-  private get isConnected(): boolean {
-    return this.session.store.getState().status === "connected"
+  /** False while detached, when nothing would release an input. */
+  private get canSend(): boolean {
+    return (
+      this.isAttached && this.session.store.getState().status === "connected"
+    )
   }
 
   /** Resolves to null if the device failed to open, or is no longer needed by then. */
