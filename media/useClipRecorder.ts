@@ -59,6 +59,7 @@ export function useClipRecorder({
     try {
       const { granted } = await requestRecordingPermissionsAsync()
       if (!granted) throw new CaptureError("denied")
+      if (!isMountedRef.current) return
       await setAudioModeAsync({
         allowsRecording: true,
         playsInSilentMode: true,
@@ -73,28 +74,38 @@ export function useClipRecorder({
     }
   }
 
-  async function stopRecording(): Promise<void> {
-    if (status !== "recording" || elapsedMs < MIN_DURATION_MS) return
+  async function finishRecording(): Promise<void> {
     setStatus("busy")
     try {
       await recorder.stop()
+      // Read before any other await, during which an unmount would release the recorder.
+      const uri = recorder.uri ?? ""
       await setAudioModeAsync({
         allowsRecording: false,
         playsInSilentMode: true,
-      })
-      onRecorded(await encodeClip(recorder.uri ?? "", elapsedMs / 1000))
+      }).catch(() => undefined)
+      if (elapsedMs < MIN_DURATION_MS)
+        onError(new Error(`Interrupted at elapsedMs=${elapsedMs}`))
+      else onRecorded(await encodeClip(uri, elapsedMs / 1000))
     } catch (error) {
       onError(error)
     }
     setStatus("idle")
   }
 
+  async function stopRecording(): Promise<void> {
+    if (status === "recording" && elapsedMs >= MIN_DURATION_MS)
+      await finishRecording()
+  }
+
   const readMeter = useEffectEvent(() => {
-    const { durationMillis, metering } = recorder.getStatus()
-    // An interruption, such as a phone call, resets the duration.
-    setElapsedMs(Math.max(elapsedMs, durationMillis))
+    if (status !== "recording") return
+    const { isRecording, durationMillis, metering } = recorder.getStatus()
+    // An interruption, such as a phone call, ends the clip and may reset the duration.
+    if (!isRecording) return void finishRecording()
+    setElapsedMs(durationMillis)
     onLevel(metering ?? -Infinity)
-    if (durationMillis >= MAX_CLIP_DURATION_SEC * 1000) void stopRecording()
+    if (durationMillis >= MAX_CLIP_DURATION_SEC * 1000) void finishRecording()
   })
 
   useEffect(() => {
