@@ -14,7 +14,12 @@ export const fileStore: FileStore = {
     file.parentDirectory.create({ intermediates: true, idempotent: true })
     // Written elsewhere and then moved, so that an interrupted write leaves no partial file.
     const temporaryFile = new File(Paths.cache, createId())
-    temporaryFile.write(bytes)
+    try {
+      temporaryFile.write(bytes)
+    } catch (error) {
+      if (temporaryFile.exists) temporaryFile.delete()
+      throw error
+    }
     await temporaryFile.move(file, { overwrite: true })
   },
 
