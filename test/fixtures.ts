@@ -20,6 +20,21 @@ export function createStation(overrides = {}) {
   }
 }
 
+export function createAllowance(overrides = {}) {
+  return {
+    remainingSec: 300,
+    weeklySec: 300,
+    resetsAt: "2026-03-16T00:00:00Z",
+    resetsInSec: 138_600,
+    ...overrides,
+  }
+}
+
+export function createRecording(overrides = {}) {
+  const bytes = Uint8Array.of(1, 2, 3)
+  return { bytes, format: "m4a", durationSec: 4, ...overrides }
+}
+
 export function createAccount(overrides = {}) {
   return {
     id: "account-1",
@@ -27,6 +42,7 @@ export function createAccount(overrides = {}) {
     plan: "free",
     locale: "en",
     stationLimit: 2,
+    talkback: createAllowance(),
     ...overrides,
   }
 }

@@ -1,4 +1,4 @@
-import { accountStorage, deviceStorage } from "@/stores/storage"
+import { accountStorage, deviceStorage, stationStorage } from "@/stores/storage"
 import { installFakeAppState } from "./fakes/appState"
 import { resetDevice } from "./fakes/device"
 import { FakePeerConnection } from "./fakes/FakePeerConnection"
@@ -15,4 +15,5 @@ export function resetState() {
   jest.requireMock("zustand").resetStores()
   deviceStorage.clear()
   accountStorage.clear()
+  stationStorage.clear()
 }

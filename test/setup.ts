@@ -8,6 +8,10 @@ jest.mock("react-native-webrtc", () => require("./mocks/webrtc"))
 jest.mock("expo-audio", () => require("./mocks/audio"))
 jest.mock("expo-battery", () => require("./mocks/battery"))
 jest.mock("expo-camera", () => require("./mocks/camera"))
+jest.mock("expo-file-system", () => require("./mocks/fileSystem"))
+jest.mock("expo-sharing", () => ({
+  shareAsync: jest.fn(async () => undefined),
+}))
 jest.mock("expo-secure-store", () => require("./mocks/secureStore"))
 jest.mock("@react-native-community/netinfo", () => require("./mocks/netInfo"))
 jest.mock("@lodev09/react-native-true-sheet", () =>

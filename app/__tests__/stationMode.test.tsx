@@ -16,10 +16,12 @@ import { device } from "@/test/fakes/device"
 import { FakePeerConnection } from "@/test/fakes/FakePeerConnection"
 import { STATION_TOKEN } from "@/test/fakes/routes"
 import {
+  createAllowance,
   createAuthorizedViewer,
   createOffer,
   createStation,
 } from "@/test/fixtures"
+import { emitPlaybackStatus } from "@/test/mocks/audio"
 import { screen, userEvent } from "@testing-library/react-native"
 import { useKeepAwake } from "expo-keep-awake"
 import { BackHandler, DeviceEventEmitter, Linking } from "react-native"
@@ -146,6 +148,78 @@ describe("while running", () => {
     expect(connection.isClosed).toBe(true)
     expect(getToken("station")).toBeNull()
     expect(getButton("Send me a code")).toBeOnTheScreen()
+  })
+})
+
+describe("with a Viewer", () => {
+  const FACE_CAM = { name: "Face Cam" }
+  let connection
+
+  const receiveMessage = (message) =>
+    runAndSettle(() => connection.channel.receiveMessage(message))
+
+  beforeEach(async () => {
+    await launchStationMode()
+    server.sendMessage({
+      type: "talkback_allowance",
+      allowance: createAllowance(),
+      receipt: null,
+    })
+    connection = await connectViewer()
+  })
+
+  test("plays and announces the voice until the release", async () => {
+    const [track] = connection.remoteStreams.audio.tracks
+    await receiveMessage({
+      type: "uplink",
+      pressId: "press-1",
+      isFaceCamActive: false,
+    })
+    expect(screen.getByText("Playing your voice")).toBeOnTheScreen()
+    expect(track.enabled).toBe(true)
+    await receiveMessage({
+      type: "uplink",
+      pressId: null,
+      isFaceCamActive: false,
+    })
+    expect(screen.queryByText("Playing your voice")).toBeNull()
+    expect(track.enabled).toBe(false)
+  })
+
+  test("shows Face Cam until its keepalive stops", async () => {
+    await receiveMessage({
+      type: "uplink",
+      pressId: null,
+      isFaceCamActive: true,
+    })
+    expect(screen.getByRole("img", FACE_CAM)).toBeOnTheScreen()
+    await advanceTime(1500)
+    expect(screen.queryByRole("img", FACE_CAM)).toBeNull()
+  })
+
+  describe("that sent a comfort clip", () => {
+    beforeEach(async () => {
+      const requestId = "request-1"
+      await receiveMessage({
+        type: "clip_play",
+        requestId,
+        clipId: "clip-1",
+        format: "wav",
+        byteLength: 3,
+      })
+      await receiveMessage({ type: "clip_chunk", requestId, base64: "AQID" })
+      await runAndSettle(() => emitPlaybackStatus({ playing: true }))
+    })
+
+    test("announces the playback", () => {
+      expect(screen.getByText("Playing a comfort clip")).toBeOnTheScreen()
+    })
+
+    test("erases the cached clip with the pairing", async () => {
+      expect(device.files.size).toBe(1)
+      await runAndSettle(() => server.socket.closeFromServer(4401))
+      expect(device.files.size).toBe(0)
+    })
   })
 })
 

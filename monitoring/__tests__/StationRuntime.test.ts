@@ -1,3 +1,4 @@
+import { stationStorage } from "@/stores/storage"
 import { FakeCamera } from "@/test/fakes/FakeCamera"
 import { FakePeerConnection } from "@/test/fakes/FakePeerConnection"
 import { createFakeDependencies } from "@/test/fakes/FakeSignalling"
@@ -5,6 +6,7 @@ import { createAuthorizedViewer, createOffer } from "@/test/fixtures"
 import { StationRuntime } from "../StationRuntime"
 
 let camera
+let captureJpeg
 let readBatteryStatus
 let runtime
 let signalling
@@ -37,7 +39,14 @@ beforeEach(async () => {
   signalling = dependencies.signalling
   camera = new FakeCamera()
   readBatteryStatus = jest.fn(async () => ({ batteryPct: 80, charging: true }))
-  runtime = new StationRuntime({ ...dependencies, camera, readBatteryStatus })
+  captureJpeg = jest.fn(async () => Uint8Array.of(1, 2, 3))
+  runtime = new StationRuntime({
+    ...dependencies,
+    camera,
+    readBatteryStatus,
+    captureJpeg,
+    storage: stationStorage,
+  })
   runtime.start()
   await advanceTime()
 })
@@ -79,10 +88,40 @@ test("sends a reopened camera's tracks to a Viewer", async () => {
   expect(connection.getSentTracks()).toEqual([videoTrack, audioTrack])
 })
 
+test("answers a picture request with the camera's frame", async () => {
+  await startCamera()
+  const { channel } = await connectViewer()
+  channel.receiveMessage({ type: "picture_request" })
+  await advanceTime()
+  expect(channel.getSentMessages("picture")).toMatchObject([
+    { jpegBase64: "AQID" },
+  ])
+})
+
+test("sends the microphone's level to a Viewer every 125 ms", async () => {
+  await startCamera()
+  const connection = await connectViewer()
+  connection.getTransceiver("audio").sender.audioLevel = 0.25
+  await advanceTime(250)
+  expect(connection.channel.getSentMessages("sound_level")).toMatchObject([
+    { level: 0.25 },
+    { level: 0.25 },
+  ])
+})
+
+test("sends the other camera's tracks after a switch", async () => {
+  await startCamera()
+  const connection = await connectViewer()
+  runtime.camera.start("front")
+  await advanceTime()
+  const { videoTrack, audioTrack } = camera.captures[1]
+  expect(connection.getSentTracks()).toEqual([videoTrack, audioTrack])
+})
+
 test("keeps streaming when a picture capture fails", async () => {
   jest.spyOn(console, "warn").mockImplementation()
   await startCamera()
-  camera.captures[0].captureJpeg.mockRejectedValue(new Error("No module"))
+  captureJpeg.mockRejectedValue(new Error("No module"))
   const connection = await connectViewer()
   connection.channel.receiveMessage({ type: "picture_request" })
   await advanceTime()

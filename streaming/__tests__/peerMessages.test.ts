@@ -1,5 +1,9 @@
 import * as fc from "fast-check"
-import { MAX_PEER_MESSAGE_LENGTH, parsePeerMessage } from "../peerMessages"
+import {
+  MAX_CLIP_BYTES,
+  MAX_PEER_MESSAGE_LENGTH,
+  parsePeerMessage,
+} from "../peerMessages"
 
 const SEED = 20260314
 
@@ -58,4 +62,47 @@ test("accepts a watch message exactly when its fields have the declared types", 
     }),
     { seed: SEED, numRuns: 300 },
   )
+})
+
+describe("talk and clip messages", () => {
+  const clipPlay = {
+    type: "clip_play",
+    requestId: "request-1",
+    clipId: "clip-1",
+    format: "wav",
+    byteLength: MAX_CLIP_BYTES,
+  }
+  const talkStatus = {
+    type: "talk_status",
+    pressId: "press-1",
+    status: "playing",
+    remainingSec: null,
+  }
+
+  test.each([
+    clipPlay,
+    talkStatus,
+    { type: "uplink", pressId: null, isFaceCamActive: true },
+    { type: "clip_chunk", requestId: "request-1", base64: "AQID" },
+    { type: "clip_stop", requestId: "request-1" },
+    { type: "clip_ack", requestId: "request-1", receivedBytes: 0 },
+    { type: "clip_status", requestId: "request-1", status: "failed" },
+    { type: "sound_level", level: 0 },
+  ])("accepts $type", (message) => {
+    expect(parsePeerMessage(JSON.stringify(message))).toEqual(message)
+  })
+
+  test.each([
+    ["a clipId with a path separator", { ...clipPlay, clipId: "../clip" }],
+    ["an unknown format", { ...clipPlay, format: "json" }],
+    ["an empty clip", { ...clipPlay, byteLength: 0 }],
+    ["an oversized clip", { ...clipPlay, byteLength: MAX_CLIP_BYTES + 1 }],
+    ["a fractional byteLength", { ...clipPlay, byteLength: 1.5 }],
+    ["a negative remainingSec", { ...talkStatus, remainingSec: -1 }],
+    ["a missing pressId", { type: "uplink", isFaceCamActive: true }],
+    ["a level above 1", { type: "sound_level", level: 2 }],
+    ["an inherited property as the type", { type: "constructor" }],
+  ])("rejects %s", (_, message) => {
+    expect(parsePeerMessage(JSON.stringify(message))).toBeNull()
+  })
 })

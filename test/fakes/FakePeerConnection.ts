@@ -22,11 +22,17 @@ class FakeDataChannel {
 
 class FakeSender {
   track = null
-  parameters = { encodings: [{ active: true }] }
+  audioLevel = undefined
+
+  constructor(encodings = [{ active: true }]) {
+    this.parameters = { encodings }
+  }
 
   getParameters = () => JSON.parse(JSON.stringify(this.parameters))
   setParameters = async (parameters) => void (this.parameters = parameters)
   replaceTrack = async (track) => void (this.track = track)
+  getStats = async () =>
+    new Map([["source", { type: "media-source", audioLevel: this.audioLevel }]])
 }
 
 /** An RTCPeerConnection whose remote end is the test. */
@@ -37,7 +43,7 @@ export class FakePeerConnection {
   remoteDescription = null
   remoteCandidates = []
   transceivers = []
-  /** The remote streams by kind, once an answer has been applied. */
+  /** The remote streams by kind, once a remote description has been applied. */
   remoteStreams = {}
   /** While true, every getStats() call reports one more frame. */
   isVideoFlowing = false
@@ -61,8 +67,9 @@ export class FakePeerConnection {
     return this.channel
   }
 
-  addTransceiver(kind, { direction }) {
-    const transceiver = { kind, direction, sender: new FakeSender() }
+  addTransceiver(kind, { direction, sendEncodings }) {
+    const sender = new FakeSender(sendEncodings)
+    const transceiver = { kind, direction, sender }
     this.transceivers.push(transceiver)
     return transceiver
   }
@@ -82,6 +89,7 @@ export class FakePeerConnection {
     if (this.transceivers.length > 0) return
     this.addTransceiver("video", { direction: "recvonly" })
     this.addTransceiver("audio", { direction: "recvonly" })
+    this.emitRemoteTracks()
   }
 
   async getStats() {

@@ -8,9 +8,12 @@ export class FakeSignalling {
   isSessionActive = false
   iceServers = [{ urls: ["stun:turn.example.com"] }]
   sentMessages = []
+  handleSend = undefined
 
   send(message) {
-    if (this.isOpen) this.sentMessages.push(message)
+    if (!this.isOpen) return
+    this.sentMessages.push(message)
+    this.handleSend?.(message)
   }
 
   setSessionActive(isSessionActive) {

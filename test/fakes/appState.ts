@@ -1,19 +1,25 @@
+import mitt from "mitt"
 import { AppState } from "react-native"
 
-const listeners = new Set()
+const events = mitt()
 
 export function installFakeAppState() {
-  listeners.clear()
+  events.all.clear()
   AppState.currentState = "active"
   jest
     .mocked(AppState.addEventListener)
     .mockImplementation((type, listener) => {
-      if (type === "change") listeners.add(listener)
-      return { remove: () => listeners.delete(listener) }
+      events.on(type, listener)
+      return { remove: () => events.off(type, listener) }
     })
 }
 
 export function changeAppState(state) {
   AppState.currentState = state
-  for (const listener of [...listeners]) listener(state)
+  events.emit("change", state)
+}
+
+/** Android reports this under the notification shade, and stays "active". */
+export function blurApp() {
+  events.emit("blur")
 }

@@ -15,6 +15,10 @@ function createDeviceState() {
     batteryState: "CHARGING",
     network: WIFI,
     keychain: new Map(),
+    /** File contents by URI. */
+    files: new Map(),
+    directories: new Set(["file:///cache", "file:///document"]),
+    availableDiskSpace: 1_000_000_000,
   }
 }
 

@@ -17,3 +17,14 @@ export const mediaDevices = {
     return new FakeMediaStream(kinds)
   }),
 }
+
+/** Resolves to the kinds of the tracks that were opened and not released. */
+export async function getOpenTrackKinds() {
+  const results = await Promise.allSettled(
+    mediaDevices.getUserMedia.mock.results.map(({ value }) => value),
+  )
+  return results
+    .map(({ value }) => value)
+    .filter((stream) => stream?.release.mock.calls.length === 0)
+    .flatMap(({ tracks }) => tracks.map(({ kind }) => kind))
+}

@@ -65,3 +65,12 @@ test("formatPercent follows the locale's symbol position", () => {
 test("formatNumber follows the region's separators", () => {
   expect(getFormatters("es-MX").formatNumber(12345.5)).toBe("12,345.5")
 })
+
+test.each([
+  ["this year", new Date(2026, 0, 1), "Thursday, January 1"],
+  ["last year", new Date(2025, 11, 31), "Wednesday, December 31, 2025"],
+])("formatDay writes a day of %s", (_, date, expected) => {
+  expect(getFormatters("en-US").formatDay(date.getTime(), NOW_MS)).toBe(
+    expected,
+  )
+})
