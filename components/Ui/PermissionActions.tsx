@@ -11,23 +11,27 @@ export function PermissionActions({
   onRetry(): void
 }): ReactElement {
   const { t } = useTranslation()
-  if (Platform.OS !== "web") {
-    return (
-      <Button
-        icon="settings"
-        label={t("permissions.openSettings")}
-        onPress={() => void Linking.openSettings()}
-      />
-    )
-  }
+  const isWeb = Platform.OS === "web"
   return (
     <>
-      <Banner
-        tone="neutral"
-        icon="settings-2"
-        title={t("permissions.browserDirections")}
+      {isWeb ?
+        <Banner
+          tone="neutral"
+          icon="settings-2"
+          title={t("permissions.browserDirections")}
+        />
+      : <Button
+          icon="settings"
+          label={t("permissions.openSettings")}
+          onPress={() => void Linking.openSettings()}
+        />
+      }
+      <Button
+        variant={isWeb ? "primary" : "secondary"}
+        icon="refresh-cw"
+        label={t("common.retry")}
+        onPress={onRetry}
       />
-      <Button icon="refresh-cw" label={t("common.retry")} onPress={onRetry} />
     </>
   )
 }

@@ -7,10 +7,17 @@ import {
 import mitt from "mitt"
 import { createStore } from "zustand/vanilla"
 import type { PeerMessage } from "../peerMessages"
+import type { ConnectionStatus } from "./ConnectionStatusMachine"
 import type { LiveSession } from "./LiveSession"
 
 export const GLIMPSE_DURATION_MS = 5000
 const KEEPALIVE_INTERVAL_MS = 400
+
+/** Face Cam outlasts a short interruption, such as the one that Android's permission prompt causes. */
+const USABLE_STATUSES: Record<InputKind, ConnectionStatus[]> = {
+  microphone: ["connected"],
+  camera: ["connected", "reconnecting"],
+}
 
 export type FaceCamMode = "live" | "glimpse"
 
@@ -66,9 +73,9 @@ export class Uplink {
   attach(): () => void {
     this.isAttached = true
     this.session.link.events.on("message", this.handlePeerMessage)
-    const unsubscribe = this.session.store.subscribe(({ status }) => {
-      if (status !== "connected") this.stopTalk()
-      if (status === "offline" || status === "ended") this.stopFaceCam()
+    const unsubscribe = this.session.store.subscribe(() => {
+      if (!this.canUseInput("microphone")) this.stopTalk()
+      if (!this.canUseInput("camera")) this.stopFaceCam()
     })
     return () => {
       this.isAttached = false
@@ -80,7 +87,8 @@ export class Uplink {
   }
 
   async startTalk(): Promise<void> {
-    if (!this.canSend || this.requestIds.microphone !== null) return
+    if (!this.canUseInput("microphone") || this.requestIds.microphone !== null)
+      return
     this.store.setState({ talkStatus: "starting" })
     await this.openInput("microphone")
   }
@@ -91,7 +99,7 @@ export class Uplink {
   }
 
   async startFaceCam(faceCamMode: FaceCamMode): Promise<void> {
-    if (!this.canSend) return
+    if (!this.canUseInput("camera")) return
     this.stopFaceCam()
     this.store.setState({ faceCamMode })
     const device = await this.openInput("camera")
@@ -113,10 +121,9 @@ export class Uplink {
   }
 
   /** False while detached, when nothing would release an input. */
-  private get canSend(): boolean {
-    return (
-      this.isAttached && this.session.store.getState().status === "connected"
-    )
+  private canUseInput(kind: InputKind): boolean {
+    const { status } = this.session.store.getState()
+    return this.isAttached && USABLE_STATUSES[kind].includes(status)
   }
 
   /** Resolves to null if the device failed to open, or is no longer needed by then. */

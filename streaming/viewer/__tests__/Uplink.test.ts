@@ -147,15 +147,21 @@ test("reports a denied microphone and returns to idle", async () => {
   expect(uplink.store.getState().talkStatus).toBe("idle")
 })
 
-test("opens no device while reconnecting", async () => {
+test("opens no microphone while reconnecting", async () => {
   connection.isVideoFlowing = false
   await advanceTime(2000)
   await uplink.startTalk()
-  await uplink.startFaceCam("live")
   expect(devices).toEqual([])
 })
 
 describe("Face Cam", () => {
+  test("starts while reconnecting", async () => {
+    connection.isVideoFlowing = false
+    await advanceTime(2000)
+    await uplink.startFaceCam("live")
+    expect(getOpenTracks()).toEqual([devices[0].track])
+  })
+
   test("releases the camera 5 s into a Glimpse", async () => {
     await uplink.startFaceCam("glimpse")
     await advanceTime(GLIMPSE_DURATION_MS - 1)
