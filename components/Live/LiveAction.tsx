@@ -3,7 +3,10 @@ import { Text } from "@/components/Ui/Text"
 import { Touchable } from "@/components/Ui/Touchable"
 import { RADIUS, SPACING, useTheme } from "@/utils/theme"
 import type { ReactElement } from "react"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet, useWindowDimensions, View } from "react-native"
+
+/** Wraps a long label before it reaches its neighbour or the edge of the screen. */
+const MAX_LABEL_WIDTH = 88
 
 interface LiveActionProps {
   icon: IconName
@@ -25,6 +28,7 @@ export function LiveAction({
   isSwitch = false,
 }: LiveActionProps): ReactElement {
   const theme = useTheme()
+  const { fontScale } = useWindowDimensions()
   return (
     <Touchable
       role={isSwitch ? "switch" : "button"}
@@ -54,6 +58,7 @@ export function LiveAction({
         color={isActive ? "onSurface" : "onSurfaceVariant"}
         maxFontSizeMultiplier={1.2}
         isCentered
+        style={{ maxWidth: MAX_LABEL_WIDTH * fontScale }}
       >
         {label}
       </Text>

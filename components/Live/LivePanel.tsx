@@ -6,10 +6,19 @@ import { Footnote } from "@/components/Ui/Footnote"
 import { SPACING, useIsWideLayout } from "@/utils/theme"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { Platform, ScrollView, StyleSheet, View } from "react-native"
+import {
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native"
 import { LiveAction } from "./LiveAction"
 import type { LiveControls } from "./LiveStage"
 import { SoundMeter } from "./SoundMeter"
+
+/** Below this window height, the large talk button and its caption would need scrolling. */
+const COMPACT_WINDOW_HEIGHT = 780
 
 interface LivePanelProps {
   controls: LiveControls
@@ -28,6 +37,8 @@ export function LivePanel({
 }: LivePanelProps): ReactElement {
   const { t } = useTranslation()
   const isWide = useIsWideLayout()
+  const { height } = useWindowDimensions()
+  const isCompact = !isWide && height < COMPACT_WINDOW_HEIGHT
   const { live, presence, snapshot, canTalk, isEnhanced, setEnhanced } =
     controls
   const { link } = live.session
@@ -38,7 +49,11 @@ export function LivePanel({
       // Scrolling would take over the touch and end a press of the talk button.
       scrollEnabled={presence.talkStatus === "idle"}
       style={[isWide && styles.wide, isHidden && styles.hidden]}
-      contentContainerStyle={[styles.content, isWide && styles.wideContent]}
+      contentContainerStyle={[
+        styles.content,
+        isWide && styles.wideContent,
+        isCompact && styles.compactContent,
+      ]}
     >
       <View style={styles.meter}>
         <SoundMeter link={link} isConnected={isConnected && !isHidden} />
@@ -65,11 +80,16 @@ export function LivePanel({
           onPress={() => setEnhanced(!isEnhanced)}
         />
       </View>
-      <View style={styles.talk}>
-        <TalkButton presence={presence} isDisabled={!canTalk} size="large" />
+      <View style={[styles.talk, isCompact && styles.compactTalk]}>
+        <TalkButton
+          presence={presence}
+          isDisabled={!canTalk}
+          size={isCompact ? "medium" : "large"}
+        />
         <TalkCaption
           talkStatus={presence.talkStatus}
           remainingSec={remainingTalkSec}
+          isBesideButton={isCompact}
         />
         {isWide && Platform.OS === "web" && (
           <Footnote icon="keyboard" text={t("talk.keyHint")} />
@@ -93,6 +113,8 @@ const styles = StyleSheet.create({
     gap: SPACING.xxl,
     paddingHorizontal: SPACING.lg,
   },
+  compactContent: { gap: SPACING.sm, paddingVertical: SPACING.xs },
+  compactTalk: { flexDirection: "row", gap: SPACING.md },
   hidden: { display: "none" },
   meter: { paddingHorizontal: SPACING.lg },
   actions: { flexDirection: "row" },

@@ -24,6 +24,8 @@ import type { SnapshotControl } from "./useSnapshot"
 /** Room above and below a landscape picture for the badge and the buttons. */
 const CONTROL_BANDS_HEIGHT = 132
 const MAX_WINDOW_HEIGHT_RATIO = 0.42
+/** Fits the explanation and the button of an ended Session. */
+const ENDED_HEIGHT = 350
 
 /** The state that the stage and the panel share. */
 export interface LiveControls {
@@ -75,6 +77,7 @@ export function LiveStage({
   function getLayoutStyle(): ViewStyle {
     if (fullScreen.isActive) return styles.fill
     if (isWide) return styles.wide
+    if (live.status === "ended") return { height: ENDED_HEIGHT }
     const preferredHeight = window.width / aspectRatio + CONTROL_BANDS_HEIGHT
     return {
       height: Math.min(
@@ -124,6 +127,14 @@ export function LiveStage({
           fullScreen.isActive &&
           live.status === "connected" && (
             <>
+              {presence.faceCamMode !== null && (
+                <IconButton
+                  variant="media"
+                  icon="video-off"
+                  label={t("faceCam.stop")}
+                  onPress={presence.stopFaceCam}
+                />
+              )}
               <IconButton
                 variant="media"
                 icon="camera"

@@ -8,6 +8,7 @@ import type { Presence } from "./usePresence"
 
 const SIZES = {
   large: { diameter: 96, halo: 10, icon: 38 },
+  medium: { diameter: 64, halo: 4, icon: 28 },
   small: { diameter: 52, halo: 4, icon: 24 },
 }
 

@@ -2,18 +2,20 @@ import { Text } from "@/components/Ui/Text"
 import type { UplinkState } from "@/streaming/viewer/Uplink"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { StyleSheet, View } from "react-native"
 
 interface TalkCaptionProps {
   talkStatus: UplinkState["talkStatus"]
   /** Null for a plan without a limit. */
   remainingSec: number | null
+  isBesideButton?: boolean
 }
 
 /** Says whether the microphone is on, and how much of the allowance is left. */
 export function TalkCaption({
   talkStatus,
   remainingSec,
+  isBesideButton = false,
 }: TalkCaptionProps): ReactElement {
   const { t } = useTranslation()
   const isMicrophoneOn = talkStatus !== "idle"
@@ -35,18 +37,27 @@ export function TalkCaption({
   }
 
   return (
-    <View>
+    <View style={isBesideButton && styles.beside}>
       <Text
         aria-live="polite"
         variant="label"
         color={isMicrophoneOn ? "error" : "onSurface"}
-        isCentered
+        isCentered={!isBesideButton}
       >
         {getTitle()}
       </Text>
-      <Text variant="caption" color="onSurfaceVariant" isCentered isTabular>
+      <Text
+        variant="caption"
+        color="onSurfaceVariant"
+        isCentered={!isBesideButton}
+        isTabular
+      >
         {getDetail()}
       </Text>
     </View>
   )
 }
+
+const styles = StyleSheet.create({
+  beside: { flex: 1 },
+})
