@@ -115,7 +115,6 @@ test("a recorded clip is audible on the Station and is not uploaded to the serve
 
   const { dataChannelBytesSent } = await readPeerStats(viewerPage)
   const uploadedBytes = getViewerBytes() + getStationBytes()
-  console.log("MEASURE clip", audibleSec, dataChannelBytesSent, uploadedBytes)
   expect(audibleSec).toBeGreaterThan(1)
   // The socket's pings show that the count works.
   expect(uploadedBytes).toBeGreaterThan(0)
@@ -136,7 +135,6 @@ test("a phone's AAC clip plays on a browser Station", async ({
 
   const audibleSec = await playClip(viewerPage, stationPage)
 
-  console.log("MEASURE aac", audibleSec)
   expect(audibleSec).toBeGreaterThan(TONE_DURATION_SEC - 1)
 })
 

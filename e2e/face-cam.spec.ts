@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from "@playwright/test"
+import { LANDSCAPE_VIEWPORT } from "./support/chromium"
 import { getButton, pairStation, signIn, watchStation } from "./support/flows"
 import { listInputUses, listOpenInputs } from "./support/mediaProbe"
 import { mediaTest as test } from "./support/mediaTest"
@@ -33,7 +34,6 @@ test("a Glimpse fills the Station's screen, ends at 5 s and releases the camera"
   await expect(getSelfView(viewerPage)).toBeHidden()
   expect(await listOpenInputs(viewerPage)).toEqual([])
   const cameraUse = (await listInputUses(viewerPage)).at(-1)
-  console.log("MEASURE glimpse", cameraUse)
   expect(cameraUse?.durationMs).toBeGreaterThan(4900)
   expect(cameraUse?.durationMs).toBeLessThan(5500)
 })
@@ -55,6 +55,21 @@ test("Live stays on, without the microphone, until it is stopped", async ({
 
   await expect(getFaceCam(stationPage)).toBeHidden()
   expect(await listOpenInputs(viewerPage)).toEqual([])
+})
+
+test("Face Cam can be stopped in landscape", async ({
+  viewerPage,
+  stationPage,
+}) => {
+  await watchStation(viewerPage)
+  await startFaceCam(viewerPage, "live")
+  await expect(getFaceCam(stationPage)).toBeVisible()
+  await viewerPage.setViewportSize(LANDSCAPE_VIEWPORT)
+  await expect(getButton(viewerPage, "Comfort")).toBeHidden()
+
+  await getButton(viewerPage, "Stop Face Cam").click()
+
+  await expect(getFaceCam(stationPage)).toBeHidden()
 })
 
 test("closing Live releases the camera", async ({

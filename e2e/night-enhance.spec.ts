@@ -37,7 +37,6 @@ test("Night Enhance brightens a dim scene and leaves the letterbox black", async
 
   await expect(viewerPage.getByText("Enhanced", { exact: true })).toBeVisible()
   const enhanced = await measureLuma(viewerPage)
-  console.log("MEASURE night", plain, enhanced)
   expect(plain.picture).toBeGreaterThan(5)
   expect(enhanced.picture).toBeGreaterThan(plain.picture * 2)
   expect(enhanced.letterbox).toBeLessThan(1)

@@ -81,7 +81,6 @@ test("a snapshot shows the Station's picture at full resolution after a reload",
   const difference = computeMeanDifference(savedLuma, stationLuma)
   // The footage moves between the two captures, so the picture rotated by 180° is the reference for a mismatch.
   const mismatch = computeMeanDifference(savedLuma.toReversed(), stationLuma)
-  console.log("MEASURE snapshot", difference, mismatch)
   expect(difference).toBeLessThan(mismatch / 2)
 })
 
@@ -189,7 +188,6 @@ test("a gallery of 1,000 loads only nearby images and scrolls to the oldest", as
 
   await openTab(viewerPage, "Library")
   await expect(tiles.first().locator("img")).toBeVisible()
-  console.log("MEASURE tiles", await tiles.count())
   expect(await tiles.count()).toBeLessThan(100)
 
   await tiles.first().hover()

@@ -54,7 +54,6 @@ test.describe("while watching", () => {
     await waitForAudio(stationPage)
     const audibleSec = await waitForSilence(stationPage, 5000)
 
-    console.log("MEASURE talk", audibleSec)
     expect(audibleSec).toBeGreaterThan(4)
     expect(audibleSec).toBeLessThan(5.3)
     expect(await listOpenInputs(viewerPage)).toEqual([])
@@ -78,6 +77,19 @@ test.describe("while watching", () => {
     await viewerPage.mouse.up()
     await expectMicrophoneOff(viewerPage, stationPage)
     await waitForIdleCounter(viewerPage, "mediaBytesSent")
+  })
+
+  test("the button and its caption fit a 320 x 568 screen", async ({
+    viewerPage,
+  }) => {
+    await viewerPage.setViewportSize({ width: 320, height: 568 })
+
+    await expect(getButton(viewerPage, "Hold to talk")).toBeInViewport({
+      ratio: 1,
+    })
+    await expect(viewerPage.getByText("Your mic is off")).toBeInViewport({
+      ratio: 1,
+    })
   })
 
   test("the space bar talks while it is held", async ({
