@@ -20,7 +20,7 @@ export function ClipList({
   onRecordClip(): void
 }): ReactElement {
   const { t } = useTranslation()
-  const contentStyle = useScreenContentStyle()
+  const contentStyle = useScreenContentStyle("wide")
   const playback = useClipPlayback()
   const { data: clips, error, refetch } = useComfortClips()
   const recordButton = (

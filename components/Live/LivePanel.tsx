@@ -22,7 +22,6 @@ const COMPACT_WINDOW_HEIGHT = 780
 
 interface LivePanelProps {
   controls: LiveControls
-  remainingTalkSec: number | null
   /** Hidden rather than unmounted in full screen, so that a clip keeps sending. */
   isHidden: boolean
   onRecordClip(): void
@@ -31,7 +30,6 @@ interface LivePanelProps {
 /** The controls under the video, or beside it in the wide layout. */
 export function LivePanel({
   controls,
-  remainingTalkSec,
   isHidden,
   onRecordClip,
 }: LivePanelProps): ReactElement {
@@ -88,7 +86,7 @@ export function LivePanel({
         />
         <TalkCaption
           talkStatus={presence.talkStatus}
-          remainingSec={remainingTalkSec}
+          remainingSec={controls.remainingTalkSec}
           isBesideButton={isCompact}
         />
         {isWide && Platform.OS === "web" && (

@@ -68,6 +68,7 @@ function SessionLayout({
     presence,
     snapshot,
     canTalk,
+    remainingTalkSec,
     isEnhanced,
     setEnhanced,
   }
@@ -97,7 +98,6 @@ function SessionLayout({
         />
         <LivePanel
           controls={controls}
-          remainingTalkSec={remainingTalkSec}
           isHidden={fullScreen.isActive}
           onRecordClip={onRecordClip}
         />

@@ -1,6 +1,7 @@
 import type { Station } from "@/api/schema"
 import { SelfView } from "@/components/Presence/SelfView"
 import { TalkButton } from "@/components/Presence/TalkButton"
+import { TalkCaption } from "@/components/Presence/TalkCaption"
 import type { Presence } from "@/components/Presence/usePresence"
 import { BatteryChip } from "@/components/Station/BatteryChip"
 import { IconButton } from "@/components/Ui/IconButton"
@@ -33,6 +34,8 @@ export interface LiveControls {
   presence: Presence
   snapshot: SnapshotControl
   canTalk: boolean
+  /** Null for a plan without a limit. */
+  remainingTalkSec: number | null
   isEnhanced: boolean
   setEnhanced(isEnhanced: boolean): void
 }
@@ -59,7 +62,11 @@ export function LiveStage({
   const [aspectRatio, setAspectRatio] = useState(16 / 9)
   const { live, presence, snapshot, canTalk, isEnhanced, setEnhanced } =
     controls
+  const { remainingTalkSec } = controls
   const { confirmedSnapshot } = snapshot
+  const hasTalkCaption =
+    fullScreen.isActive &&
+    (presence.talkStatus !== "idle" || remainingTalkSec === 0)
 
   function handleSizeChange({ width, height }: VideoSize): void {
     if (height > 0) setAspectRatio(width / height)
@@ -116,12 +123,22 @@ export function LiveStage({
           </>
         }
         bottomStart={
-          confirmedSnapshot && (
-            <SnapshotConfirmation
-              snapshot={confirmedSnapshot}
-              onPress={() => onOpenSnapshot(confirmedSnapshot.id)}
-            />
-          )
+          <>
+            {hasTalkCaption && (
+              <View style={styles.talkCaption}>
+                <TalkCaption
+                  talkStatus={presence.talkStatus}
+                  remainingSec={remainingTalkSec}
+                />
+              </View>
+            )}
+            {confirmedSnapshot && (
+              <SnapshotConfirmation
+                snapshot={confirmedSnapshot}
+                onPress={() => onOpenSnapshot(confirmedSnapshot.id)}
+              />
+            )}
+          </>
         }
         bottomEnd={
           fullScreen.isActive &&
@@ -162,6 +179,13 @@ const styles = StyleSheet.create({
     marginStart: SPACING.screen,
     marginBottom: SPACING.screen,
     borderRadius: RADIUS.card,
+  },
+  talkCaption: {
+    flexShrink: 1,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.field,
+    backgroundColor: MEDIA_COLORS.control,
   },
   fullScreenHeader: {
     flexDirection: "row",
