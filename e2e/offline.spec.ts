@@ -1,5 +1,11 @@
 import { readLocalStorage } from "./support/browserState"
-import { getButton, getStationCard, watchStation } from "./support/flows"
+import {
+  getBadge,
+  getButton,
+  getStationCard,
+  STATION_NAME,
+  watchStation,
+} from "./support/flows"
 import { SOCKET_URL_PATTERN } from "./support/socketProxy"
 import { expect, sharedServerTest as test } from "./support/test"
 
@@ -35,4 +41,16 @@ test("Home recovers without a tap when the network returns", async ({
 
   await expect(getStationCard(viewerPage)).toContainText("Online")
   await watchStation(viewerPage)
+})
+
+test("Live opens for a Station that has lost its connection", async ({
+  viewerPage,
+  stationPage,
+}) => {
+  await stationPage.goto("about:blank")
+  await expect(getStationCard(viewerPage)).toContainText("Reconnecting")
+
+  await getButton(viewerPage, `Watch ${STATION_NAME}`).click()
+
+  await expect(getBadge(viewerPage)).toContainText("Connecting")
 })

@@ -30,6 +30,7 @@ export class PeerTransport {
   private operationQueue: Promise<void> = Promise.resolve()
   private hasFailedOperation = false
   private isClosed = false
+  private readonly closeListeners: (() => void)[] = []
 
   constructor(
     { signalling, createPeerConnection }: StreamingDependencies,
@@ -111,9 +112,14 @@ export class PeerTransport {
       })
   }
 
-  /** Resolves when the operations enqueued so far have ended. Never rejects. */
+  /** Resolves when the operations enqueued so far have ended, or the transport has closed. */
   waitForOperations(): Promise<void> {
-    return this.operationQueue
+    if (this.isClosed) return Promise.resolve()
+    // Closing a peer connection leaves its pending promises unsettled.
+    return new Promise((resolve) => {
+      this.closeListeners.push(resolve)
+      void this.operationQueue.then(resolve)
+    })
   }
 
   setRemoteDescription(type: "offer" | "answer", sdp: string): Promise<void> {
@@ -155,6 +161,7 @@ export class PeerTransport {
   close(): void {
     this.isClosed = true
     this.peerConnection.close()
+    for (const listener of this.closeListeners) listener()
   }
 
   private notifyStateChange(): void {
