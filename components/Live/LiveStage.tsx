@@ -24,7 +24,9 @@ import type { SnapshotControl } from "./useSnapshot"
 
 /** Room above and below a landscape picture for the badge and the buttons. */
 const CONTROL_BANDS_HEIGHT = 132
-const MAX_WINDOW_HEIGHT_RATIO = 0.42
+const MAX_WINDOW_HEIGHT_RATIO = 0.44
+/** Fits the not-live message. */
+const MIN_HEIGHT = 200
 /** Fits the explanation and the button of an ended Session. */
 const ENDED_HEIGHT = 350
 
@@ -85,13 +87,15 @@ export function LiveStage({
     if (fullScreen.isActive) return styles.fill
     if (isWide) return styles.wide
     if (live.status === "ended") return { height: ENDED_HEIGHT }
-    const preferredHeight = window.width / aspectRatio + CONTROL_BANDS_HEIGHT
-    return {
-      height: Math.min(
-        preferredHeight,
-        window.height * MAX_WINDOW_HEIGHT_RATIO,
-      ),
-    }
+    const pictureHeight = window.width / aspectRatio
+    const maxHeight = window.height * MAX_WINDOW_HEIGHT_RATIO
+    const bandedHeight = pictureHeight + CONTROL_BANDS_HEIGHT
+    // Without room for the bands, the controls lie over the picture.
+    const compactHeight = Math.min(
+      maxHeight,
+      Math.max(pictureHeight, MIN_HEIGHT),
+    )
+    return { height: bandedHeight <= maxHeight ? bandedHeight : compactHeight }
   }
 
   return (

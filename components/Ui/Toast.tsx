@@ -7,6 +7,8 @@ import Toast, { type ToastConfig } from "react-native-toast-message"
 import { Banner, type BannerProps } from "./Banner"
 
 const TOAST_CONFIG: ToastConfig = {
+  // The library keeps this type mounted off screen, 340 px wide, until the first toast.
+  success: () => null,
   banner: ({ props, isVisible }) => (
     <View aria-hidden={!isVisible} style={styles.toast}>
       <Banner {...(props as BannerProps)} />
