@@ -41,7 +41,7 @@ async function recordTraffic(page: Page, traffic: Traffic): Promise<void> {
   )
 }
 
-test("acceptance check 1: a Station paired by code is online with its battery", async ({
+test("a Station paired by code is online with its battery", async ({
   viewerPage,
   openDevice,
   server,

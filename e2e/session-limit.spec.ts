@@ -5,7 +5,7 @@ import { expect, test } from "./support/test"
 
 const SESSION_DURATION_SEC = 4 * 3600
 
-test("acceptance check 7: a Session ends after 4 hours and one tap starts a new one", async ({
+test("a Session ends after 4 hours and one tap starts a new one", async ({
   viewerPage,
   stationPage,
   server,

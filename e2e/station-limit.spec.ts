@@ -15,7 +15,7 @@ test.beforeEach(async ({ viewerPage, server }) => {
   await expect(getStationCard(viewerPage, "Kitchen")).toBeVisible()
 })
 
-test("acceptance check 2: a free owner with two Stations gets the upgrade prompt", async ({
+test("a free owner with two Stations gets the upgrade prompt", async ({
   viewerPage,
 }) => {
   await getButton(viewerPage, "Add a Station").click()
