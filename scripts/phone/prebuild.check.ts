@@ -179,10 +179,11 @@ describe("prebuild", () => {
       assert.match(readInfoPlist(), /NSAllowsArbitraryLoads<\/key>\s*<false\/>/)
     })
 
-    test("supports right-to-left layout", () => {
-      assert.match(
+    // With either key, expo-localization overwrites the chosen direction at start-up.
+    test("leaves the layout direction to the app", () => {
+      assert.doesNotMatch(
         readInfoPlist(),
-        /ExpoLocalization_supportsRTL<\/key>\s*<true\/>/,
+        /ExpoLocalization_(supports|forces)RTL/,
       )
     })
 
