@@ -38,6 +38,9 @@ test("talk", async ({
   await server.setRemainingTalkSec(email, 0)
   await expect(viewerPage.getByText(t("talk.exhausted"))).toBeVisible()
   await capture(viewerPage, "live-talk-exhausted")
+
+  await viewerPage.setViewportSize(LANDSCAPE_VIEWPORT)
+  await capture(viewerPage, "live-talk-exhausted")
 })
 
 test("Face Cam and Night Enhance", async ({
