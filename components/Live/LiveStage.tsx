@@ -5,7 +5,7 @@ import { TalkCaption } from "@/components/Presence/TalkCaption"
 import type { Presence } from "@/components/Presence/usePresence"
 import { BatteryChip } from "@/components/Station/BatteryChip"
 import { IconButton } from "@/components/Ui/IconButton"
-import { showToast } from "@/components/Ui/Toast"
+import { showErrorMessage } from "@/components/Ui/Toast"
 import type { VideoSize } from "@/media/viewTypes"
 import { MEDIA_COLORS, RADIUS, SPACING, useIsWideLayout } from "@/utils/theme"
 import { useState, type ReactElement } from "react"
@@ -62,9 +62,15 @@ export function LiveStage({
   const window = useWindowDimensions()
   const isWide = useIsWideLayout()
   const [aspectRatio, setAspectRatio] = useState(16 / 9)
-  const { live, presence, snapshot, canTalk, isEnhanced, setEnhanced } =
-    controls
-  const { remainingTalkSec } = controls
+  const {
+    live,
+    presence,
+    snapshot,
+    canTalk,
+    remainingTalkSec,
+    isEnhanced,
+    setEnhanced,
+  } = controls
   const { confirmedSnapshot } = snapshot
   const hasTalkCaption =
     fullScreen.isActive &&
@@ -76,11 +82,7 @@ export function LiveStage({
 
   function handleEnhanceFailure(): void {
     setEnhanced(false)
-    showToast({
-      tone: "error",
-      icon: "circle-alert",
-      title: t("errors.unknown"),
-    })
+    showErrorMessage(t("errors.unknown"))
   }
 
   function getLayoutStyle(): ViewStyle {

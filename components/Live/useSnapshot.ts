@@ -1,5 +1,5 @@
 import { useLibraryMutation } from "@/api/library"
-import { showToast } from "@/components/Ui/Toast"
+import { showErrorMessage } from "@/components/Ui/Toast"
 import type { JpegOptions } from "@/media/captureTypes"
 import { captureJpeg } from "@/media/frameCapture"
 import { StorageFullError } from "@/services/fileStoreTypes"
@@ -48,7 +48,7 @@ export function useSnapshot(
           error instanceof StorageFullError ?
             t("errors.storageFull")
           : t("snapshots.failed")
-        showToast({ tone: "error", icon: "circle-alert", title })
+        showErrorMessage(title)
       },
     })
   }

@@ -7,7 +7,7 @@ import { Icon } from "@/components/Ui/Icon"
 import { ButtonRow } from "@/components/Ui/Row"
 import { Section } from "@/components/Ui/Section"
 import { Sheet, useSheet } from "@/components/Ui/Sheet"
-import { showToast } from "@/components/Ui/Toast"
+import { showErrorMessage } from "@/components/Ui/Toast"
 import { fileStore } from "@/services/fileStore"
 import type { ComfortClip } from "@/stores/comfortClips"
 import { ClipSender } from "@/streaming/viewer/ClipSender"
@@ -44,11 +44,7 @@ export function ComfortAction({
 
   useEffect(() => {
     if (!hasFailed || sheet.isOpen) return
-    showToast({
-      tone: "error",
-      icon: "circle-alert",
-      title: t("comfort.failed"),
-    })
+    showErrorMessage(t("comfort.failed"))
   }, [hasFailed, sheet.isOpen, t])
 
   function playClip(clip: ComfortClip): void {

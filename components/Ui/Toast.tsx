@@ -21,15 +21,14 @@ export function showToast(banner: BannerProps): void {
   AccessibilityInfo.announceForAccessibility(banner.title)
 }
 
+export function showErrorMessage(title: string): void {
+  showToast({ tone: "error", icon: "circle-alert", title })
+}
+
 /** Returns a function that shows a failed request as a toast. */
 export function useErrorToast(): (error: unknown) => void {
   const getErrorMessage = useErrorMessage()
-  return (error) =>
-    showToast({
-      tone: "error",
-      icon: "circle-alert",
-      title: getErrorMessage(error),
-    })
+  return (error) => showErrorMessage(getErrorMessage(error))
 }
 
 export function ToastHost(): ReactElement {
