@@ -11,6 +11,7 @@ const MESSAGE_KEYS = {
   invalid_pairing_code: "errors.invalidPairingCode",
   station_limit_reached: "errors.stationLimitReached",
   mail_unavailable: "errors.mailUnavailable",
+  premium_required: "errors.premiumRequired",
   not_found: "errors.notFound",
 } as const satisfies Partial<Record<ApiErrorCode, string>>
 

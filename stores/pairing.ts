@@ -20,10 +20,30 @@ const UNPAIRED_STATE: PairingState = {
   isStationModeActive: false,
 }
 
+/** The fields that version 2 added to the stored Station. The server's next message replaces them. */
+const VERSION_2_STATION_FIELDS = {
+  microphoneAvailable: true,
+  premium: false,
+  motionSensitivity: "medium",
+  timeZone: "UTC",
+  lastEvent: null,
+  quietSince: null,
+} satisfies Partial<Station>
+
+function migrateFromVersion1(storedState: unknown): PairingState {
+  const state = storedState as PairingState
+  const station = state.station && {
+    ...state.station,
+    ...VERSION_2_STATION_FIELDS,
+  }
+  return { ...state, station }
+}
+
 const usePairingStore = create<PairingState>()(
   persist(() => UNPAIRED_STATE, {
     name: "pairing",
-    version: 1,
+    version: 2,
+    migrate: migrateFromVersion1,
     storage: createPersistStorage(deviceStorage),
   }),
 )

@@ -12,10 +12,28 @@ export function createStation(overrides = {}) {
     locked: false,
     batteryPct: 82,
     charging: false,
+    microphoneAvailable: true,
+    premium: false,
     monitoring: true,
+    motionSensitivity: "medium",
+    timeZone: "UTC",
+    lastEvent: null,
+    quietSince: null,
     cameraFacing: "back",
     lastHeartbeat: "2026-03-14T09:29:50Z",
     createdAt: "2026-03-01T12:00:00Z",
+    ...overrides,
+  }
+}
+
+export function createEvent(overrides = {}) {
+  return {
+    id: "event-1",
+    stationId: "station-1",
+    type: "bark",
+    confidence: 0.95,
+    durationSec: 40,
+    occurredAt: "2026-03-14T09:10:00Z",
     ...overrides,
   }
 }
@@ -40,6 +58,7 @@ export function createAccount(overrides = {}) {
     id: "account-1",
     email: "ada@example.com",
     plan: "free",
+    premium: false,
     locale: "en",
     stationLimit: 2,
     talkback: createAllowance(),

@@ -18,6 +18,7 @@ export type ViewerParamList = {
   StationDetails: { stationId: string }
   Snapshot: { snapshotId: string }
   RecordClip: undefined
+  Upgrade: undefined
 }
 
 export type RootParamList = {

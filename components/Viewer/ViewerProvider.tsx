@@ -21,7 +21,7 @@ import { ViewerContext, type Viewer } from "./viewerContext"
 import { ViewerSync } from "./ViewerSync"
 
 /** Change it when a cached response changes shape; the cache is then fetched again. */
-const CACHE_VERSION = "1"
+const CACHE_VERSION = "2"
 
 interface AccountRuntime extends Viewer {
   queryClient: QueryClient

@@ -11,6 +11,7 @@ from sunpatch.auth.router import router as auth_router
 from sunpatch.body_limit import BodyLimitMiddleware
 from sunpatch.context import Context
 from sunpatch.errors import ErrorResponse, add_error_handlers
+from sunpatch.events.router import router as events_router
 from sunpatch.pairing.router import router as pairing_router
 from sunpatch.realtime.lifecycle import reset_presence
 from sunpatch.realtime.router import router as realtime_router
@@ -27,6 +28,7 @@ router.include_router(auth_router)
 router.include_router(accounts_router)
 router.include_router(pairing_router)
 router.include_router(stations_router)
+router.include_router(events_router)
 router.include_router(realtime_router)
 router.include_router(health.router)
 

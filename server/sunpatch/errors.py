@@ -22,6 +22,7 @@ class ErrorCode(StrEnum):
     INVALID_PAIRING_CODE = "invalid_pairing_code"
     RATE_LIMITED = "rate_limited"
     STATION_LIMIT_REACHED = "station_limit_reached"
+    PREMIUM_REQUIRED = "premium_required"
     STATION_LOCKED = "station_locked"
     VIEWER_LIMIT_REACHED = "viewer_limit_reached"
     PEER_UNAVAILABLE = "peer_unavailable"
@@ -37,6 +38,7 @@ class ErrorCode(StrEnum):
 HTTP_STATUS_BY_CODE = {
     ErrorCode.UNAUTHORIZED: 401,
     ErrorCode.FORBIDDEN: 403,
+    ErrorCode.PREMIUM_REQUIRED: 403,
     ErrorCode.NOT_FOUND: 404,
     ErrorCode.STATION_LIMIT_REACHED: 409,
     ErrorCode.PAYLOAD_TOO_LARGE: 413,

@@ -3,6 +3,7 @@
 import pytest
 
 from sunpatch.export_openapi import create_openapi_document
+from tests.support.events import create_event_fields, create_interval_fields
 from tests.support.server import get_error
 from tests.support.socket import create_id, create_signalling_fields
 
@@ -22,13 +23,22 @@ OTHER_ACCOUNT_STATUS_BY_ROUTE = {
     ("DELETE", "/pairing-codes/{id}"): 204,
     ("POST", "/pairing-codes"): 200,
     ("GET", "/stations"): 200,
+    ("GET", "/events"): 200,
+    ("GET", "/monitoring-summary"): 200,
     ("GET", "/account"): 200,
     ("PATCH", "/account"): 200,
     ("POST", "/auth/sign-out"): 204,
 }
 
 VIEWER_TYPES = ["offer", "session_start", "session_state"]
-STATION_TYPES = ["answer", "heartbeat", "station_stop", "talkback_usage"]
+STATION_TYPES = [
+    "answer",
+    "event",
+    "heartbeat",
+    "monitoring_interval",
+    "station_stop",
+    "talkback_usage",
+]
 SHARED_TYPES = ["hello", "ice", "ice_servers_request", "ping"]
 
 
@@ -51,6 +61,8 @@ def create_fields(message_type, peer_id=None, session_id=None):
         "session_state": {"sessionId": session_id, "state": "ended"},
         "heartbeat": {"batteryPct": 1, "charging": False, "cameraAvailable": True},
         "station_stop": {},
+        "event": create_event_fields(),
+        "monitoring_interval": create_interval_fields(),
         "talkback_usage": {"usageId": session_id, "usedSec": 1, "ageSec": 0},
     }[message_type]
 

@@ -35,5 +35,6 @@ class UserRow(Base):
         return STATION_LIMIT_BY_PLAN[self.plan]
 
     @property
-    def has_unlimited_talkback(self) -> bool:
+    def is_premium(self) -> bool:
+        """True on Premium and Founders."""
         return self.plan is not Plan.FREE

@@ -17,6 +17,7 @@ class Account(ApiModel):
     id: UUID
     email: str
     plan: Plan
+    premium: bool
     locale: Locale
     time_zone: str
     station_limit: int

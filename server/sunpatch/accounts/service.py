@@ -18,6 +18,7 @@ def serialize_account(user: UserRow, now: datetime) -> Account:
         id=user.id,
         email=user.email,
         plan=user.plan,
+        premium=user.is_premium,
         locale=user.locale,
         time_zone=user.time_zone,
         station_limit=user.station_limit,

@@ -9,6 +9,8 @@ from sunpatch.accounts.transaction import lock_account
 from sunpatch.auth.identity import Role
 from sunpatch.context import Context
 from sunpatch.errors import ApiError, ErrorCode, describe_validation_errors
+from sunpatch.events.intervals import record_interval_report
+from sunpatch.events.service import record_event_report
 from sunpatch.realtime.connection import Connection
 from sunpatch.realtime.ice_servers import create_ice_servers_message
 from sunpatch.realtime.lifecycle import handle_hello
@@ -18,10 +20,12 @@ from sunpatch.realtime.schemas import (
     AnyClientMessage,
     ClientMessage,
     ErrorMessage,
+    EventReportMessage,
     HeartbeatMessage,
     HelloMessage,
     IceMessage,
     IceServersRequestMessage,
+    IntervalReportMessage,
     OfferMessage,
     PingMessage,
     PongMessage,
@@ -41,6 +45,8 @@ REQUIRED_ROLE_BY_TYPE = {
     "heartbeat": Role.STATION,
     "station_stop": Role.STATION,
     "talkback_usage": Role.STATION,
+    "event": Role.STATION,
+    "monitoring_interval": Role.STATION,
     "answer": Role.STATION,
     "session_start": Role.VIEWER,
     "session_state": Role.VIEWER,
@@ -53,6 +59,8 @@ AccountMessage = (
     | SessionStartMessage
     | SessionStateMessage
     | TalkbackUsageMessage
+    | EventReportMessage
+    | IntervalReportMessage
 )
 
 logger = logging.getLogger(__name__)
@@ -137,5 +145,9 @@ async def dispatch_account_message(
                 await set_session_state(transaction, device_id, message.session_id, message.state)
             case TalkbackUsageMessage():
                 await record_usage(transaction, device_id, message)
+            case EventReportMessage():
+                await record_event_report(transaction, device_id, message)
+            case IntervalReportMessage():
+                await record_interval_report(transaction, device_id, message)
             case _:
                 assert_never(message)

@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import Field, RootModel
 
 from sunpatch.errors import ErrorCode
+from sunpatch.events.schemas import EVENT_WINDOW_SEC, DetectedEventType, Event
 from sunpatch.schemas import ApiModel
 from sunpatch.sessions.schemas import AuthorizedViewer, SessionEndReason, SessionState
 from sunpatch.stations.schemas import Station
@@ -13,6 +14,8 @@ from sunpatch.talkback.schemas import TalkbackAllowance, TalkbackReceipt
 
 MAX_HELLO_SESSION_IDS = 16
 MAX_TALKBACK_PRESS_SEC = 24 * 3600
+
+ElapsedSec = Annotated[float, Field(ge=0, allow_inf_nan=False)]
 
 
 class IceCandidate(ApiModel):
@@ -77,6 +80,7 @@ class HeartbeatMessage(ApiModel):
     battery_pct: Annotated[int, Field(ge=0, le=100)] | None
     charging: bool
     camera_available: bool
+    microphone_available: bool = True
 
 
 class StationStopMessage(ApiModel):
@@ -101,7 +105,28 @@ class TalkbackUsageMessage(ApiModel):
     type: Literal["talkback_usage"]
     usage_id: UUID
     used_sec: Annotated[int, Field(ge=1, le=MAX_TALKBACK_PRESS_SEC)]
-    age_sec: Annotated[float, Field(ge=0, allow_inf_nan=False)]
+    age_sec: ElapsedSec
+
+
+class EventReportMessage(ApiModel):
+    """An Event that began `ageSec` ago. A repeat with the same `id` updates it."""
+
+    type: Literal["event"]
+    id: UUID
+    event_type: DetectedEventType
+    confidence: Annotated[float, Field(ge=0, le=1)] | None
+    duration_sec: Annotated[int, Field(ge=1, le=EVENT_WINDOW_SEC)]
+    age_sec: ElapsedSec
+
+
+class IntervalReportMessage(ApiModel):
+    """A period of listening that began `ageSec` ago. A repeat with the same `id` extends it."""
+
+    type: Literal["monitoring_interval"]
+    id: UUID
+    duration_sec: ElapsedSec
+    age_sec: ElapsedSec
+    ongoing: bool
 
 
 AnyClientMessage = (
@@ -113,6 +138,8 @@ AnyClientMessage = (
     | SessionStartMessage
     | SessionStateMessage
     | TalkbackUsageMessage
+    | EventReportMessage
+    | IntervalReportMessage
     | SignallingMessage
 )
 
@@ -174,6 +201,19 @@ class TalkbackAllowanceMessage(ApiModel):
     receipt: TalkbackReceipt | None
 
 
+class EventMessage(ApiModel):
+    type: Literal["event"] = "event"
+    event: Event
+
+
+class ReportAckMessage(ApiModel):
+    """Acknowledges one `event` or `monitoring_interval`, whether it was stored or discarded."""
+
+    type: Literal["report_ack"] = "report_ack"
+    id: UUID
+    duration_sec: float
+
+
 class ErrorMessage(ApiModel):
     type: Literal["error"] = "error"
     code: ErrorCode
@@ -192,6 +232,8 @@ AnyServerMessage = (
     | SessionStartedMessage
     | SessionEndedMessage
     | TalkbackAllowanceMessage
+    | EventMessage
+    | ReportAckMessage
     | ErrorMessage
     | SignallingMessage
 )

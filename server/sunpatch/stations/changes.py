@@ -11,7 +11,13 @@ from sunpatch.sessions.access import send_access
 from sunpatch.sessions.models import SessionRow
 from sunpatch.sessions.service import end_open_sessions
 from sunpatch.stations.models import StationRow
-from sunpatch.stations.schemas import Station
+from sunpatch.stations.schemas import LastEvent, Station
+
+
+def serialize_last_event(station: StationRow) -> LastEvent | None:
+    if station.last_event_type is None or station.last_event_at is None:
+        return None
+    return LastEvent(type=station.last_event_type, occurred_at=station.last_event_at)
 
 
 def serialize_station(transaction: AccountTransaction, station: StationRow) -> Station:
@@ -24,8 +30,14 @@ def serialize_station(transaction: AccountTransaction, station: StationRow) -> S
         locked=transaction.is_locked(station),
         battery_pct=station.battery_pct,
         charging=station.charging,
+        microphone_available=station.microphone_available,
+        premium=transaction.user.is_premium,
         monitoring=station.monitoring,
+        motion_sensitivity=station.motion_sensitivity,
         camera_facing=station.camera_facing,
+        time_zone=station.time_zone or transaction.user.time_zone,
+        last_event=serialize_last_event(station),
+        quiet_since=station.quiet_since,
         last_heartbeat=station.last_heartbeat,
         created_at=station.device.created_at,
     )

@@ -1,12 +1,15 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, true
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sunpatch.auth.models import DeviceRow
 from sunpatch.database import Base
-from sunpatch.stations.schemas import CameraFacing, StationStatus
+from sunpatch.events.schemas import EVENT_WINDOW, EventType
+from sunpatch.stations.schemas import CameraFacing, MotionSensitivity, StationStatus
+
+CONNECTED_STATUSES = (StationStatus.ONLINE, StationStatus.CAMERA_UNAVAILABLE)
 
 
 class StationRow(Base):
@@ -19,6 +22,25 @@ class StationRow(Base):
     charging: Mapped[bool] = mapped_column(default=False)
     monitoring: Mapped[bool] = mapped_column(default=True)
     camera_facing: Mapped[CameraFacing] = mapped_column(default=CameraFacing.BACK)
+    microphone_available: Mapped[bool] = mapped_column(server_default=true(), default=True)
+    motion_sensitivity: Mapped[MotionSensitivity] = mapped_column(
+        server_default=MotionSensitivity.MEDIUM, default=MotionSensitivity.MEDIUM
+    )
+    # Null until the Station reports it; the account's time zone applies meanwhile.
+    time_zone: Mapped[str | None]
     last_heartbeat: Mapped[datetime | None]
+    last_event_type: Mapped[EventType | None]
+    last_event_at: Mapped[datetime | None]
+    last_sound_at: Mapped[datetime | None]
+    # The start of the open monitoring interval.
+    listening_since: Mapped[datetime | None]
 
     device: Mapped[DeviceRow] = relationship(lazy="raise")
+
+    @property
+    def quiet_since(self) -> datetime | None:
+        if self.listening_since is None or self.status not in CONNECTED_STATUSES:
+            return None
+        if self.last_sound_at is None:
+            return self.listening_since
+        return max(self.listening_since, self.last_sound_at + EVENT_WINDOW)

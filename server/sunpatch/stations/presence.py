@@ -10,11 +10,10 @@ from sunpatch.auth.identity import Identity
 from sunpatch.context import Context
 from sunpatch.realtime.schemas import HeartbeatMessage
 from sunpatch.stations.changes import publish_station_changes
-from sunpatch.stations.models import StationRow
+from sunpatch.stations.models import CONNECTED_STATUSES, StationRow
 from sunpatch.stations.schemas import StationStatus
 
 HEARTBEAT_TIMEOUT = timedelta(seconds=90)
-CONNECTED_STATUSES = (StationStatus.ONLINE, StationStatus.CAMERA_UNAVAILABLE)
 
 
 async def record_heartbeat(
@@ -32,6 +31,7 @@ async def record_heartbeat(
                 StationRow.status == status,
                 StationRow.battery_pct.is_not_distinct_from(heartbeat.battery_pct),
                 StationRow.charging == heartbeat.charging,
+                StationRow.microphone_available == heartbeat.microphone_available,
             )
             .values(last_heartbeat=context.clock.now())
             .returning(StationRow.id)
@@ -46,6 +46,7 @@ async def record_heartbeat(
         station.status = status
         station.battery_pct = heartbeat.battery_pct
         station.charging = heartbeat.charging
+        station.microphone_available = heartbeat.microphone_available
         station.last_heartbeat = transaction.now
 
 

@@ -25,7 +25,7 @@ def get_current_week(user: UserRow, now: datetime) -> TalkbackWeek:
 def serialize_allowance(user: UserRow, now: datetime) -> TalkbackAllowance:
     week = get_current_week(user, now)
     return TalkbackAllowance(
-        remaining_sec=None if user.has_unlimited_talkback else WEEKLY_ALLOWANCE_SEC - week.used_sec,
+        remaining_sec=None if user.is_premium else WEEKLY_ALLOWANCE_SEC - week.used_sec,
         weekly_sec=WEEKLY_ALLOWANCE_SEC,
         resets_at=week.resets_at.astimezone(UTC),
         resets_in_sec=(week.resets_at - now).total_seconds(),
@@ -63,7 +63,7 @@ async def record_usage(
     usage = await get_or_create_usage(transaction, report)
     increase_sec = max(0, report.used_sec - usage.used_sec)
     usage.used_sec += increase_sec
-    if user.has_unlimited_talkback:
+    if user.is_premium:
         usage.granted_sec = usage.used_sec
     else:
         user.talkback_week, granted_sec = charge_week(week, usage.started_at, increase_sec)

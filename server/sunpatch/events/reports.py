@@ -1,0 +1,26 @@
+"""What `event` and `monitoring_interval` reports have in common."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sunpatch.accounts.transaction import AccountTransaction
+from sunpatch.realtime.schemas import EventReportMessage, IntervalReportMessage, ReportAckMessage
+from sunpatch.stations.models import StationRow
+
+
+def acknowledge_report(
+    transaction: AccountTransaction,
+    station_id: UUID,
+    report: EventReportMessage | IntervalReportMessage,
+) -> None:
+    message = ReportAckMessage(id=report.id, duration_sec=report.duration_sec)
+    transaction.send_to_device(station_id, message)
+
+
+def resolve_age(station: StationRow, now: datetime, age_sec: float) -> datetime:
+    """Convert an age to the server's time, so that the Station's clock offset has no effect.
+
+    A clock that jumped can give any age, so the result is never before the pairing.
+    """
+    max_age_sec = (now - station.device.created_at).total_seconds()
+    return now - timedelta(seconds=min(age_sec, max_age_sec))
