@@ -18,6 +18,12 @@ export function useAccount(): UseQueryResult<Account> {
   })
 }
 
+export function cacheAccount(queryClient: QueryClient, account: Account): void {
+  // A response that is in flight may predate this change and would overwrite it.
+  void queryClient.cancelQueries({ queryKey: ACCOUNT_KEY }, { revert: false })
+  queryClient.setQueryData(ACCOUNT_KEY, account)
+}
+
 export function cacheTalkback(
   queryClient: QueryClient,
   update: Partial<TalkbackAllowance>,

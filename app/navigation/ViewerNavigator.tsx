@@ -6,6 +6,7 @@ import { PairScreen } from "../screens/PairScreen"
 import { RecordClipScreen } from "../screens/RecordClipScreen"
 import { SnapshotScreen } from "../screens/SnapshotScreen"
 import { StationDetailsScreen } from "../screens/StationDetailsScreen"
+import { UpgradeScreen } from "../screens/UpgradeScreen"
 import type { ViewerParamList } from "./routes"
 import { TabNavigator } from "./TabNavigator"
 
@@ -34,6 +35,7 @@ export function ViewerNavigator({ token }: { token: string }): ReactElement {
           options={{ animation: "fade" }}
         />
         <Stack.Screen name="RecordClip" component={RecordClipScreen} />
+        <Stack.Screen name="Upgrade" component={UpgradeScreen} />
       </Stack.Navigator>
     </ViewerProvider>
   )

@@ -48,6 +48,7 @@ export const LINKING: LinkingOptions<RootParamList> = {
             screens: { Home: "", Library: "library", Settings: "settings" },
           },
           Pair: "stations/add",
+          Upgrade: "upgrade",
           Snapshot: "library/snapshot",
           RecordClip: "library/record",
           Live: "stations/:stationId/live",

@@ -1,4 +1,4 @@
-import { cacheTalkback } from "@/api/account"
+import { cacheAccount, cacheTalkback } from "@/api/account"
 import { cachePicture } from "@/api/pictures"
 import { createQueryClient } from "@/api/queryClient"
 import type { ServerMessage } from "@/api/schema"
@@ -29,6 +29,7 @@ interface AccountRuntime extends Viewer {
 }
 
 function applyMessage(queryClient: QueryClient, message: ServerMessage): void {
+  if (message.type === "account") cacheAccount(queryClient, message.account)
   if (message.type === "station_status")
     cacheStation(queryClient, message.station)
   if (message.type === "station_removed")

@@ -6,8 +6,10 @@ from sqlalchemy.dialects.postgresql import insert
 from sunpatch.accounts.models import UserRow
 from sunpatch.accounts.schemas import Account, AccountUpdate, Plan
 from sunpatch.accounts.transaction import lock_account
+from sunpatch.auth.identity import Role
 from sunpatch.context import Context
 from sunpatch.i18n import Locale
+from sunpatch.realtime.schemas import AccountMessage
 from sunpatch.stations.changes import publish_station_changes
 from sunpatch.talkback.service import broadcast_allowance, serialize_allowance, set_time_zone
 from sunpatch.time_zones import DEFAULT_TIME_ZONE
@@ -60,3 +62,5 @@ async def set_plan(context: Context, user_id: UUID, plan: Plan) -> None:
         if transaction.user.plan is not plan:
             transaction.user.plan = plan
             broadcast_allowance(transaction)
+            account = serialize_account(transaction.user, transaction.now)
+            transaction.send_to_role(Role.VIEWER, AccountMessage(account=account))

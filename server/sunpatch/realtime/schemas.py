@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic import Field, RootModel
 
+from sunpatch.accounts.schemas import Account
 from sunpatch.errors import ErrorCode
 from sunpatch.events.schemas import EVENT_WINDOW_SEC, DetectedEventType, Event
 from sunpatch.schemas import ApiModel
@@ -166,6 +167,11 @@ class PeerHelloMessage(ApiModel):
     peer_id: UUID
 
 
+class AccountMessage(ApiModel):
+    type: Literal["account"] = "account"
+    account: Account
+
+
 class StationStatusMessage(ApiModel):
     type: Literal["station_status"] = "station_status"
     station: Station
@@ -226,6 +232,7 @@ AnyServerMessage = (
     IceServersMessage
     | PongMessage
     | PeerHelloMessage
+    | AccountMessage
     | StationStatusMessage
     | StationRemovedMessage
     | AccessMessage
