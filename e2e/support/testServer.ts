@@ -1,3 +1,4 @@
+import type { EventType } from "../../api/schema"
 import { BackgroundProcess, type Command } from "./backgroundProcess"
 import { WEB_ROOT } from "./paths"
 import { findFreePort, LOOPBACK_ADDRESS } from "./ports"
@@ -5,6 +6,8 @@ import { TestDatabase } from "./testDatabase"
 import { waitUntil } from "./waitUntil"
 
 const REQUEST_TIMEOUT_MS = 10_000
+/** Keeps each request of `seedHistory` below the server's body limit. */
+const SEED_BATCH_SIZE = 200
 const SIGN_IN_CODE_PATTERN = /Sign-in code for (\S+): (\d{6})/g
 
 /** Places the server in a network namespace. */
@@ -21,6 +24,12 @@ export interface TestServerOptions {
   environment?: Record<string, string>
   webRoot?: string
   namespace?: ServerNamespace
+}
+
+/** Each entry began `ageSec` ago. An interval without `durationSec` is still open. */
+export interface StationHistory {
+  events?: { type: EventType; ageSec: number; durationSec?: number }[]
+  intervals?: { ageSec: number; durationSec?: number }[]
 }
 
 /** The server's dev entry with its own port and temporary database. */
@@ -125,6 +134,24 @@ export class TestServer {
     await this.sendRequest("POST", "/api/dev/talkback", {
       body: { email, remainingSec },
     })
+  }
+
+  /** Stores Events and monitoring intervals with no debounce and no alert. */
+  async seedHistory(
+    stationId: string,
+    { events = [], intervals = [] }: StationHistory,
+  ): Promise<void> {
+    const entryCount = Math.max(events.length, intervals.length)
+    for (let start = 0; start < entryCount; start += SEED_BATCH_SIZE) {
+      const end = start + SEED_BATCH_SIZE
+      await this.sendRequest("POST", "/api/dev/history", {
+        body: {
+          stationId,
+          events: events.slice(start, end),
+          intervals: intervals.slice(start, end),
+        },
+      })
+    }
   }
 
   /** Calls a JSON route and returns its body. Throws unless the status is 2xx. */

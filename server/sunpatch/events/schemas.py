@@ -25,6 +25,7 @@ DetectedEventType = Literal[
 ]
 LABELLED_SOUND_TYPES = (EventType.BARK, EventType.MEOW, EventType.CRASH)
 SOUND_TYPES = (*LABELLED_SOUND_TYPES, EventType.SOUND)
+STATUS_TYPES = (EventType.OFFLINE, EventType.BATTERY_LOW)
 
 
 class Event(ApiModel):

@@ -26,17 +26,22 @@ def publish_event(transaction: AccountTransaction, event: EventRow) -> None:
     transaction.send_to_role(Role.VIEWER, EventMessage(event=serialize_event(event)))
 
 
-async def add_event(transaction: AccountTransaction, station: StationRow, event: EventRow) -> None:
-    transaction.database.add(event)
-    publish_event(transaction, event)
+async def add_events(
+    transaction: AccountTransaction, station: StationRow, events: list[EventRow]
+) -> None:
     async with publish_station_changes(transaction):
-        if station.last_event_at is None or station.last_event_at <= event.occurred_at:
-            station.last_event_type = event.type
-            station.last_event_at = event.occurred_at
-        if event.type in SOUND_TYPES:
-            station.last_sound_at = max(
-                station.last_sound_at or event.occurred_at, event.occurred_at
-            )
+        for event in events:
+            transaction.database.add(event)
+            publish_event(transaction, event)
+            update_latest_times(station, event)
+
+
+def update_latest_times(station: StationRow, event: EventRow) -> None:
+    if station.last_event_at is None or station.last_event_at <= event.occurred_at:
+        station.last_event_type = event.type
+        station.last_event_at = event.occurred_at
+    if event.type in SOUND_TYPES:
+        station.last_sound_at = max(station.last_sound_at or event.occurred_at, event.occurred_at)
 
 
 async def is_debounced(
@@ -78,4 +83,4 @@ async def record_event_report(
             duration_sec=report.duration_sec,
             occurred_at=occurred_at,
         )
-        await add_event(transaction, station, event)
+        await add_events(transaction, station, [event])
