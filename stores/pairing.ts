@@ -7,6 +7,7 @@ import { getToken, tokenActions } from "./tokens"
 
 const STATION_DIRECTORY = "station"
 export const STATION_CLIP_DIRECTORY = `${STATION_DIRECTORY}/clips`
+export const STATION_SEGMENT_DIRECTORY = `${STATION_DIRECTORY}/segments`
 
 interface PairingState {
   /** This device's Station as the server last sent it, kept so that it starts without the server. */
@@ -24,6 +25,8 @@ const UNPAIRED_STATE: PairingState = {
 const VERSION_2_STATION_FIELDS = {
   microphoneAvailable: true,
   premium: false,
+  recording: false,
+  recordingFault: null,
   motionSensitivity: "medium",
   timeZone: "UTC",
   lastEvent: null,

@@ -15,6 +15,8 @@ export function createStation(overrides = {}) {
     microphoneAvailable: true,
     premium: false,
     monitoring: true,
+    recording: false,
+    recordingFault: null,
     motionSensitivity: "medium",
     timeZone: "UTC",
     lastEvent: null,

@@ -6,7 +6,14 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
 export type TabParamList = {
   Home: undefined
-  Library: { section: "snapshots" | "clips" } | undefined
+  Library:
+    | {
+        section: "snapshots" | "recordings" | "clips"
+        stationId?: string
+        /** With `stationId`, opens the recording of the Event at this time. */
+        eventTimeMs?: number
+      }
+    | undefined
   Settings: undefined
 }
 
@@ -18,6 +25,8 @@ export type ViewerParamList = {
   StationDetails: { stationId: string }
   Snapshot: { snapshotId: string }
   RecordClip: undefined
+  SavedClips: undefined
+  SavedClip: { clipId: string }
   Upgrade: undefined
 }
 
@@ -45,12 +54,18 @@ export const LINKING: LinkingOptions<RootParamList> = {
         initialRouteName: "Tabs",
         screens: {
           Tabs: {
-            screens: { Home: "", Library: "library", Settings: "settings" },
+            screens: {
+              Home: "",
+              Library: { path: "library", parse: { eventTimeMs: Number } },
+              Settings: "settings",
+            },
           },
           Pair: "stations/add",
           Upgrade: "upgrade",
           Snapshot: "library/snapshot",
           RecordClip: "library/record",
+          SavedClips: "library/saved-clips",
+          SavedClip: "library/saved-clips/:clipId",
           Live: "stations/:stationId/live",
           StationDetails: "stations/:stationId",
         },

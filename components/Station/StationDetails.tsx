@@ -1,5 +1,6 @@
 import type { Station } from "@/api/schema"
 import { useUpdateStation } from "@/api/stations"
+import { RecordingSwitchRow } from "@/components/Recordings/RecordingSwitchRow"
 import { Banner } from "@/components/Ui/Banner"
 import { Card } from "@/components/Ui/Card"
 import { ButtonRow, Row } from "@/components/Ui/Row"
@@ -41,6 +42,7 @@ export function StationDetails({
       )}
       <Section>
         <MonitoringRow station={station} updateStation={updateStation} />
+        <RecordingSwitchRow station={station} />
       </Section>
       <Section>
         <RenameStationRow station={station} />

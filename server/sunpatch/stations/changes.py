@@ -33,6 +33,8 @@ def serialize_station(transaction: AccountTransaction, station: StationRow) -> S
         microphone_available=station.microphone_available,
         premium=transaction.user.is_premium,
         monitoring=station.monitoring,
+        recording=station.recording,
+        recording_fault=station.recording_fault,
         motion_sensitivity=station.motion_sensitivity,
         camera_facing=station.camera_facing,
         time_zone=station.time_zone or transaction.user.time_zone,

@@ -1,13 +1,13 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, true
+from sqlalchemy import ForeignKey, false, true
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sunpatch.auth.models import DeviceRow
 from sunpatch.database import Base
 from sunpatch.events.schemas import EVENT_WINDOW, EventType
-from sunpatch.stations.schemas import CameraFacing, MotionSensitivity, StationStatus
+from sunpatch.stations.schemas import CameraFacing, MotionSensitivity, RecordingFault, StationStatus
 
 CONNECTED_STATUSES = (StationStatus.ONLINE, StationStatus.CAMERA_UNAVAILABLE)
 
@@ -21,6 +21,8 @@ class StationRow(Base):
     battery_pct: Mapped[int | None]
     charging: Mapped[bool] = mapped_column(default=False)
     monitoring: Mapped[bool] = mapped_column(default=True)
+    recording: Mapped[bool] = mapped_column(server_default=false(), default=False)
+    recording_fault: Mapped[RecordingFault | None]
     camera_facing: Mapped[CameraFacing] = mapped_column(default=CameraFacing.BACK)
     microphone_available: Mapped[bool] = mapped_column(server_default=true(), default=True)
     motion_sensitivity: Mapped[MotionSensitivity] = mapped_column(

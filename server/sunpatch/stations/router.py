@@ -7,6 +7,7 @@ from sunpatch.auth.dependencies import DeviceIdentity, OwnerIdentity
 from sunpatch.auth.identity import Role
 from sunpatch.dependencies import AppContext
 from sunpatch.errors import ApiError, ErrorCode
+from sunpatch.plans.dependencies import require_premium
 from sunpatch.stations import service
 from sunpatch.stations.schemas import Station, StationUpdate
 
@@ -33,6 +34,10 @@ async def list_stations(context: AppContext, owner: OwnerIdentity) -> list[Stati
 async def update_station(
     context: AppContext, identity: DeviceIdentity, station_id: StationId, body: StationUpdate
 ) -> Station:
+    if body.recording:
+        if identity.role is Role.STATION:
+            raise ApiError(ErrorCode.FORBIDDEN, "Only the owner can set recording to true")
+        await require_premium(context, identity)
     return await service.update_station(context, identity.user_id, station_id, body)
 
 

@@ -25,6 +25,14 @@ class MotionSensitivity(StrEnum):
     HIGH = "high"
 
 
+class RecordingFault(StrEnum):
+    INVALID_VIDEO = "invalid_video"
+    TOO_LARGE = "too_large"
+    TOO_LONG = "too_long"
+    QUOTA_EXCEEDED = "quota_exceeded"
+    SERVER_STORAGE_FULL = "server_storage_full"
+
+
 class LastEvent(ApiModel):
     type: EventType
     occurred_at: datetime
@@ -42,6 +50,10 @@ class Station(ApiModel):
     microphone_available: bool
     premium: bool
     monitoring: bool
+    # The owner's switch. The Station records only while `premium` and `monitoring` also hold.
+    recording: bool
+    # Why the latest segment was refused, or null if it was stored.
+    recording_fault: RecordingFault | None
     motion_sensitivity: MotionSensitivity
     camera_facing: CameraFacing
     time_zone: str
@@ -57,6 +69,7 @@ class StationUpdate(ApiModel):
 
     name: StationName | None = None
     monitoring: bool | None = None
+    recording: bool | None = None
     motion_sensitivity: MotionSensitivity | None = None
     camera_facing: CameraFacing | None = None
     time_zone: TimeZoneName | None = None
