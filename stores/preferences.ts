@@ -7,9 +7,13 @@ import { createPersistStorage, deviceStorage } from "./storage"
 /** "cellular" relies on the network type, which most desktop browsers do not report. */
 export type DataSaverMode = "off" | "cellular" | "always"
 
+export type TemperatureUnit = "celsius" | "fahrenheit"
+
 interface Preferences {
   /** Null follows the device's language. */
   localeOverride: Locale | null
+  /** Null follows the device's unit. */
+  temperatureUnitOverride: TemperatureUnit | null
   dataSaverMode: DataSaverMode
   isMuted: boolean
   hasSeenMicrophoneNotice: boolean
@@ -21,6 +25,7 @@ const usePreferenceStore = create<Preferences>()(
   persist(
     (): Preferences => ({
       localeOverride: null,
+      temperatureUnitOverride: null,
       dataSaverMode: "off",
       isMuted: false,
       hasSeenMicrophoneNotice: false,
