@@ -26,6 +26,7 @@ const layerZones = LAYERS.map((directories, index) => ({
 export default defineConfig([
   globalIgnores([
     "**/.expo",
+    "**/public/runtime",
     "android",
     "api/schema.ts",
     "build",
@@ -34,6 +35,7 @@ export default defineConfig([
     "playwright-report",
     "server",
     "test-results",
+    "training",
   ]),
   expoConfig,
   { files: ["**/*.{ts,tsx}"], extends: [typescriptConfigs.recommended] },
@@ -110,7 +112,7 @@ export default defineConfig([
     rules: { "no-empty-pattern": "off" },
   },
   {
-    files: ["**/*.config.js", "**/*.mjs"],
+    files: ["**/*.config.js", "**/*.mjs", "scripts/*.js"],
     languageOptions: { globals: globals.node },
   },
   prettierConfig,

@@ -1,6 +1,9 @@
 const { getDefaultConfig } = require("expo/metro-config")
 const path = require("node:path")
 const productionConfig = require("../metro.config.js")
+const { copyBrowserRuntime } = require("../scripts/copy-browser-runtime.js")
+
+copyBrowserRuntime(__dirname)
 
 const config = getDefaultConfig(__dirname)
 config.watchFolders = [path.dirname(__dirname)]

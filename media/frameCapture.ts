@@ -1,4 +1,5 @@
 import type { JpegOptions } from "./captureTypes"
+import { createTrackVideo, getScaledSize } from "./trackVideo"
 
 const FRAME_TIMEOUT_MS = 2000
 
@@ -21,19 +22,12 @@ export async function captureJpeg(
   track: MediaStreamTrack,
   { maxDimension, quality }: JpegOptions,
 ): Promise<Uint8Array> {
-  const video = document.createElement("video")
-  video.muted = true
-  video.playsInline = true
-  video.srcObject = new MediaStream([track])
+  const video = createTrackVideo(track)
   try {
     await waitForFrame(video)
-    const { videoWidth, videoHeight } = video
-    const scale = Math.min(1, maxDimension / Math.max(videoWidth, videoHeight))
-    const canvas = new OffscreenCanvas(
-      Math.round(videoWidth * scale),
-      Math.round(videoHeight * scale),
-    )
-    canvas.getContext("2d")?.drawImage(video, 0, 0, canvas.width, canvas.height)
+    const { width, height } = getScaledSize(video, maxDimension)
+    const canvas = new OffscreenCanvas(width, height)
+    canvas.getContext("2d")?.drawImage(video, 0, 0, width, height)
     const blob = await canvas.convertToBlob({ type: "image/jpeg", quality })
     return new Uint8Array(await blob.arrayBuffer())
   } finally {

@@ -8,6 +8,7 @@ import { getToken, tokenActions } from "./tokens"
 const STATION_DIRECTORY = "station"
 export const STATION_CLIP_DIRECTORY = `${STATION_DIRECTORY}/clips`
 export const STATION_SEGMENT_DIRECTORY = `${STATION_DIRECTORY}/segments`
+export const STATION_THUMBNAIL_DIRECTORY = `${STATION_DIRECTORY}/thumbnails`
 
 interface PairingState {
   /** This device's Station as the server last sent it, kept so that it starts without the server. */

@@ -1,0 +1,67 @@
+import type { EventReport } from "./ReportQueue"
+
+export const EVENT_WINDOW_SEC = 60
+
+/** One analysed window or frame in which something happened. */
+export interface Detection {
+  type: EventReport["eventType"]
+  confidence: number | null
+  durationSec: number
+}
+
+interface OpenEvent extends Omit<Detection, "type"> {
+  id: string
+  startedAtMs: number
+}
+
+export interface EventDebouncerOptions {
+  createId(): string
+  onEventStart(eventId: string): void
+  /** Called when an Event starts, and again for each further second of it. */
+  onReport(report: EventReport): void
+}
+
+/** Merges the detections of each type into one Event per 60 s. */
+export class EventDebouncer {
+  private readonly openEvents = new Map<Detection["type"], OpenEvent>()
+
+  constructor(private readonly options: EventDebouncerOptions) {}
+
+  addDetection({ type, confidence, durationSec }: Detection): void {
+    const event = this.findOpenEvent(type) ?? this.startEvent(type)
+    const reportedSec = Math.ceil(event.durationSec)
+    event.durationSec = Math.min(
+      EVENT_WINDOW_SEC,
+      event.durationSec + durationSec,
+    )
+    if (confidence !== null) {
+      event.confidence = Math.max(event.confidence ?? 0, confidence)
+    }
+    if (Math.ceil(event.durationSec) === reportedSec) return
+    this.options.onReport({
+      ...event,
+      type: "event",
+      eventType: type,
+      durationSec: Math.ceil(event.durationSec),
+    })
+  }
+
+  private findOpenEvent(type: Detection["type"]): OpenEvent | undefined {
+    const event = this.openEvents.get(type)
+    // The absolute value also closes the window when the clock is set back.
+    const elapsedMs = Math.abs(Date.now() - (event?.startedAtMs ?? 0))
+    return elapsedMs < EVENT_WINDOW_SEC * 1000 ? event : undefined
+  }
+
+  private startEvent(type: Detection["type"]): OpenEvent {
+    const event: OpenEvent = {
+      id: this.options.createId(),
+      startedAtMs: Date.now(),
+      confidence: null,
+      durationSec: 0,
+    }
+    this.openEvents.set(type, event)
+    this.options.onEventStart(event.id)
+    return event
+  }
+}

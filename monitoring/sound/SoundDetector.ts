@@ -1,0 +1,85 @@
+import type { SoundModel } from "@/media/monitoringTypes"
+import type { Detection } from "../events/EventDebouncer"
+import { measureBlockLevels, NoiseFloor } from "./NoiseFloor"
+import { HOP_SEC } from "./WindowBuffer"
+
+/** In the order of the model's outputs. */
+const LABELS = ["bark", "meow", "crash"] as const
+export const MIN_LABEL_SCORE = 0.8
+
+/** Below this level a window is not scored. */
+const SILENCE_LEVEL_DB = -70
+const MIN_GENERIC_LEVEL_DB = -50
+const GENERIC_MARGIN_DB = 12
+/** Windows overlap, so a bark's first window can be loud without a label. It waits for the next. */
+const GENERIC_DELAY_SEC = 1.5
+/** The echo of a labelled sound, or a less clear repeat of it, is not a sound of its own. */
+const GENERIC_SUPPRESSION_SEC = 5
+/** Covers the two windows that hold the end of the playback, and the room's echo. */
+const PLAYBACK_SUPPRESSION_SEC = 2
+
+/** Turns consecutive windows into labelled and generic sounds. Its clock is the audio's. */
+export class SoundDetector {
+  private readonly noiseFloor = new NoiseFloor()
+  private timeSec = 0
+  private lastLabelAtSec = -Infinity
+  private lastPlaybackAtSec = -Infinity
+  /** The times of loud windows with no label, oldest first. */
+  private pendingTimesSec: number[] = []
+
+  constructor(private readonly model: SoundModel) {}
+
+  /** `isPlaybackActive` is true while the Station's own loudspeaker plays. */
+  async detectSounds(
+    window: Float32Array,
+    isPlaybackActive: boolean,
+  ): Promise<Detection[]> {
+    this.timeSec += HOP_SEC
+    if (isPlaybackActive) this.lastPlaybackAtSec = this.timeSec
+    if (this.timeSec - this.lastPlaybackAtSec <= PLAYBACK_SUPPRESSION_SEC) {
+      this.pendingTimesSec = []
+      return []
+    }
+
+    const levels = measureBlockLevels(window)
+    const newLevels = levels.slice(levels.length / 2)
+    this.noiseFloor.addLevels(newLevels)
+    const label =
+      Math.max(...levels) < SILENCE_LEVEL_DB ?
+        null
+      : await this.findLabel(window)
+    if (label) {
+      this.lastLabelAtSec = this.timeSec
+      this.pendingTimesSec = []
+      return [label]
+    }
+    if (this.isGenericSound(Math.max(...newLevels))) {
+      this.pendingTimesSec.push(this.timeSec)
+    }
+    return this.takeDueGenericSound()
+  }
+
+  private async findLabel(window: Float32Array): Promise<Detection | null> {
+    const scores = await this.model.score(window)
+    const confidence = Math.max(...scores)
+    const type = LABELS[scores.indexOf(confidence)]
+    return type && confidence >= MIN_LABEL_SCORE ?
+        { type, confidence, durationSec: HOP_SEC }
+      : null
+  }
+
+  private isGenericSound(levelDb: number): boolean {
+    return (
+      levelDb >= MIN_GENERIC_LEVEL_DB &&
+      levelDb >= this.noiseFloor.levelDb + GENERIC_MARGIN_DB &&
+      this.timeSec - this.lastLabelAtSec > GENERIC_SUPPRESSION_SEC
+    )
+  }
+
+  private takeDueGenericSound(): Detection[] {
+    const [oldestTimeSec = Infinity] = this.pendingTimesSec
+    if (this.timeSec - oldestTimeSec < GENERIC_DELAY_SEC) return []
+    this.pendingTimesSec.shift()
+    return [{ type: "sound", confidence: null, durationSec: HOP_SEC }]
+  }
+}
