@@ -7,6 +7,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query"
 import { sendRequest } from "./client"
+import { invalidateEvents, invalidateSummaries } from "./events"
 import { getPictureKey } from "./pictures"
 import type { Station, StationUpdate } from "./schema"
 
@@ -55,6 +56,22 @@ export function evictStation(
     stations.filter(({ id }) => id !== stationId),
   )
   queryClient.removeQueries({ queryKey: getPictureKey(stationId) })
+  invalidateEvents(queryClient)
+  invalidateSummaries(queryClient)
+}
+
+async function updateStation(
+  queryClient: QueryClient,
+  stationId: string,
+  data: StationUpdate,
+): Promise<Station> {
+  const station = await sendRequest<Station>("owner", {
+    method: "PATCH",
+    url: `/stations/${stationId}`,
+    data,
+  })
+  cacheStation(queryClient, station)
+  return station
 }
 
 export function useUpdateStation(
@@ -62,13 +79,17 @@ export function useUpdateStation(
 ): UseMutationResult<Station, Error, StationUpdate> {
   const queryClient = useQueryClient()
   return useMutation({
+    mutationFn: (data) => updateStation(queryClient, stationId, data),
+  })
+}
+
+export function useUpdateStations(
+  stationIds: string[],
+): UseMutationResult<Station[], Error, StationUpdate> {
+  const queryClient = useQueryClient()
+  return useMutation({
     mutationFn: (data) =>
-      sendRequest<Station>("owner", {
-        method: "PATCH",
-        url: `/stations/${stationId}`,
-        data,
-      }),
-    onSuccess: (station) => cacheStation(queryClient, station),
+      Promise.all(stationIds.map((id) => updateStation(queryClient, id, data))),
   })
 }
 

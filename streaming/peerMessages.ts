@@ -23,6 +23,7 @@ const MESSAGE_SCHEMAS = {
     isDataSaverActive: boolean().required(),
   }),
   picture_request: object({}),
+  thumbnail_request: object({ eventId: id.required() }),
   /** Repeated while talk or Face Cam is active; the Station stops both when it ceases. */
   uplink: object({
     pressId: id.nullable().defined(),
@@ -39,6 +40,7 @@ const MESSAGE_SCHEMAS = {
 
   // Station to Viewer.
   picture: object({ jpegBase64: base64 }),
+  thumbnail: object({ eventId: id.required(), jpegBase64: base64.nullable() }),
   sound_level: object({ level: number().min(0).max(1).required() }),
   talk_status: object({
     pressId: id.required(),

@@ -11,6 +11,7 @@ import type { TabParamList } from "./routes"
 
 const TABS = {
   Home: { icon: "house", labelKey: "home.title" },
+  Events: { icon: "activity", labelKey: "events.title" },
   Library: { icon: "images", labelKey: "library.title" },
   Settings: { icon: "settings", labelKey: "settings.title" },
 } as const satisfies Record<

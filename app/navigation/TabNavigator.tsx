@@ -1,6 +1,7 @@
 import { useIsWideLayout } from "@/utils/theme"
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import type { ReactElement } from "react"
+import { EventsScreen } from "../screens/EventsScreen"
 import { HomeScreen } from "../screens/HomeScreen"
 import { LibraryScreen } from "../screens/LibraryScreen"
 import { SettingsScreen } from "../screens/SettingsScreen"
@@ -20,6 +21,7 @@ export function TabNavigator(): ReactElement {
       screenOptions={{ headerShown: false, tabBarPosition }}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Events" component={EventsScreen} />
       <Tab.Screen name="Library" component={LibraryScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>

@@ -6,6 +6,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
 export type TabParamList = {
   Home: undefined
+  Events: undefined
   Library:
     | {
         section: "snapshots" | "recordings" | "clips"
@@ -56,6 +57,7 @@ export const LINKING: LinkingOptions<RootParamList> = {
           Tabs: {
             screens: {
               Home: "",
+              Events: "events",
               Library: { path: "library", parse: { eventTimeMs: Number } },
               Settings: "settings",
             },

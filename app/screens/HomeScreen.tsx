@@ -1,5 +1,6 @@
 import { useStations } from "@/api/stations"
 import { EmptyHome } from "@/components/Home/EmptyHome"
+import { HomeStatusBanners } from "@/components/Home/HomeStatusBanners"
 import { StationCard } from "@/components/Home/StationCard"
 import { StationCardSkeleton } from "@/components/Home/StationCardSkeleton"
 import { useStandbyConnections } from "@/components/Home/useStandbyConnections"
@@ -57,6 +58,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
         />
       )}
       {stations && <ConnectionBanner />}
+      {stations && <HomeStatusBanners stations={stations} />}
       {stations?.length === 0 && <EmptyHome onAddStation={addStation} />}
       {!!stations?.length && (
         <View style={styles.grid}>

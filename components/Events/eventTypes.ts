@@ -20,3 +20,8 @@ export const EVENT_TYPES = {
   EventType,
   { icon: IconName; tone: Tone; labelKey: ParseKeys }
 >
+
+/** True for sound and motion, which have a thumbnail and may have a recording. */
+export function isDetectedEvent({ type }: { type: EventType }): boolean {
+  return type !== "offline" && type !== "battery_low"
+}

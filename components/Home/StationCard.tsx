@@ -11,6 +11,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme } from "@/utils/theme"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
+import { LastEventNote } from "./LastEventNote"
 
 interface StationCardProps {
   station: Station
@@ -48,7 +49,7 @@ export function StationCard({
           </Text>
           {station.locked ?
             <Footnote icon="lock" text={t("home.locked")} />
-          : <Footnote icon="activity" text={t("home.noEvents")} />}
+          : <LastEventNote lastEvent={station.lastEvent} />}
         </View>
         <IconButton
           icon="ellipsis"

@@ -1,4 +1,5 @@
 import type { Station } from "@/api/schema"
+import { RecentEventChip } from "@/components/Events/RecentEventChip"
 import { SelfView } from "@/components/Presence/SelfView"
 import { TalkButton } from "@/components/Presence/TalkButton"
 import { TalkCaption } from "@/components/Presence/TalkCaption"
@@ -130,6 +131,9 @@ export function LiveStage({
         }
         bottomStart={
           <>
+            {!hasTalkCaption && !confirmedSnapshot && (
+              <RecentEventChip stationId={station.id} />
+            )}
             {hasTalkCaption && (
               <View style={styles.talkCaption}>
                 <TalkCaption

@@ -13,6 +13,7 @@ import { useTranslation } from "react-i18next"
 import { CameraFacingRow } from "./CameraFacingRow"
 import { DeleteStationSheet } from "./DeleteStationSheet"
 import { MonitoringRow } from "./MonitoringRow"
+import { MotionSensitivityRow } from "./MotionSensitivityRow"
 import { PLATFORM_ICONS } from "./platformIcons"
 import { RenameStationRow } from "./RenameStationRow"
 import { StationPreview } from "./StationPreview"
@@ -42,6 +43,7 @@ export function StationDetails({
       )}
       <Section>
         <MonitoringRow station={station} updateStation={updateStation} />
+        <MotionSensitivityRow stations={[station]} />
         <RecordingSwitchRow station={station} />
       </Section>
       <Section>

@@ -12,7 +12,7 @@ export interface PickerOption<Value> {
   icon?: IconName
 }
 
-interface PickerProps<Value> {
+export interface PickerProps<Value> {
   title: string
   description?: string
   options: PickerOption<Value>[]

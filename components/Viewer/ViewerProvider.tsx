@@ -1,4 +1,5 @@
 import { cacheAccount, cacheTalkback } from "@/api/account"
+import { cacheEvent, invalidateSummaries, keepFirstPage } from "@/api/events"
 import { cachePicture } from "@/api/pictures"
 import { createQueryClient } from "@/api/queryClient"
 import type { ServerMessage } from "@/api/schema"
@@ -30,8 +31,11 @@ interface AccountRuntime extends Viewer {
 
 function applyMessage(queryClient: QueryClient, message: ServerMessage): void {
   if (message.type === "account") cacheAccount(queryClient, message.account)
-  if (message.type === "station_status")
+  if (message.type === "station_status") {
     cacheStation(queryClient, message.station)
+    invalidateSummaries(queryClient)
+  }
+  if (message.type === "event") cacheEvent(queryClient, message.event)
   if (message.type === "station_removed")
     evictStation(queryClient, message.stationId)
   if (message.type === "talkback_allowance")
@@ -60,6 +64,7 @@ function createAccountRuntime(token: string): AccountRuntime {
     dehydrateOptions: {
       shouldDehydrateQuery: ({ state, meta }) =>
         state.data !== undefined && !meta?.isTransient,
+      serializeData: keepFirstPage,
     },
   }
   return { queryClient, socket, client, persistOptions }

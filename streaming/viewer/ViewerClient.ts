@@ -4,6 +4,7 @@ import { createStore } from "zustand/vanilla"
 import type { StreamingDependencies } from "../signalling"
 import { LiveSession } from "./LiveSession"
 import { StationLink } from "./StationLink"
+import { ThumbnailRequests } from "./ThumbnailRequests"
 
 type ViewerClientEvents = {
   picture: { stationId: string; jpegBase64: string }
@@ -15,6 +16,9 @@ export class ViewerClient {
   /** The open LiveSessions by Station id. */
   readonly sessionStore = createStore<ReadonlyMap<string, LiveSession>>(
     () => new Map(),
+  )
+  readonly thumbnails = new ThumbnailRequests((stationId, message) =>
+    this.links.get(stationId)?.send(message),
   )
   private readonly links = new Map<string, StationLink>()
   private stations: Station[] = []
@@ -148,8 +152,14 @@ export class ViewerClient {
 
   private createLink(stationId: string): StationLink {
     const link = new StationLink(this.dependencies, stationId)
-    link.events.on("open", () => this.requestPicture(stationId))
+    link.events.on("open", () => {
+      this.requestPicture(stationId)
+      this.thumbnails.repeatRequests(stationId)
+    })
     link.events.on("message", (message) => {
+      if (message.type === "thumbnail") {
+        this.thumbnails.handleThumbnail(stationId, message)
+      }
       if (message.type !== "picture") return
       this.events.emit("picture", { stationId, jpegBase64: message.jpegBase64 })
     })

@@ -45,6 +45,8 @@ export function createRoutes(server) {
       server.publishStation(station)
       return { token: STATION_TOKEN, station }
     },
+    "GET /events": () => ({ events: [], nextCursor: null }),
+    "GET /monitoring-summary": () => null,
     "GET /stations": () => server.stations,
     "PATCH /stations/:id": ({ id, body }) => {
       const station = { ...server.stations.find((s) => s.id === id), ...body }
