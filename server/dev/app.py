@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from pydantic import SecretStr
 
+from dev.billing import FakeBilling
 from dev.clock import AdjustableClock
 from dev.controls import RAISED_RATE_LIMITS, create_controls_router, grant_plan
 from dev.database import DEFAULT_DATABASE_URL
@@ -35,7 +36,9 @@ def create_dev_app(settings: Settings, web_root: Path | None, test_controls: boo
     """Serve the API under /api and `web_root` at /, as the production proxy does."""
     clock = AdjustableClock()
     rate_limits = RAISED_RATE_LIMITS if test_controls else RateLimits()
-    context = Context(settings, TerminalMailSender(), clock, rate_limits)
+    context = Context(
+        settings, TerminalMailSender(), clock, rate_limits, billing=FakeBilling(clock)
+    )
     api = create_app(context)
     if test_controls:
         api.include_router(create_controls_router(context, clock))

@@ -5,17 +5,20 @@ from uuid import UUID
 
 from fastapi import APIRouter
 from pydantic import Field
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from dev import history
 from dev.clock import AdjustableClock
 from sunpatch.accounts.models import UserRow
 from sunpatch.accounts.schemas import Plan
-from sunpatch.accounts.service import set_plan, upsert_user
+from sunpatch.accounts.service import upsert_user
 from sunpatch.accounts.transaction import lock_account
 from sunpatch.auth.emails import normalize_email
 from sunpatch.context import Context
 from sunpatch.i18n import Locale
+from sunpatch.plans.checks import check_due_entitlements
+from sunpatch.plans.grants import set_plan
+from sunpatch.plans.models import FoundersCounterRow
 from sunpatch.rate_limits import RateLimits
 from sunpatch.schemas import ApiModel
 from sunpatch.sweep import run_sweep
@@ -35,6 +38,10 @@ class PlanRequest(ApiModel):
     plan: Plan
 
 
+class FoundersRequest(ApiModel):
+    sold: int = Field(ge=0)
+
+
 class TalkbackRequest(ApiModel):
     email: str
     remaining_sec: int = Field(ge=0, le=WEEKLY_ALLOWANCE_SEC)
@@ -48,6 +55,11 @@ async def get_or_create_user_id(context: Context, email: str) -> UUID:
 
 async def grant_plan(context: Context, email: str, plan: Plan) -> None:
     await set_plan(context, await get_or_create_user_id(context, email), plan)
+
+
+async def set_founders_sold(context: Context, sold: int) -> None:
+    async with context.database.begin() as database:
+        await database.execute(update(FoundersCounterRow).values(sold=sold))
 
 
 async def set_remaining_talkback(context: Context, email: str, remaining_sec: int) -> None:
@@ -67,10 +79,15 @@ def create_controls_router(context: Context, clock: AdjustableClock) -> APIRoute
     async def advance_clock(body: ClockRequest) -> None:
         clock.advance(body.advance_sec)
         await run_sweep(context)
+        await check_due_entitlements(context)
 
     @router.post("/plan", status_code=204)
     async def change_plan(body: PlanRequest) -> None:
         await grant_plan(context, normalize_email(body.email), body.plan)
+
+    @router.post("/founders", status_code=204)
+    async def change_founders_sold(body: FoundersRequest) -> None:
+        await set_founders_sold(context, body.sold)
 
     @router.post("/talkback", status_code=204)
     async def change_talkback(body: TalkbackRequest) -> None:

@@ -13,6 +13,8 @@ from sunpatch.context import Context
 from sunpatch.errors import ErrorResponse, add_error_handlers
 from sunpatch.events.router import router as events_router
 from sunpatch.pairing.router import router as pairing_router
+from sunpatch.plans.checks import JOB_INTERVAL_SEC, check_due_entitlements
+from sunpatch.plans.router import router as plans_router
 from sunpatch.realtime.lifecycle import reset_presence
 from sunpatch.realtime.router import router as realtime_router
 from sunpatch.stations.router import router as stations_router
@@ -29,6 +31,7 @@ router.include_router(accounts_router)
 router.include_router(pairing_router)
 router.include_router(stations_router)
 router.include_router(events_router)
+router.include_router(plans_router)
 router.include_router(realtime_router)
 router.include_router(health.router)
 
@@ -38,10 +41,19 @@ async def run_services(context: Context) -> AsyncIterator[None]:
     """The lifespan of a server process."""
     if not context.settings.stun_urls and not context.settings.turn_urls:
         logger.warning("STUN_URLS and TURN_URLS are unset: devices connect only on one network")
+    if not context.billing.has_store:
+        logger.info("No store adapter: purchases are off; grant plans with sunpatch.plans.cli")
     await reset_presence(context)
     scheduler = AsyncIOScheduler(timezone="UTC")
     scheduler.add_job(
         run_sweep, "interval", [context], seconds=SWEEP_INTERVAL_SEC, misfire_grace_time=None
+    )
+    scheduler.add_job(
+        check_due_entitlements,
+        "interval",
+        [context],
+        seconds=JOB_INTERVAL_SEC,
+        misfire_grace_time=None,
     )
     scheduler.start()
     try:

@@ -23,6 +23,11 @@ class ErrorCode(StrEnum):
     RATE_LIMITED = "rate_limited"
     STATION_LIMIT_REACHED = "station_limit_reached"
     PREMIUM_REQUIRED = "premium_required"
+    INVALID_RECEIPT = "invalid_receipt"
+    RECEIPT_IN_USE = "receipt_in_use"
+    ALREADY_OWNED = "already_owned"
+    FOUNDERS_SOLD_OUT = "founders_sold_out"
+    STORE_UNAVAILABLE = "store_unavailable"
     STATION_LOCKED = "station_locked"
     VIEWER_LIMIT_REACHED = "viewer_limit_reached"
     PEER_UNAVAILABLE = "peer_unavailable"
@@ -41,10 +46,14 @@ HTTP_STATUS_BY_CODE = {
     ErrorCode.PREMIUM_REQUIRED: 403,
     ErrorCode.NOT_FOUND: 404,
     ErrorCode.STATION_LIMIT_REACHED: 409,
+    ErrorCode.RECEIPT_IN_USE: 409,
+    ErrorCode.ALREADY_OWNED: 409,
+    ErrorCode.FOUNDERS_SOLD_OUT: 409,
     ErrorCode.PAYLOAD_TOO_LARGE: 413,
     ErrorCode.RATE_LIMITED: 429,
     ErrorCode.INTERNAL_ERROR: 500,
     ErrorCode.MAIL_UNAVAILABLE: 503,
+    ErrorCode.STORE_UNAVAILABLE: 503,
 }
 CODE_BY_HTTP_STATUS = {404: ErrorCode.NOT_FOUND, 413: ErrorCode.PAYLOAD_TOO_LARGE}
 MAX_VALIDATION_MESSAGE_LENGTH = 200

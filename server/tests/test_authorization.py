@@ -27,6 +27,11 @@ OTHER_ACCOUNT_STATUS_BY_ROUTE = {
     ("GET", "/monitoring-summary"): 200,
     ("GET", "/account"): 200,
     ("PATCH", "/account"): 200,
+    ("DELETE", "/account"): 204,
+    ("GET", "/account/devices"): 200,
+    ("DELETE", "/account/devices/{id}"): 404,
+    ("GET", "/plans/catalog"): 200,
+    ("POST", "/plans/receipts"): 400,
     ("POST", "/auth/sign-out"): 204,
 }
 

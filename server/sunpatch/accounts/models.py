@@ -17,7 +17,10 @@ class UserRow(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     email: Mapped[str] = mapped_column(unique=True)
+    # `apply_entitlements` derives these three.
     plan: Mapped[Plan] = mapped_column(default=Plan.FREE)
+    premium_until: Mapped[datetime | None]
+    subscription_renews: Mapped[bool] = mapped_column(server_default="false")
     locale: Mapped[Locale]
     time_zone: Mapped[str] = mapped_column(server_default=DEFAULT_TIME_ZONE)
     created_at: Mapped[datetime]

@@ -1,8 +1,9 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
 from sunpatch.i18n import Locale
-from sunpatch.schemas import ApiModel
+from sunpatch.schemas import ApiModel, Platform
 from sunpatch.talkback.schemas import TalkbackAllowance
 from sunpatch.time_zones import TimeZoneName
 
@@ -18,6 +19,10 @@ class Account(ApiModel):
     email: str
     plan: Plan
     premium: bool
+    # Null unless the plan is Premium with an expiry.
+    premium_until: datetime | None
+    # True while a store will charge again, also on Founders.
+    subscription_renews: bool
     locale: Locale
     time_zone: str
     station_limit: int
@@ -29,3 +34,12 @@ class AccountUpdate(ApiModel):
 
     locale: Locale | None = None
     time_zone: TimeZoneName | None = None
+
+
+class SignedInDevice(ApiModel):
+    id: UUID
+    name: str
+    platform: Platform
+    current: bool
+    # Null while the device has a socket.
+    last_seen_at: datetime | None

@@ -4,14 +4,11 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 
 from sunpatch.accounts.models import UserRow
-from sunpatch.accounts.schemas import Account, AccountUpdate, Plan
+from sunpatch.accounts.schemas import Account, AccountUpdate
 from sunpatch.accounts.transaction import lock_account
-from sunpatch.auth.identity import Role
 from sunpatch.context import Context
 from sunpatch.i18n import Locale
-from sunpatch.realtime.schemas import AccountMessage
-from sunpatch.stations.changes import publish_station_changes
-from sunpatch.talkback.service import broadcast_allowance, serialize_allowance, set_time_zone
+from sunpatch.talkback.service import serialize_allowance, set_time_zone
 from sunpatch.time_zones import DEFAULT_TIME_ZONE
 
 
@@ -21,6 +18,8 @@ def serialize_account(user: UserRow, now: datetime) -> Account:
         email=user.email,
         plan=user.plan,
         premium=user.is_premium,
+        premium_until=user.premium_until,
+        subscription_renews=user.subscription_renews,
         locale=user.locale,
         time_zone=user.time_zone,
         station_limit=user.station_limit,
@@ -54,13 +53,3 @@ async def update_account(context: Context, user_id: UUID, update: AccountUpdate)
         if update.time_zone:
             set_time_zone(transaction, update.time_zone)
     return serialize_account(transaction.user, transaction.now)
-
-
-async def set_plan(context: Context, user_id: UUID, plan: Plan) -> None:
-    """Change the plan, which locks or unlocks the Stations beyond its limit."""
-    async with lock_account(context, user_id) as transaction, publish_station_changes(transaction):
-        if transaction.user.plan is not plan:
-            transaction.user.plan = plan
-            broadcast_allowance(transaction)
-            account = serialize_account(transaction.user, transaction.now)
-            transaction.send_to_role(Role.VIEWER, AccountMessage(account=account))

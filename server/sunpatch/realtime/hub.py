@@ -54,3 +54,8 @@ class Hub:
         for connection in self._connections.get(user_id, {}).values():
             if connection.identity.role is role:
                 connection.send(message)
+
+    def broadcast(self, role: Role, message: AnyServerMessage) -> None:
+        """Send `message`, which must hold no account's data, to `role` in every account."""
+        for user_id in self._connections:
+            self.send_to_role(user_id, role, message)

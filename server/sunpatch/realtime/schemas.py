@@ -8,6 +8,7 @@ from pydantic import Field, RootModel
 from sunpatch.accounts.schemas import Account
 from sunpatch.errors import ErrorCode
 from sunpatch.events.schemas import EVENT_WINDOW_SEC, DetectedEventType, Event
+from sunpatch.plans.schemas import Catalog
 from sunpatch.schemas import ApiModel
 from sunpatch.sessions.schemas import AuthorizedViewer, SessionEndReason, SessionState
 from sunpatch.stations.schemas import Station
@@ -172,6 +173,16 @@ class AccountMessage(ApiModel):
     account: Account
 
 
+class AccountDeletedMessage(ApiModel):
+    type: Literal["account_deleted"] = "account_deleted"
+    account_id: UUID
+
+
+class CatalogMessage(ApiModel):
+    type: Literal["catalog"] = "catalog"
+    catalog: Catalog
+
+
 class StationStatusMessage(ApiModel):
     type: Literal["station_status"] = "station_status"
     station: Station
@@ -233,6 +244,8 @@ AnyServerMessage = (
     | PongMessage
     | PeerHelloMessage
     | AccountMessage
+    | AccountDeletedMessage
+    | CatalogMessage
     | StationStatusMessage
     | StationRemovedMessage
     | AccessMessage
