@@ -5,6 +5,7 @@ jest.mock("react-native-nitro-modules", () => ({ NitroModules: {} }))
 jest.mock("zustand", () => require("./mocks/zustand"))
 
 jest.mock("react-native-webrtc", () => require("./mocks/webrtc"))
+jest.mock("react-native-fast-tflite", () => require("./mocks/tflite"))
 jest.mock("expo-audio", () => require("./mocks/audio"))
 jest.mock("expo-battery", () => require("./mocks/battery"))
 jest.mock("expo-camera", () => require("./mocks/camera"))

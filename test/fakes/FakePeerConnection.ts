@@ -102,7 +102,8 @@ export class FakePeerConnection {
   }
 
   close() {
-    this.connectionState = this.channel.readyState = "closed"
+    this.connectionState = "closed"
+    if (this.channel) this.channel.readyState = "closed"
   }
 
   /** Completes ICE and DTLS, and opens the data channel. */

@@ -1,0 +1,3 @@
+export const loadTensorflowModel = jest.fn(async () => ({
+  run: async () => [new Float32Array(3).buffer],
+}))
