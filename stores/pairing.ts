@@ -30,6 +30,7 @@ const VERSION_2_STATION_FIELDS = {
   recordingFault: null,
   motionSensitivity: "medium",
   timeZone: "UTC",
+  location: null,
   lastEvent: null,
   quietSince: null,
 } satisfies Partial<Station>

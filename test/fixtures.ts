@@ -19,6 +19,7 @@ export function createStation(overrides = {}) {
     recordingFault: null,
     motionSensitivity: "medium",
     timeZone: "UTC",
+    location: null,
     lastEvent: null,
     quietSince: null,
     cameraFacing: "back",

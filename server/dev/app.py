@@ -10,10 +10,12 @@ from dev.billing import FakeBilling
 from dev.clock import AdjustableClock
 from dev.controls import RAISED_RATE_LIMITS, create_controls_router, grant_plan
 from dev.database import DEFAULT_DATABASE_URL
+from dev.forecast import FixedForecastSource, create_forecast_router
 from dev.mail import TerminalMailSender
 from sunpatch.accounts.schemas import Plan
 from sunpatch.app import create_app, run_services
 from sunpatch.context import Context
+from sunpatch.outdoor.sources import create_forecast_source
 from sunpatch.rate_limits import RateLimits
 from sunpatch.settings import Settings
 
@@ -36,12 +38,19 @@ def create_dev_app(settings: Settings, web_root: Path | None, test_controls: boo
     """Serve the API under /api and `web_root` at /, as the production proxy does."""
     clock = AdjustableClock()
     rate_limits = RAISED_RATE_LIMITS if test_controls else RateLimits()
+    fixed_forecast = FixedForecastSource(clock)
     context = Context(
-        settings, TerminalMailSender(), clock, rate_limits, billing=FakeBilling(clock)
+        settings,
+        TerminalMailSender(),
+        clock,
+        rate_limits,
+        billing=FakeBilling(clock),
+        forecast_source=create_forecast_source(settings) or fixed_forecast,
     )
     api = create_app(context)
     if test_controls:
         api.include_router(create_controls_router(context, clock))
+        api.include_router(create_forecast_router(fixed_forecast))
 
     @asynccontextmanager
     async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:

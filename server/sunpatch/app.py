@@ -12,7 +12,10 @@ from sunpatch.body_limit import BodyLimitMiddleware
 from sunpatch.context import Context
 from sunpatch.errors import ErrorResponse, add_error_handlers
 from sunpatch.events.router import router as events_router
+from sunpatch.insights.router import router as insights_router
+from sunpatch.outdoor.router import router as outdoor_router
 from sunpatch.pairing.router import router as pairing_router
+from sunpatch.pets.router import router as pets_router
 from sunpatch.plans.checks import JOB_INTERVAL_SEC, check_due_entitlements
 from sunpatch.plans.router import router as plans_router
 from sunpatch.realtime.lifecycle import reset_presence
@@ -32,6 +35,9 @@ router.include_router(pairing_router)
 router.include_router(stations_router)
 router.include_router(events_router)
 router.include_router(plans_router)
+router.include_router(pets_router)
+router.include_router(outdoor_router)
+router.include_router(insights_router)
 router.include_router(realtime_router)
 router.include_router(health.router)
 
@@ -43,6 +49,8 @@ async def run_services(context: Context) -> AsyncIterator[None]:
         logger.warning("STUN_URLS and TURN_URLS are unset: devices connect only on one network")
     if not context.billing.has_store:
         logger.info("No store adapter: purchases are off; grant plans with sunpatch.plans.cli")
+    if context.forecast_source is None:
+        logger.warning("FORECAST_URL is unset: Outdoor Safety has no forecast")
     await reset_presence(context)
     scheduler = AsyncIOScheduler(timezone="UTC")
     scheduler.add_job(

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 from sunpatch.clock import Clock
 from sunpatch.database import create_database_engine
 from sunpatch.mail.sender import MailSender
+from sunpatch.outdoor.forecast import ForecastSource
 from sunpatch.plans.billing import Billing, NoStoreBilling
 from sunpatch.rate_limits import RateLimiter, RateLimits
 from sunpatch.realtime.hub import Hub
@@ -23,6 +24,7 @@ class Context:
     clock: Clock = field(default_factory=Clock)
     rate_limits: RateLimits = field(default_factory=RateLimits)
     billing: Billing = field(default_factory=NoStoreBilling, kw_only=True)
+    forecast_source: ForecastSource | None = None
 
     def __post_init__(self) -> None:
         self.engine = create_database_engine(self.settings.database_url)

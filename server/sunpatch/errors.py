@@ -35,6 +35,8 @@ class ErrorCode(StrEnum):
     INVALID_MESSAGE = "invalid_message"
     MESSAGE_TOO_LARGE = "message_too_large"
     MAIL_UNAVAILABLE = "mail_unavailable"
+    PET_LIMIT_REACHED = "pet_limit_reached"
+    FORECAST_UNAVAILABLE = "forecast_unavailable"
     PAYLOAD_TOO_LARGE = "payload_too_large"
     INTERNAL_ERROR = "internal_error"
 
@@ -49,10 +51,12 @@ HTTP_STATUS_BY_CODE = {
     ErrorCode.RECEIPT_IN_USE: 409,
     ErrorCode.ALREADY_OWNED: 409,
     ErrorCode.FOUNDERS_SOLD_OUT: 409,
+    ErrorCode.PET_LIMIT_REACHED: 409,
     ErrorCode.PAYLOAD_TOO_LARGE: 413,
     ErrorCode.RATE_LIMITED: 429,
     ErrorCode.INTERNAL_ERROR: 500,
     ErrorCode.MAIL_UNAVAILABLE: 503,
+    ErrorCode.FORECAST_UNAVAILABLE: 503,
     ErrorCode.STORE_UNAVAILABLE: 503,
 }
 CODE_BY_HTTP_STATUS = {404: ErrorCode.NOT_FOUND, 413: ErrorCode.PAYLOAD_TOO_LARGE}

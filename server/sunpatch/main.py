@@ -3,6 +3,7 @@
 from sunpatch.app import create_app
 from sunpatch.context import Context
 from sunpatch.mail.smtp import SmtpMailSender
+from sunpatch.outdoor.sources import create_forecast_source
 from sunpatch.server import configure_logging, create_server
 from sunpatch.settings import ProductionSettings, load_settings
 
@@ -10,7 +11,10 @@ from sunpatch.settings import ProductionSettings, load_settings
 def main() -> None:
     configure_logging()
     settings = load_settings(ProductionSettings)
-    app = create_app(Context(settings, SmtpMailSender(settings)))
+    context = Context(
+        settings, SmtpMailSender(settings), forecast_source=create_forecast_source(settings)
+    )
+    app = create_app(context)
     create_server(app, settings.host, settings.port).run()
 
 

@@ -21,6 +21,7 @@ class RateLimits:
     verifications_per_address: str = "60/hour"
     redemptions_per_address: str = "10/minute;30/hour"
     pairing_codes_per_account: str = "60/hour"
+    locations_per_account: str = "30/hour"
     receipts_per_account: str = "60/hour"
 
 

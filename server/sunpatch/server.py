@@ -30,3 +30,5 @@ def configure_logging() -> None:
     """Log at INFO. At DEBUG, uvicorn prints handshake headers, which contain tokens."""
     logging.basicConfig(level=logging.INFO, format="%(asctime)s %(levelname)s %(name)s %(message)s")
     logging.getLogger("apscheduler").setLevel(logging.WARNING)
+    # At INFO, httpx prints each URL, which may contain a location or an API key.
+    logging.getLogger("httpx").setLevel(logging.WARNING)

@@ -6,6 +6,7 @@ from pydantic import (
     AfterValidator,
     BeforeValidator,
     Field,
+    HttpUrl,
     NameEmail,
     SecretStr,
     StringConstraints,
@@ -54,6 +55,7 @@ class Settings(DatabaseSettings):
     turn_urls: Annotated[list[TurnUrl], NoDecode, BeforeValidator(split_commas)] = []
     turn_secret: SecretStr | None = None
     turn_credential_ttl_sec: int = Field(default=3600, gt=0)
+    forecast_url: HttpUrl | None = None
 
     @model_validator(mode="after")
     def require_turn_secret(self) -> Self:

@@ -1,7 +1,9 @@
-"""IANA time zone names."""
+"""IANA time zones."""
 
+from datetime import UTC, date, datetime, time
 from importlib.resources import files
 from typing import Annotated
+from zoneinfo import ZoneInfo
 
 from pydantic import AfterValidator
 
@@ -19,6 +21,10 @@ def validate_time_zone(name: str) -> str:
 def resolve_time_zone(name: str | None) -> str:
     """Return `name` if it is a known time zone, and DEFAULT_TIME_ZONE otherwise."""
     return name if name in TIME_ZONES else DEFAULT_TIME_ZONE
+
+
+def get_midnight(day: date, time_zone: str) -> datetime:
+    return datetime.combine(day, time.min, ZoneInfo(time_zone)).astimezone(UTC)
 
 
 TimeZoneName = Annotated[str, AfterValidator(validate_time_zone)]

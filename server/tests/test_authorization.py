@@ -4,6 +4,7 @@ import pytest
 
 from sunpatch.export_openapi import create_openapi_document
 from tests.support.events import create_event_fields, create_interval_fields
+from tests.support.pets import LOCATION, create_pet_fields
 from tests.support.server import get_error
 from tests.support.socket import create_id, create_signalling_fields
 
@@ -25,6 +26,14 @@ OTHER_ACCOUNT_STATUS_BY_ROUTE = {
     ("GET", "/stations"): 200,
     ("GET", "/events"): 200,
     ("GET", "/monitoring-summary"): 200,
+    ("GET", "/pets"): 200,
+    ("POST", "/pets"): 200,
+    ("PUT", "/pets/{id}"): 404,
+    ("DELETE", "/pets/{id}"): 404,
+    ("GET", "/pets/{id}/outdoor-safety"): 404,
+    ("PUT", "/stations/{id}/location"): 404,
+    ("DELETE", "/stations/{id}/location"): 404,
+    ("GET", "/insights"): 403,
     ("GET", "/account"): 200,
     ("PATCH", "/account"): 200,
     ("DELETE", "/account"): 204,
@@ -33,6 +42,11 @@ OTHER_ACCOUNT_STATUS_BY_ROUTE = {
     ("GET", "/plans/catalog"): 200,
     ("POST", "/plans/receipts"): 400,
     ("POST", "/auth/sign-out"): 204,
+}
+BODY_BY_ROUTE = {
+    ("POST", "/pets"): create_pet_fields(),
+    ("PUT", "/pets/{id}"): create_pet_fields(),
+    ("PUT", "/stations/{id}/location"): LOCATION,
 }
 
 VIEWER_TYPES = ["offer", "session_start", "session_state"]
@@ -50,7 +64,9 @@ SHARED_TYPES = ["hello", "ice", "ice_servers_request", "ping"]
 async def call_route(server, route, resource_id, headers):
     method, path = route
     body = (
-        {"name": "Changed", "locale": "de", "timeZone": "Asia/Tokyo"} if method == "PATCH" else None
+        {"name": "Changed", "locale": "de", "timeZone": "Asia/Tokyo"}
+        if method == "PATCH"
+        else BODY_BY_ROUTE.get(route)
     )
     return await server.http.request(
         method, path.format(id=resource_id), json=body, headers=headers

@@ -38,6 +38,7 @@ def serialize_station(transaction: AccountTransaction, station: StationRow) -> S
         motion_sensitivity=station.motion_sensitivity,
         camera_facing=station.camera_facing,
         time_zone=station.time_zone or transaction.user.time_zone,
+        location=station.location,
         last_event=serialize_last_event(station),
         quiet_since=station.quiet_since,
         last_heartbeat=station.last_heartbeat,

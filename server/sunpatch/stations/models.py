@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from sunpatch.auth.models import DeviceRow
 from sunpatch.database import Base
 from sunpatch.events.schemas import EVENT_WINDOW, EventType
+from sunpatch.outdoor.schemas import Location
 from sunpatch.stations.schemas import CameraFacing, MotionSensitivity, RecordingFault, StationStatus
 
 CONNECTED_STATUSES = (StationStatus.ONLINE, StationStatus.CAMERA_UNAVAILABLE)
@@ -30,6 +31,8 @@ class StationRow(Base):
     )
     # Null until the Station reports it; the account's time zone applies meanwhile.
     time_zone: Mapped[str | None]
+    latitude: Mapped[float | None]
+    longitude: Mapped[float | None]
     last_heartbeat: Mapped[datetime | None]
     last_event_type: Mapped[EventType | None]
     last_event_at: Mapped[datetime | None]
@@ -38,6 +41,12 @@ class StationRow(Base):
     listening_since: Mapped[datetime | None]
 
     device: Mapped[DeviceRow] = relationship(lazy="raise")
+
+    @property
+    def location(self) -> Location | None:
+        if self.latitude is None or self.longitude is None:
+            return None
+        return Location(latitude=self.latitude, longitude=self.longitude)
 
     @property
     def quiet_since(self) -> datetime | None:

@@ -3,6 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sunpatch.events.schemas import EventType
+from sunpatch.outdoor.schemas import Location
 from sunpatch.schemas import ApiModel, Platform, StationName
 from sunpatch.time_zones import TimeZoneName
 
@@ -57,6 +58,7 @@ class Station(ApiModel):
     motion_sensitivity: MotionSensitivity
     camera_facing: CameraFacing
     time_zone: str
+    location: Location | None
     last_event: LastEvent | None
     # Null unless the Station is listening. In the future while a sound Event's window is open.
     quiet_since: datetime | None

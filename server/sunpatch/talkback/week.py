@@ -1,8 +1,10 @@
 """The weekly talkback allowance, as pure functions of the time and the time zone."""
 
 from dataclasses import dataclass, replace
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
+
+from sunpatch.time_zones import get_midnight
 
 WEEKLY_ALLOWANCE_SEC = 300
 WEEK = timedelta(weeks=1)
@@ -18,10 +20,6 @@ class TalkbackWeek:
     used_sec: int
     # The usage of the week before, for presses that began before `started_at`.
     previous_used_sec: int
-
-
-def get_midnight(day: date, time_zone: str) -> datetime:
-    return datetime.combine(day, time.min, ZoneInfo(time_zone)).astimezone(UTC)
 
 
 def advance_week(week: TalkbackWeek, now: datetime, time_zone: str) -> TalkbackWeek:
