@@ -6,7 +6,7 @@ import { REPOSITORY_ROOT } from "./paths"
 
 export const TONE_DURATION_SEC = 3
 
-const FIXTURE_DIRECTORY = path.join(REPOSITORY_ROOT, "e2e/fixtures")
+export const FIXTURE_DIRECTORY = path.join(REPOSITORY_ROOT, "e2e/fixtures")
 const FOOTAGE_FIXTURE = "dog_hallway_loop.mp4"
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, "build/fake-media")
 
@@ -88,7 +88,7 @@ function convertFixture(
 }
 
 /** Returns the output's path. ffmpeg runs again only if `ffmpegArgs` or `inputBytes` change. */
-function runCachedFfmpeg(
+export function runCachedFfmpeg(
   ffmpegArgs: string[],
   extension: string,
   inputBytes = new Uint8Array(),
