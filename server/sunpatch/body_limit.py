@@ -1,7 +1,14 @@
 from starlette.exceptions import HTTPException
+from starlette.requests import Request
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 MAX_BODY_BYTES = 16 * 1024
+LIMIT_DISABLED_KEY = "sunpatch.body_limit_disabled"
+
+
+def disable_body_limit(request: Request) -> None:
+    """For a route that streams its body and enforces its own limit. Call it before reading."""
+    request.scope[LIMIT_DISABLED_KEY] = True
 
 
 class BodyLimitMiddleware:
@@ -17,7 +24,7 @@ class BodyLimitMiddleware:
             nonlocal received_bytes
             message = await receive()
             received_bytes += len(message.get("body", b""))
-            if received_bytes > MAX_BODY_BYTES:
+            if received_bytes > MAX_BODY_BYTES and not scope.get(LIMIT_DISABLED_KEY):
                 raise HTTPException(413, f"Request body exceeds {MAX_BODY_BYTES} bytes")
             return message
 

@@ -35,3 +35,5 @@ class ClipRow(VideoRow):
     __tablename__ = "clips"
 
     created_at: Mapped[datetime]
+    # JPEG.
+    thumbnail: Mapped[bytes]
