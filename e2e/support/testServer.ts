@@ -1,3 +1,7 @@
+import { mkdtempSync } from "node:fs"
+import { rm } from "node:fs/promises"
+import { tmpdir } from "node:os"
+import path from "node:path"
 import type { EventType } from "../../api/schema"
 import { BackgroundProcess, type Command } from "./backgroundProcess"
 import { WEB_ROOT } from "./paths"
@@ -36,6 +40,7 @@ export interface StationHistory {
 export class TestServer {
   /** The origin that the test process calls. Equals `url` outside a namespace. */
   readonly localUrl: string
+  readonly storageDirectory = mkdtempSync(path.join(tmpdir(), "sunpatch-"))
   private readonly database = new TestDatabase()
   private readonly processes: BackgroundProcess[] = []
   private readonly readCodeCounts = new Map<string, number>()
@@ -92,6 +97,7 @@ export class TestServer {
       {
         DATABASE_URL:
           namespace ? this.database.getUnixSocketUrl() : this.database.getUrl(),
+        STORAGE_DIRECTORY: this.storageDirectory,
         PYTHONUNBUFFERED: "1",
         ...environment,
       },
@@ -100,10 +106,11 @@ export class TestServer {
     await child.waitUntilReady(() => this.checkHealth())
   }
 
-  /** Ends the server and drops its database. */
+  /** Ends the server and deletes its database and files. */
   async dispose(): Promise<void> {
     await this.kill()
     await this.database.drop()
+    await rm(this.storageDirectory, { recursive: true, force: true })
   }
 
   /** Waits for a code newer than the last one read for `email`, and returns the newest. */

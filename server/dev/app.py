@@ -30,6 +30,7 @@ EXPO_ORIGIN_PATTERN = (
 
 class DevSettings(Settings):
     database_url: str = DEFAULT_DATABASE_URL
+    storage_directory: Path = Path(__file__).parent.parent / ".storage"
     # Constant, so that tokens outlive a restart, and weak enough that production refuses it.
     token_secret: SecretStr = SecretStr("dev-" * 8)
 

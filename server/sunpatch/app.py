@@ -20,6 +20,8 @@ from sunpatch.plans.checks import JOB_INTERVAL_SEC, check_due_entitlements
 from sunpatch.plans.router import router as plans_router
 from sunpatch.realtime.lifecycle import reset_presence
 from sunpatch.realtime.router import router as realtime_router
+from sunpatch.recordings.cleanup import CLEANUP_INTERVAL_SEC, run_cleanup
+from sunpatch.recordings.router import router as recordings_router
 from sunpatch.stations.router import router as stations_router
 from sunpatch.sweep import SWEEP_INTERVAL_SEC, run_sweep
 
@@ -38,6 +40,7 @@ router.include_router(plans_router)
 router.include_router(pets_router)
 router.include_router(outdoor_router)
 router.include_router(insights_router)
+router.include_router(recordings_router)
 router.include_router(realtime_router)
 router.include_router(health.router)
 
@@ -51,6 +54,7 @@ async def run_services(context: Context) -> AsyncIterator[None]:
         logger.info("No store adapter: purchases are off; grant plans with sunpatch.plans.cli")
     if context.forecast_source is None:
         logger.warning("FORECAST_URL is unset: Outdoor Safety has no forecast")
+    context.blob_store.prepare()
     await reset_presence(context)
     scheduler = AsyncIOScheduler(timezone="UTC")
     scheduler.add_job(
@@ -62,6 +66,9 @@ async def run_services(context: Context) -> AsyncIterator[None]:
         [context],
         seconds=JOB_INTERVAL_SEC,
         misfire_grace_time=None,
+    )
+    scheduler.add_job(
+        run_cleanup, "interval", [context], seconds=CLEANUP_INTERVAL_SEC, misfire_grace_time=None
     )
     scheduler.start()
     try:

@@ -13,6 +13,8 @@ from sunpatch.plans.billing import Billing, NoStoreBilling
 from sunpatch.rate_limits import RateLimiter, RateLimits
 from sunpatch.realtime.hub import Hub
 from sunpatch.settings import Settings
+from sunpatch.storage.blob_store import BlobStore
+from sunpatch.storage.disk import DiskBlobStore
 
 
 @dataclass
@@ -30,6 +32,7 @@ class Context:
         self.engine = create_database_engine(self.settings.database_url)
         self.database = async_sessionmaker(self.engine, expire_on_commit=False)
         self.rate_limiter = RateLimiter()
+        self.blob_store: BlobStore = DiskBlobStore(self.settings.storage_directory)
         self.hub = Hub()
         self.account_locks = WeakValueDictionary[UUID, Lock]()
         self.mailbox_locks = WeakValueDictionary[str, Lock]()

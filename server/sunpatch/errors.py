@@ -38,6 +38,12 @@ class ErrorCode(StrEnum):
     PET_LIMIT_REACHED = "pet_limit_reached"
     FORECAST_UNAVAILABLE = "forecast_unavailable"
     PAYLOAD_TOO_LARGE = "payload_too_large"
+    INVALID_VIDEO = "invalid_video"
+    VIDEO_TOO_LONG = "video_too_long"
+    UPLOAD_INTERRUPTED = "upload_interrupted"
+    QUOTA_EXCEEDED = "quota_exceeded"
+    SERVER_STORAGE_FULL = "server_storage_full"
+    RECORDING_UNAVAILABLE = "recording_unavailable"
     INTERNAL_ERROR = "internal_error"
 
 
@@ -52,12 +58,15 @@ HTTP_STATUS_BY_CODE = {
     ErrorCode.ALREADY_OWNED: 409,
     ErrorCode.FOUNDERS_SOLD_OUT: 409,
     ErrorCode.PET_LIMIT_REACHED: 409,
+    ErrorCode.QUOTA_EXCEEDED: 409,
+    ErrorCode.RECORDING_UNAVAILABLE: 409,
     ErrorCode.PAYLOAD_TOO_LARGE: 413,
     ErrorCode.RATE_LIMITED: 429,
     ErrorCode.INTERNAL_ERROR: 500,
     ErrorCode.MAIL_UNAVAILABLE: 503,
     ErrorCode.FORECAST_UNAVAILABLE: 503,
     ErrorCode.STORE_UNAVAILABLE: 503,
+    ErrorCode.SERVER_STORAGE_FULL: 507,
 }
 CODE_BY_HTTP_STATUS = {404: ErrorCode.NOT_FOUND, 413: ErrorCode.PAYLOAD_TOO_LARGE}
 MAX_VALIDATION_MESSAGE_LENGTH = 200

@@ -21,6 +21,8 @@ class RateLimits:
     verifications_per_address: str = "60/hour"
     redemptions_per_address: str = "10/minute;30/hour"
     pairing_codes_per_account: str = "60/hour"
+    segments_per_station: str = "120/minute"
+    clips_per_account: str = "120/hour"
     locations_per_account: str = "30/hour"
     receipts_per_account: str = "60/hour"
 

@@ -1,5 +1,6 @@
 """Settings, read from environment variables of the same names in upper case."""
 
+from pathlib import Path
 from typing import Annotated, Literal, Self, TypeVar
 
 from pydantic import (
@@ -51,6 +52,9 @@ class DatabaseSettings(EnvironmentSettings):
 
 class Settings(DatabaseSettings):
     token_secret: StrongSecret
+    storage_directory: Path
+    # Per account: 14 days of three Stations that record all day, and room for clips.
+    storage_quota_gb: float = Field(default=320, gt=0)
     stun_urls: Annotated[list[StunUrl], NoDecode, BeforeValidator(split_commas)] = []
     turn_urls: Annotated[list[TurnUrl], NoDecode, BeforeValidator(split_commas)] = []
     turn_secret: SecretStr | None = None

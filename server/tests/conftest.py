@@ -37,6 +37,14 @@ def database_url(create_database_url):
     return url
 
 
+@pytest.fixture(autouse=True)
+def storage_directory(tmp_path, monkeypatch):
+    """In the environment, so that a server in a subprocess uses it too."""
+    directory = tmp_path / "storage"
+    monkeypatch.setenv("STORAGE_DIRECTORY", str(directory))
+    return directory
+
+
 @pytest.fixture
 def settings(database_url):
     with psycopg.connect(database_url) as connection:

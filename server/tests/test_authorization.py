@@ -16,7 +16,12 @@ PUBLIC_ROUTES = {
     ("POST", "/pairing-codes/redeem"),
     ("GET", "/health"),
 }
-PROTECTED_ROUTES = sorted(ROUTES - PUBLIC_ROUTES)
+# These take a playback token in place of a bearer token; test_playback.py covers them.
+SIGNED_ROUTES = {
+    ("GET", "/stations/{id}/recordings/{segmentId}/video.mp4"),
+    ("GET", "/stations/{id}/clips/{clipId}/video.mp4"),
+}
+PROTECTED_ROUTES = sorted(ROUTES - PUBLIC_ROUTES - SIGNED_ROUTES)
 # The status for another account's owner. A route without an id acts on that account only.
 OTHER_ACCOUNT_STATUS_BY_ROUTE = {
     ("PATCH", "/stations/{id}"): 404,
@@ -34,6 +39,13 @@ OTHER_ACCOUNT_STATUS_BY_ROUTE = {
     ("PUT", "/stations/{id}/location"): 404,
     ("DELETE", "/stations/{id}/location"): 404,
     ("GET", "/insights"): 403,
+    ("PUT", "/stations/{id}/recordings/{segmentId}"): 403,
+    ("GET", "/stations/{id}/timeline"): 403,
+    ("POST", "/stations/{id}/recordings/playback-token"): 403,
+    ("GET", "/clips"): 200,
+    ("PUT", "/stations/{id}/clips/{clipId}"): 403,
+    ("DELETE", "/stations/{id}/clips/{clipId}"): 404,
+    ("POST", "/stations/{id}/clips/{clipId}/playback-token"): 404,
     ("GET", "/account"): 200,
     ("PATCH", "/account"): 200,
     ("DELETE", "/account"): 204,
@@ -68,9 +80,8 @@ async def call_route(server, route, resource_id, headers):
         if method == "PATCH"
         else BODY_BY_ROUTE.get(route)
     )
-    return await server.http.request(
-        method, path.format(id=resource_id), json=body, headers=headers
-    )
+    url = path.format(id=resource_id, segmentId=create_id(), clipId=create_id())
+    return await server.http.request(method, url, json=body, headers=headers)
 
 
 def create_fields(message_type, peer_id=None, session_id=None):

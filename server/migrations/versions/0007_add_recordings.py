@@ -35,7 +35,10 @@ def upgrade() -> None:
     )
     op.create_index("ix_recordings_timeline", "recordings", ["station_id", "end_at"])
     op.create_table(
-        "clips", *create_video_columns(), sa.Column("created_at", TIMESTAMP, nullable=False), sa.Column("thumbnail", sa.LargeBinary, nullable=False),
+        "clips",
+        *create_video_columns(),
+        sa.Column("created_at", TIMESTAMP, nullable=False),
+        sa.Column("thumbnail", sa.LargeBinary, nullable=False),
     )
 
 

@@ -9,6 +9,7 @@ from sunpatch.accounts.schemas import Account
 from sunpatch.errors import ErrorCode
 from sunpatch.events.schemas import EVENT_WINDOW_SEC, DetectedEventType, Event
 from sunpatch.plans.schemas import Catalog
+from sunpatch.recordings.schemas import Segment
 from sunpatch.schemas import ApiModel
 from sunpatch.sessions.schemas import AuthorizedViewer, SessionEndReason, SessionState
 from sunpatch.stations.schemas import Station
@@ -231,6 +232,14 @@ class ReportAckMessage(ApiModel):
     duration_sec: float
 
 
+class SegmentMessage(ApiModel):
+    """Tells the Viewers that a segment was stored."""
+
+    type: Literal["segment"] = "segment"
+    station_id: UUID
+    segment: Segment
+
+
 class ErrorMessage(ApiModel):
     type: Literal["error"] = "error"
     code: ErrorCode
@@ -254,6 +263,7 @@ AnyServerMessage = (
     | TalkbackAllowanceMessage
     | EventMessage
     | ReportAckMessage
+    | SegmentMessage
     | ErrorMessage
     | SignallingMessage
 )

@@ -91,7 +91,9 @@ async def store_segment(context: Context, upload: Upload) -> None:
             transaction.add_row(row)
             await set_fault(account, station_id, None)
             segment = serialize_segment(row.id, row.start_at, row.end_at)
-            account.send_to_role(Role.VIEWER, SegmentMessage(station_id=station_id, segment=segment))
+            account.send_to_role(
+                Role.VIEWER, SegmentMessage(station_id=station_id, segment=segment)
+            )
 
 
 async def is_stored(database: AsyncSession, upload: Upload) -> bool:

@@ -35,3 +35,4 @@ async def delete_station(context: Context, user_id: UUID, station_id: UUID) -> N
         await transaction.database.execute(delete(DeviceRow).where(DeviceRow.id == station_id))
         transaction.send_to_role(Role.VIEWER, StationRemovedMessage(station_id=station_id))
         transaction.close_revoked_socket(station_id)
+    await context.blob_store.delete_directory(str(station_id))

@@ -7,6 +7,9 @@ from typing import Protocol
 class BlobStore(Protocol):
     """Immutable files. A key is `<directory>/<name>`."""
 
+    def prepare(self) -> None:
+        """Called once when the server starts."""
+
     def create_temporary_path(self) -> AbstractAsyncContextManager[Path]:
         """Provide a local path whose file is deleted on exit, unless `commit` has moved it.
 

@@ -10,9 +10,10 @@ from av.container import InputContainer, OutputContainer
 from sunpatch.errors import ApiError, ErrorCode
 
 MAX_PIXEL_COUNT = 1920 * 1920
+DECODER_OPTIONS = {"max_pixels": str(MAX_PIXEL_COUNT)}
 INPUT_OPTIONS = {
+    **DECODER_OPTIONS,
     "codec_whitelist": "h264,vp8,vp9,aac,opus,libopus,vorbis",
-    "max_pixels": str(MAX_PIXEL_COUNT),
     "protocol_whitelist": "file",
 }
 EBML_SIGNATURE = b"\x1a\x45\xdf\xa3"

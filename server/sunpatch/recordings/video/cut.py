@@ -40,7 +40,9 @@ def cut_clip(sources: list[ClipSource], duration_sec: float, output_path: Path) 
             for packet in read_video(container, -source.offset_sec, end_sec - source.offset_sec):
                 video_writer.write(packet, source.offset_sec)
             if audio_writer and container.streams.audio:
-                for packet in read_audio(container, -source.offset_sec, end_sec - source.offset_sec):
+                for packet in read_audio(
+                    container, -source.offset_sec, end_sec - source.offset_sec
+                ):
                     audio_writer.write(packet, source.offset_sec)
         video_writer.flush()
     return encode_thumbnail(decode_first_frame(output_path))

@@ -8,7 +8,7 @@ import av
 from sunpatch.errors import ApiError, ErrorCode
 from sunpatch.recordings.schemas import MAX_SEGMENT_DURATION_SEC
 from sunpatch.recordings.video.containers import (
-    INPUT_OPTIONS,
+    DECODER_OPTIONS,
     get_time_sec,
     open_input,
     open_output,
@@ -110,7 +110,7 @@ def decode_key_frames(path: Path) -> tuple[str, av.VideoFrame]:
         stream = container.streams.video[0]
         if stream.cctx is None:
             raise create_decode_error()
-        stream.cctx.options = {**INPUT_OPTIONS, "err_detect": "explode"}
+        stream.cctx.options = {**DECODER_OPTIONS, "err_detect": "explode"}
         for packet in container.demux(stream):
             if packet.is_keyframe or not packet.size:
                 for frame in packet.decode():
@@ -123,6 +123,7 @@ def decode_key_frames(path: Path) -> tuple[str, av.VideoFrame]:
 def write_segment(input_path: Path, output_path: Path, info: SegmentInfo) -> None:
     with open_input(input_path) as source, open_output(output_path) as output:
         video = source.streams.video[0]
+        video.cctx.options = {**DECODER_OPTIONS}
         writers: dict[int, StreamWriter] = {
             video.index: PacketCopier(output, video, info.frame_duration_sec)
             if info.is_copyable
