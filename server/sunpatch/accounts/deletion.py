@@ -19,3 +19,5 @@ async def delete_account(context: Context, user_id: UUID) -> None:
             transaction.close_revoked_socket(device_id)
         await database.execute(delete(SignInCodeRow).filter_by(email=transaction.user.email))
         await database.execute(delete(UserRow).filter_by(id=user_id))
+    for station in transaction.stations:
+        await context.blob_store.delete_directory(str(station.id))
