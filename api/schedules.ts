@@ -1,0 +1,41 @@
+import {
+  useMutation,
+  useQueryClient,
+  type UseMutationResult,
+} from "@tanstack/react-query"
+import { sendRequest } from "./client"
+import type { Schedule, ScheduleRequest } from "./schema"
+import { STATIONS_KEY } from "./stations"
+
+/** Schedules are part of their Station, so a mutation stays pending until the Stations are current. */
+function useRefetchStations(): () => Promise<void> {
+  const queryClient = useQueryClient()
+  return () => queryClient.invalidateQueries({ queryKey: STATIONS_KEY })
+}
+
+/** Replaces the schedule `scheduleId`, or creates one if it is undefined. */
+export function useSaveSchedule(
+  scheduleId: string | undefined,
+): UseMutationResult<Schedule, Error, ScheduleRequest> {
+  return useMutation({
+    mutationFn: (data) =>
+      sendRequest<Schedule>(
+        "owner",
+        scheduleId === undefined ?
+          { method: "POST", url: "/schedules", data }
+        : { method: "PUT", url: `/schedules/${scheduleId}`, data },
+      ),
+    onSuccess: useRefetchStations(),
+  })
+}
+
+export function useDeleteSchedule(): UseMutationResult<void, Error, string> {
+  return useMutation({
+    mutationFn: (scheduleId) =>
+      sendRequest("owner", {
+        method: "DELETE",
+        url: `/schedules/${scheduleId}`,
+      }),
+    onSuccess: useRefetchStations(),
+  })
+}

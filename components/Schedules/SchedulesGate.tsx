@@ -1,0 +1,67 @@
+import { useAccount } from "@/api/account"
+import type { Station } from "@/api/schema"
+import { useStations } from "@/api/stations"
+import { PremiumNotice } from "@/components/Premium/PremiumNotice"
+import { Button } from "@/components/Ui/Button"
+import { ErrorNotice } from "@/components/Ui/ErrorNotice"
+import { Notice } from "@/components/Ui/Notice"
+import { Skeleton } from "@/components/Ui/Skeleton"
+import { RADIUS } from "@/utils/theme"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { StyleSheet } from "react-native"
+
+interface SchedulesGateProps {
+  onUpgrade(): void
+  onAddStation(): void
+  /** Receives at least one Station, on an account that has Premium or kept schedules. */
+  children(stations: Station[]): ReactElement
+}
+
+/** Renders a schedule screen's content, or the state that explains why it cannot. */
+export function SchedulesGate({
+  onUpgrade,
+  onAddStation,
+  children,
+}: SchedulesGateProps): ReactElement {
+  const { t } = useTranslation()
+  const { data: stations, isPending, error, refetch } = useStations()
+  const account = useAccount().data
+
+  if (isPending) return <Skeleton style={styles.skeleton} />
+  if (!stations) {
+    return (
+      <ErrorNotice
+        title={t("home.errorTitle")}
+        error={error}
+        onRetry={refetch}
+      />
+    )
+  }
+  if (stations.some(({ premium, schedules }) => premium || schedules.length)) {
+    return children(stations)
+  }
+  if (account?.premium && stations.length === 0) {
+    return (
+      <Notice
+        icon="calendar-clock"
+        title={t("home.empty.title")}
+        description={t("schedules.description")}
+      >
+        <Button icon="plus" label={t("pair.title")} onPress={onAddStation} />
+      </Notice>
+    )
+  }
+  return (
+    <PremiumNotice
+      icon="calendar-clock"
+      title={t("schedules.intro")}
+      description={t("schedules.description")}
+      onUpgrade={onUpgrade}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  skeleton: { height: 320, borderRadius: RADIUS.card },
+})

@@ -1,0 +1,56 @@
+import { ButtonRow, Row } from "@/components/Ui/Row"
+import { getHourCycle } from "@/utils/i18n/device"
+import { useTheme } from "@/utils/theme"
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from "@react-native-community/datetimepicker"
+import type { ReactElement } from "react"
+import { Platform } from "react-native"
+import { convertDateToTime, convertTimeToDate } from "./timeOfDay"
+import type { TimeRowProps } from "./timeRowProps"
+import { useScheduleFormatters } from "./useScheduleFormatters"
+
+/** The system's time picker: a dialog on Android, and a compact control on iOS. */
+export function TimeRow({
+  time,
+  onChange,
+  ...rowProps
+}: TimeRowProps): ReactElement {
+  const theme = useTheme()
+  const { formatTimeOfDay } = useScheduleFormatters()
+  const pickerProps = {
+    mode: "time",
+    value: convertTimeToDate(time),
+    onValueChange: (_: unknown, date: Date) =>
+      onChange(convertDateToTime(date)),
+  } as const
+
+  if (Platform.OS === "android") {
+    return (
+      <ButtonRow
+        {...rowProps}
+        value={formatTimeOfDay(time)}
+        onPress={() =>
+          DateTimePickerAndroid.open({
+            ...pickerProps,
+            is24Hour: getHourCycle() === "h23",
+          })
+        }
+      />
+    )
+  }
+  return (
+    <Row
+      {...rowProps}
+      trailing={
+        <DateTimePicker
+          {...pickerProps}
+          display="compact"
+          accessibilityLabel={rowProps.title}
+          accentColor={theme.onPrimaryContainer}
+          themeVariant={theme.isDark ? "dark" : "light"}
+        />
+      }
+    />
+  )
+}
