@@ -12,6 +12,7 @@ const MESSAGE_KEYS = {
   station_limit_reached: "errors.stationLimitReached",
   mail_unavailable: "errors.mailUnavailable",
   premium_required: "errors.premiumRequired",
+  schedule_limit_reached: "schedules.errors.limit",
   not_found: "errors.notFound",
 } as const satisfies Partial<Record<ApiErrorCode, string>>
 

@@ -30,6 +30,7 @@ const VERSION_2_STATION_FIELDS = {
   recordingFault: null,
   motionSensitivity: "medium",
   timeZone: "UTC",
+  schedules: [],
   location: null,
   lastEvent: null,
   quietSince: null,
@@ -55,6 +56,9 @@ const usePairingStore = create<PairingState>()(
 
 export const usePairedStation = (): Station | null =>
   usePairingStore(({ station }) => station)
+
+export const getPairedStation = (): Station | null =>
+  usePairingStore.getState().station
 
 export const useIsStationModeActive = (): boolean =>
   usePairingStore(({ isStationModeActive }) => isStationModeActive)

@@ -19,12 +19,25 @@ export function createStation(overrides = {}) {
     recordingFault: null,
     motionSensitivity: "medium",
     timeZone: "UTC",
+    schedules: [],
     location: null,
     lastEvent: null,
     quietSince: null,
     cameraFacing: "back",
     lastHeartbeat: "2026-03-14T09:29:50Z",
     createdAt: "2026-03-01T12:00:00Z",
+    ...overrides,
+  }
+}
+
+export function createSchedule(overrides = {}) {
+  return {
+    id: "schedule-1",
+    stationId: "station-1",
+    days: [0, 1, 2, 3, 4, 5, 6],
+    start: "22:00",
+    end: "06:00",
+    enabled: true,
     ...overrides,
   }
 }

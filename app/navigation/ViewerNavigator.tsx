@@ -4,6 +4,8 @@ import type { ReactElement } from "react"
 import { LiveScreen } from "../screens/LiveScreen"
 import { PairScreen } from "../screens/PairScreen"
 import { RecordClipScreen } from "../screens/RecordClipScreen"
+import { ScheduleFormScreen } from "../screens/ScheduleFormScreen"
+import { SchedulesScreen } from "../screens/SchedulesScreen"
 import { SnapshotScreen } from "../screens/SnapshotScreen"
 import { StationDetailsScreen } from "../screens/StationDetailsScreen"
 import { UpgradeScreen } from "../screens/UpgradeScreen"
@@ -36,6 +38,8 @@ export function ViewerNavigator({ token }: { token: string }): ReactElement {
         />
         <Stack.Screen name="RecordClip" component={RecordClipScreen} />
         <Stack.Screen name="Upgrade" component={UpgradeScreen} />
+        <Stack.Screen name="Schedules" component={SchedulesScreen} />
+        <Stack.Screen name="ScheduleForm" component={ScheduleFormScreen} />
       </Stack.Navigator>
     </ViewerProvider>
   )

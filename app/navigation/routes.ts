@@ -29,6 +29,8 @@ export type ViewerParamList = {
   SavedClips: undefined
   SavedClip: { clipId: string }
   Upgrade: undefined
+  Schedules: undefined
+  ScheduleForm: { scheduleId: string } | undefined
 }
 
 export type RootParamList = {
@@ -64,6 +66,8 @@ export const LINKING: LinkingOptions<RootParamList> = {
           },
           Pair: "stations/add",
           Upgrade: "upgrade",
+          Schedules: "schedules",
+          ScheduleForm: "schedules/edit",
           Snapshot: "library/snapshot",
           RecordClip: "library/record",
           SavedClips: "library/saved-clips",

@@ -43,7 +43,10 @@ export function ScheduleForm({
   const { open: openDeleteSheet, ...deleteSheet } = useSheet()
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(scheduleFormSchema),
-    defaultValues: schedule ?? { ...DEFAULT_WINDOW, stationId: stations[0]?.id },
+    defaultValues: schedule ?? {
+      ...DEFAULT_WINDOW,
+      stationId: stations[0]?.id,
+    },
     mode: "onChange",
   })
   const stationId = useController({ control, name: "stationId" }).field

@@ -13,6 +13,23 @@ interface SwitchRowProps extends Omit<RowProps, "value" | "trailing"> {
   isDisabled?: boolean
 }
 
+/** Decorative: the control around it carries the role and the label. */
+export function SwitchTrack({
+  isOn,
+  isDisabled,
+}: Pick<SwitchRowProps, "isOn" | "isDisabled">): ReactElement {
+  const theme = useTheme()
+  const trackStyle = {
+    backgroundColor: isOn ? theme.primary : theme.outline,
+    alignItems: isOn ? "flex-end" : "flex-start",
+  } as const
+  return (
+    <View style={[styles.track, trackStyle, isDisabled && styles.disabled]}>
+      <Animated.View layout={THUMB_TRANSITION} style={styles.thumb} />
+    </View>
+  )
+}
+
 /** The whole row is the switch, which makes it one large target with one label. */
 export function SwitchRow({
   isOn,
@@ -20,11 +37,6 @@ export function SwitchRow({
   isDisabled,
   ...rowProps
 }: SwitchRowProps): ReactElement {
-  const theme = useTheme()
-  const trackStyle = {
-    backgroundColor: isOn ? theme.primary : theme.outline,
-    alignItems: isOn ? "flex-end" : "flex-start",
-  } as const
   return (
     <Touchable
       role="switch"
@@ -36,13 +48,7 @@ export function SwitchRow({
     >
       <Row
         {...rowProps}
-        trailing={
-          <View
-            style={[styles.track, trackStyle, isDisabled && styles.disabled]}
-          >
-            <Animated.View layout={THUMB_TRANSITION} style={styles.thumb} />
-          </View>
-        }
+        trailing={<SwitchTrack isOn={isOn} isDisabled={isDisabled} />}
       />
     </Touchable>
   )

@@ -22,6 +22,7 @@ from sunpatch.realtime.lifecycle import reset_presence
 from sunpatch.realtime.router import router as realtime_router
 from sunpatch.recordings.cleanup import CLEANUP_INTERVAL_SEC, run_cleanup
 from sunpatch.recordings.router import router as recordings_router
+from sunpatch.schedules.router import router as schedules_router
 from sunpatch.stations.router import router as stations_router
 from sunpatch.sweep import SWEEP_INTERVAL_SEC, run_sweep
 
@@ -41,6 +42,7 @@ router.include_router(pets_router)
 router.include_router(outdoor_router)
 router.include_router(insights_router)
 router.include_router(recordings_router)
+router.include_router(schedules_router)
 router.include_router(realtime_router)
 router.include_router(health.router)
 

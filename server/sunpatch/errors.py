@@ -22,6 +22,7 @@ class ErrorCode(StrEnum):
     INVALID_PAIRING_CODE = "invalid_pairing_code"
     RATE_LIMITED = "rate_limited"
     STATION_LIMIT_REACHED = "station_limit_reached"
+    SCHEDULE_LIMIT_REACHED = "schedule_limit_reached"
     PREMIUM_REQUIRED = "premium_required"
     INVALID_RECEIPT = "invalid_receipt"
     RECEIPT_IN_USE = "receipt_in_use"
@@ -54,6 +55,7 @@ HTTP_STATUS_BY_CODE = {
     ErrorCode.PREMIUM_REQUIRED: 403,
     ErrorCode.NOT_FOUND: 404,
     ErrorCode.STATION_LIMIT_REACHED: 409,
+    ErrorCode.SCHEDULE_LIMIT_REACHED: 409,
     ErrorCode.RECEIPT_IN_USE: 409,
     ErrorCode.ALREADY_OWNED: 409,
     ErrorCode.FOUNDERS_SOLD_OUT: 409,

@@ -10,7 +10,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager
+from sqlalchemy.orm import contains_eager, joinedload
 
 from sunpatch.accounts.models import UserRow
 from sunpatch.auth.identity import Role
@@ -82,13 +82,13 @@ async def lock_account(context: Context, user_id: UUID) -> AsyncIterator[Account
         stations = await database.scalars(
             select(StationRow)
             .join(StationRow.device)
-            .options(contains_eager(StationRow.device))
+            .options(contains_eager(StationRow.device), joinedload(StationRow.schedules))
             .where(DeviceRow.user_id == user_id)
             .order_by(DeviceRow.created_at, DeviceRow.id)
             .with_for_update(of=StationRow)
         )
         transaction = AccountTransaction(
-            database, context.hub, context.clock.now(), user, list(stations)
+            database, context.hub, context.clock.now(), user, list(stations.unique())
         )
         yield transaction
         await database.commit()

@@ -96,7 +96,9 @@ def add_station(transaction: AccountTransaction, request: RedeemRequest) -> Stat
         created_at=transaction.now,
         disconnected_at=transaction.now,
     )
-    station = StationRow(device=device, name=request.name, battery_pct=None, last_heartbeat=None)
+    station = StationRow(
+        device=device, name=request.name, battery_pct=None, last_heartbeat=None, schedules=[]
+    )
     transaction.database.add(station)
     transaction.stations.append(station)
     return station

@@ -26,6 +26,7 @@ from sunpatch.realtime.schemas import (
     IceMessage,
     IceServersRequestMessage,
     IntervalReportMessage,
+    MonitoringChangeMessage,
     OfferMessage,
     PingMessage,
     PongMessage,
@@ -35,6 +36,7 @@ from sunpatch.realtime.schemas import (
     StationStopMessage,
     TalkbackUsageMessage,
 )
+from sunpatch.schedules.monitoring_changes import record_monitoring_change
 from sunpatch.sessions.service import set_session_state, start_session
 from sunpatch.stations import presence
 from sunpatch.talkback.service import record_usage
@@ -47,6 +49,7 @@ REQUIRED_ROLE_BY_TYPE = {
     "talkback_usage": Role.STATION,
     "event": Role.STATION,
     "monitoring_interval": Role.STATION,
+    "monitoring_change": Role.STATION,
     "answer": Role.STATION,
     "session_start": Role.VIEWER,
     "session_state": Role.VIEWER,
@@ -61,6 +64,7 @@ AccountMessage = (
     | TalkbackUsageMessage
     | EventReportMessage
     | IntervalReportMessage
+    | MonitoringChangeMessage
 )
 
 logger = logging.getLogger(__name__)
@@ -149,5 +153,7 @@ async def dispatch_account_message(
                 await record_event_report(transaction, device_id, message)
             case IntervalReportMessage():
                 await record_interval_report(transaction, device_id, message)
+            case MonitoringChangeMessage():
+                await record_monitoring_change(transaction, device_id, message)
             case _:
                 assert_never(message)

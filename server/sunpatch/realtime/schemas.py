@@ -132,6 +132,15 @@ class IntervalReportMessage(ApiModel):
     ongoing: bool
 
 
+class MonitoringChangeMessage(ApiModel):
+    """A schedule or a toggle on the Station set `monitoring` `ageSec` ago."""
+
+    type: Literal["monitoring_change"]
+    id: UUID
+    monitoring: bool
+    age_sec: ElapsedSec
+
+
 AnyClientMessage = (
     HelloMessage
     | PingMessage
@@ -143,6 +152,7 @@ AnyClientMessage = (
     | TalkbackUsageMessage
     | EventReportMessage
     | IntervalReportMessage
+    | MonitoringChangeMessage
     | SignallingMessage
 )
 
@@ -240,6 +250,14 @@ class SegmentMessage(ApiModel):
     segment: Segment
 
 
+class MonitoringAckMessage(ApiModel):
+    """Acknowledges one `monitoring_change`. `monitoring` differs if a later toggle overrode it."""
+
+    type: Literal["monitoring_ack"] = "monitoring_ack"
+    id: UUID
+    monitoring: bool
+
+
 class ErrorMessage(ApiModel):
     type: Literal["error"] = "error"
     code: ErrorCode
@@ -263,6 +281,7 @@ AnyServerMessage = (
     | TalkbackAllowanceMessage
     | EventMessage
     | ReportAckMessage
+    | MonitoringAckMessage
     | SegmentMessage
     | ErrorMessage
     | SignallingMessage

@@ -7,6 +7,7 @@ from uuid import UUID
 from sunpatch.accounts.transaction import AccountTransaction
 from sunpatch.auth.identity import Role
 from sunpatch.realtime.schemas import StationStatusMessage
+from sunpatch.schedules.serialization import serialize_schedules
 from sunpatch.sessions.access import send_access
 from sunpatch.sessions.models import SessionRow
 from sunpatch.sessions.service import end_open_sessions
@@ -39,6 +40,7 @@ def serialize_station(transaction: AccountTransaction, station: StationRow) -> S
         camera_facing=station.camera_facing,
         time_zone=station.time_zone or transaction.user.time_zone,
         location=station.location,
+        schedules=serialize_schedules(station.schedules),
         last_event=serialize_last_event(station),
         quiet_since=station.quiet_since,
         last_heartbeat=station.last_heartbeat,

@@ -8,6 +8,7 @@ from sunpatch.auth.models import DeviceRow
 from sunpatch.database import Base
 from sunpatch.events.schemas import EVENT_WINDOW, EventType
 from sunpatch.outdoor.schemas import Location
+from sunpatch.schedules.models import ScheduleRow
 from sunpatch.stations.schemas import CameraFacing, MotionSensitivity, RecordingFault, StationStatus
 
 CONNECTED_STATUSES = (StationStatus.ONLINE, StationStatus.CAMERA_UNAVAILABLE)
@@ -22,6 +23,8 @@ class StationRow(Base):
     battery_pct: Mapped[int | None]
     charging: Mapped[bool] = mapped_column(default=False)
     monitoring: Mapped[bool] = mapped_column(default=True)
+    # When a request last set `monitoring`. Editing the Station's schedules clears it.
+    monitoring_toggled_at: Mapped[datetime | None]
     recording: Mapped[bool] = mapped_column(server_default=false(), default=False)
     recording_fault: Mapped[RecordingFault | None]
     camera_facing: Mapped[CameraFacing] = mapped_column(default=CameraFacing.BACK)
@@ -41,6 +44,7 @@ class StationRow(Base):
     listening_since: Mapped[datetime | None]
 
     device: Mapped[DeviceRow] = relationship(lazy="raise")
+    schedules: Mapped[list[ScheduleRow]] = relationship(lazy="raise", cascade="all, delete-orphan")
 
     @property
     def location(self) -> Location | None:

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sunpatch.events.schemas import EventType
 from sunpatch.outdoor.schemas import Location
+from sunpatch.schedules.schemas import Schedule
 from sunpatch.schemas import ApiModel, Platform, StationName
 from sunpatch.time_zones import TimeZoneName
 
@@ -58,6 +59,8 @@ class Station(ApiModel):
     motion_sensitivity: MotionSensitivity
     camera_facing: CameraFacing
     time_zone: str
+    # Ordered by start time. They run only while `premium` holds.
+    schedules: list[Schedule]
     location: Location | None
     last_event: LastEvent | None
     # Null unless the Station is listening. In the future while a sound Event's window is open.

@@ -25,6 +25,8 @@ async def update_station(
         station = transaction.get_station(station_id)
         for name, value in update.model_dump(by_alias=False, exclude_none=True).items():
             setattr(station, name, value)
+        if update.monitoring is not None:
+            station.monitoring_toggled_at = transaction.now
     return serialize_station(transaction, station)
 
 
