@@ -8,13 +8,16 @@ from sunpatch.realtime.schemas import EventReportMessage, IntervalReportMessage,
 from sunpatch.stations.models import StationRow
 
 
+def create_ack(report: EventReportMessage | IntervalReportMessage) -> ReportAckMessage:
+    return ReportAckMessage(id=report.id, duration_sec=report.duration_sec)
+
+
 def acknowledge_report(
     transaction: AccountTransaction,
     station_id: UUID,
     report: EventReportMessage | IntervalReportMessage,
 ) -> None:
-    message = ReportAckMessage(id=report.id, duration_sec=report.duration_sec)
-    transaction.send_to_device(station_id, message)
+    transaction.send_to_device(station_id, create_ack(report))
 
 
 def resolve_age(station: StationRow, now: datetime, age_sec: float) -> datetime:

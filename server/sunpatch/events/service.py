@@ -60,27 +60,30 @@ async def is_debounced(
 
 async def record_event_report(
     transaction: AccountTransaction, station_id: UUID, report: EventReportMessage
-) -> None:
+) -> EventRow | None:
+    """Return the Event if the report created one."""
     station = transaction.get_station(station_id)
     acknowledge_report(transaction, station_id, report)
     if transaction.is_locked(station):
-        return
+        return None
 
     if event := await transaction.database.get(EventRow, (station_id, report.id)):
         if event.duration_sec is not None and event.duration_sec < report.duration_sec:
             event.duration_sec = report.duration_sec
             event.confidence = report.confidence
             publish_event(transaction, event)
-        return
+        return None
 
     occurred_at = resolve_age(station, transaction.now, report.age_sec)
-    if not await is_debounced(transaction, station_id, report.event_type, occurred_at):
-        event = EventRow(
-            station_id=station_id,
-            id=report.id,
-            type=report.event_type,
-            confidence=report.confidence,
-            duration_sec=report.duration_sec,
-            occurred_at=occurred_at,
-        )
-        await add_events(transaction, station, [event])
+    if await is_debounced(transaction, station_id, report.event_type, occurred_at):
+        return None
+    event = EventRow(
+        station_id=station_id,
+        id=report.id,
+        type=report.event_type,
+        confidence=report.confidence,
+        duration_sec=report.duration_sec,
+        occurred_at=occurred_at,
+    )
+    await add_events(transaction, station, [event])
+    return event

@@ -1,6 +1,6 @@
 """An account's Events, newest first, paged by cursor."""
 
-from datetime import datetime
+from datetime import UTC, datetime
 from uuid import UUID
 
 from pydantic import AwareDatetime, TypeAdapter, ValidationError
@@ -20,7 +20,8 @@ CURSOR_ADAPTER = TypeAdapter[tuple[datetime, UUID]](tuple[AwareDatetime, UUID])
 
 
 def encode_cursor(event: EventRow) -> str:
-    return f"{event.occurred_at.isoformat()}_{event.id}"
+    """Use "Z", because the "+" of an offset becomes a space in an unescaped query string."""
+    return f"{event.occurred_at.astimezone(UTC):%Y-%m-%dT%H:%M:%S.%fZ}_{event.id}"
 
 
 def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
