@@ -12,7 +12,9 @@ from dev.controls import RAISED_RATE_LIMITS, create_controls_router, grant_plan
 from dev.database import DEFAULT_DATABASE_URL
 from dev.forecast import FixedForecastSource, create_forecast_router
 from dev.mail import TerminalMailSender
+from dev.push import MemoryPushSender
 from sunpatch.accounts.schemas import Plan
+from sunpatch.alerts.gateway import create_push_sender
 from sunpatch.app import create_app, run_services
 from sunpatch.context import Context
 from sunpatch.outdoor.sources import create_forecast_source
@@ -48,6 +50,7 @@ def create_dev_app(settings: Settings, web_root: Path | None, test_controls: boo
         billing=FakeBilling(clock),
         forecast_source=create_forecast_source(settings) or fixed_forecast,
     )
+    context.push.sender = create_push_sender(context) or MemoryPushSender()
     api = create_app(context)
     if test_controls:
         api.include_router(create_controls_router(context, clock))

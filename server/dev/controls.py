@@ -7,7 +7,7 @@ from fastapi import APIRouter
 from pydantic import Field
 from sqlalchemy import select, update
 
-from dev import history, recordings
+from dev import history, push, recordings
 from dev.clock import AdjustableClock
 from sunpatch.accounts.models import UserRow
 from sunpatch.accounts.schemas import Plan
@@ -74,6 +74,7 @@ async def set_remaining_talkback(context: Context, email: str, remaining_sec: in
 def create_controls_router(context: Context, clock: AdjustableClock) -> APIRouter:
     router = APIRouter(prefix="/dev")
     router.include_router(history.router)
+    router.include_router(push.router)
     router.include_router(recordings.router)
 
     @router.post("/clock", status_code=204)

@@ -7,6 +7,8 @@ from fastapi import APIRouter, FastAPI
 
 from sunpatch import health
 from sunpatch.accounts.router import router as accounts_router
+from sunpatch.alerts.router import router as alerts_router
+from sunpatch.alerts.station_health import postpone_offline_alerts
 from sunpatch.auth.router import router as auth_router
 from sunpatch.body_limit import BodyLimitMiddleware
 from sunpatch.context import Context
@@ -37,6 +39,7 @@ router.include_router(accounts_router)
 router.include_router(pairing_router)
 router.include_router(stations_router)
 router.include_router(events_router)
+router.include_router(alerts_router)
 router.include_router(plans_router)
 router.include_router(pets_router)
 router.include_router(outdoor_router)
@@ -57,7 +60,10 @@ async def run_services(context: Context) -> AsyncIterator[None]:
     if context.forecast_source is None:
         logger.warning("FORECAST_URL is unset: Outdoor Safety has no forecast")
     context.blob_store.prepare()
+    if context.push.sender is None:
+        logger.warning("PUSH_GATEWAY_URL is unset: push is off, and alerts reach only open apps")
     await reset_presence(context)
+    await postpone_offline_alerts(context)
     scheduler = AsyncIOScheduler(timezone="UTC")
     scheduler.add_job(
         run_sweep, "interval", [context], seconds=SWEEP_INTERVAL_SEC, misfire_grace_time=None
@@ -77,6 +83,7 @@ async def run_services(context: Context) -> AsyncIterator[None]:
         yield
     finally:
         scheduler.shutdown(wait=False)
+        await context.push.drain()
         await context.engine.dispose()
 
 

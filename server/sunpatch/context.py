@@ -5,6 +5,7 @@ from weakref import WeakValueDictionary
 
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
+from sunpatch.alerts.push import PushDispatcher
 from sunpatch.clock import Clock
 from sunpatch.database import create_database_engine
 from sunpatch.mail.sender import MailSender
@@ -34,5 +35,6 @@ class Context:
         self.rate_limiter = RateLimiter()
         self.blob_store: BlobStore = DiskBlobStore(self.settings.storage_directory)
         self.hub = Hub()
+        self.push = PushDispatcher()
         self.account_locks = WeakValueDictionary[UUID, Lock]()
         self.mailbox_locks = WeakValueDictionary[str, Lock]()

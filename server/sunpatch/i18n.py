@@ -62,4 +62,7 @@ def resolve_locale(locale: Locale) -> Locale:
 
 
 def translate(locale: Locale, key: str, **values: str) -> str:
-    return load_catalogs()[resolve_locale(locale)][key].format(**values)
+    """Use the English text for a key that the catalog of `locale` lacks."""
+    catalogs = load_catalogs()
+    template = catalogs[resolve_locale(locale)].get(key) or catalogs[Locale.EN][key]
+    return template.format(**values)

@@ -1,5 +1,6 @@
 """The production entry point: `python -m sunpatch.main`."""
 
+from sunpatch.alerts.gateway import create_push_sender
 from sunpatch.app import create_app
 from sunpatch.context import Context
 from sunpatch.mail.smtp import SmtpMailSender
@@ -14,6 +15,7 @@ def main() -> None:
     context = Context(
         settings, SmtpMailSender(settings), forecast_source=create_forecast_source(settings)
     )
+    context.push.sender = create_push_sender(context)
     app = create_app(context)
     create_server(app, settings.host, settings.port).run()
 

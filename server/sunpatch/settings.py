@@ -59,6 +59,10 @@ class Settings(DatabaseSettings):
     turn_urls: Annotated[list[TurnUrl], NoDecode, BeforeValidator(split_commas)] = []
     turn_secret: SecretStr | None = None
     turn_credential_ttl_sec: int = Field(default=3600, gt=0)
+    # gorush's push route, such as http://localhost:8088/api/push.
+    push_gateway_url: HttpUrl | None = None
+    # The iOS app's bundle id.
+    push_ios_topic: str = "app.sunpatch"
     forecast_url: HttpUrl | None = None
 
     @model_validator(mode="after")

@@ -3,6 +3,7 @@
 from sqlalchemy import delete, select, union
 
 from sunpatch.accounts.transaction import lock_account
+from sunpatch.alerts.station_health import alert_on_silence, is_offline_alert_due
 from sunpatch.auth.models import DeviceRow, SignInCodeRow
 from sunpatch.auth.service import revoke_expired_viewers
 from sunpatch.context import Context
@@ -31,7 +32,9 @@ async def run_sweep(context: Context) -> None:
         )
         user_ids = await database.scalars(
             union(
-                select(DeviceRow.user_id).join(StationRow).where(is_silent(now)),
+                select(DeviceRow.user_id)
+                .join(StationRow)
+                .where(is_silent(now) | is_offline_alert_due(now)),
                 select(DeviceRow.user_id)
                 .join(SessionRow, SessionRow.viewer_device_id == DeviceRow.id)
                 .where(SessionRow.ended_at.is_(None), SessionRow.expires_at <= now),
@@ -42,4 +45,5 @@ async def run_sweep(context: Context) -> None:
         async with lock_account(context, user_id) as transaction:
             await expire_sessions(transaction)
             await mark_silent_stations_offline(transaction)
+            await alert_on_silence(context, transaction)
             await revoke_expired_viewers(transaction)

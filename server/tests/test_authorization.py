@@ -49,6 +49,10 @@ OTHER_ACCOUNT_STATUS_BY_ROUTE = {
     ("PUT", "/stations/{id}/clips/{clipId}"): 403,
     ("DELETE", "/stations/{id}/clips/{clipId}"): 404,
     ("POST", "/stations/{id}/clips/{clipId}/playback-token"): 404,
+    ("GET", "/alert-settings"): 200,
+    ("PATCH", "/alert-settings"): 200,
+    ("PUT", "/device-token"): 200,
+    ("DELETE", "/device-token"): 204,
     ("GET", "/account"): 200,
     ("PATCH", "/account"): 200,
     ("DELETE", "/account"): 204,
@@ -59,6 +63,8 @@ OTHER_ACCOUNT_STATUS_BY_ROUTE = {
     ("POST", "/auth/sign-out"): 204,
 }
 BODY_BY_ROUTE = {
+    ("PATCH", "/alert-settings"): {"eventType": "bark", "enabled": False},
+    ("PUT", "/device-token"): {"token": "a1b2", "platform": "ios"},
     ("POST", "/pets"): create_pet_fields(),
     ("PUT", "/pets/{id}"): create_pet_fields(),
     ("PUT", "/stations/{id}/location"): LOCATION,
@@ -79,11 +85,8 @@ SHARED_TYPES = ["hello", "ice", "ice_servers_request", "ping"]
 
 async def call_route(server, route, resource_id, headers):
     method, path = route
-    body = (
-        {"name": "Changed", "locale": "de", "timeZone": "Asia/Tokyo"}
-        if method == "PATCH"
-        else BODY_BY_ROUTE.get(route)
-    )
+    patch_body = {"name": "Changed", "locale": "de", "timeZone": "Asia/Tokyo"}
+    body = BODY_BY_ROUTE.get(route, patch_body if method == "PATCH" else None)
     url = path.format(id=resource_id, segmentId=create_id(), clipId=create_id())
     return await server.http.request(method, url, json=body, headers=headers)
 

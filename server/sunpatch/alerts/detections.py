@@ -26,9 +26,7 @@ async def alert_on_detection(
 ) -> None:
     if not await is_alert_enabled(transaction, event.type):
         return
-    episode = await transaction.database.merge(
-        AlertEpisodeRow(station_id=event.station_id, type=event.type)
-    )
+    episode = await get_or_add_episode(transaction, event)
     locale = transaction.user.locale
     if transaction.now - event.occurred_at > MAX_CURRENT_EVENT_AGE:
         if episode.alerted_at and transaction.now - episode.alerted_at < LATE_ALERT_INTERVAL:
@@ -46,6 +44,14 @@ async def alert_on_detection(
             return
     episode.alerted_at = transaction.now
     send_alert(context, transaction, event, body, mode)
+
+
+async def get_or_add_episode(transaction: AccountTransaction, event: EventRow) -> AlertEpisodeRow:
+    episode = await transaction.database.get(AlertEpisodeRow, (event.station_id, event.type))
+    if episode is None:
+        episode = AlertEpisodeRow(station_id=event.station_id, type=event.type)
+        transaction.database.add(episode)
+    return episode
 
 
 def extend_episode(episode: AlertEpisodeRow, occurred_at: datetime) -> tuple[int | None, int]:

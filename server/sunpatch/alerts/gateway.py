@@ -121,6 +121,11 @@ class GatewayPushSender:
         logger.info("Removed the invalid DeviceToken of device %s", row.device_id)
 
 
+def create_push_sender(context: Context) -> GatewayPushSender | None:
+    url = context.settings.push_gateway_url
+    return GatewayPushSender(context, str(url)) if url else None
+
+
 def create_notification(token: str, alert: Alert) -> dict[str, Any]:
     return {
         "tokens": [token],

@@ -6,10 +6,11 @@ from typing import assert_never
 from pydantic import ValidationError
 
 from sunpatch.accounts.transaction import lock_account
+from sunpatch.alerts.detections import alert_on_detection
 from sunpatch.auth.identity import Role
 from sunpatch.context import Context
 from sunpatch.errors import ApiError, ErrorCode, describe_validation_errors
-from sunpatch.events.intervals import record_interval_report
+from sunpatch.events.intervals import extend_open_interval, record_interval_report
 from sunpatch.events.service import record_event_report
 from sunpatch.realtime.connection import Connection
 from sunpatch.realtime.ice_servers import create_ice_servers_message
@@ -125,6 +126,9 @@ async def dispatch_message(
             connection.send(create_ice_servers_message(context.settings, identity.device_id))
         case HeartbeatMessage():
             await presence.record_heartbeat(context, identity, message)
+        case IntervalReportMessage():
+            if not await extend_open_interval(context, connection, message):
+                await dispatch_account_message(context, connection, message)
         case _:
             await dispatch_account_message(context, connection, message)
 
@@ -150,7 +154,8 @@ async def dispatch_account_message(
             case TalkbackUsageMessage():
                 await record_usage(transaction, device_id, message)
             case EventReportMessage():
-                await record_event_report(transaction, device_id, message)
+                if event := await record_event_report(transaction, device_id, message):
+                    await alert_on_detection(context, transaction, event)
             case IntervalReportMessage():
                 await record_interval_report(transaction, device_id, message)
             case MonitoringChangeMessage():

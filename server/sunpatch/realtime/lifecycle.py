@@ -29,6 +29,8 @@ async def register_connection(context: Context, connection: Connection) -> None:
     async with lock_account(context, identity.user_id) as transaction:
         device = await authenticate_device(transaction.database, identity, transaction.now)
         device.disconnected_at = None
+        if identity.role is Role.STATION:
+            await presence.mark_connected(transaction, transaction.get_station(device.id))
         transaction.call_after_commit(partial(context.hub.add_connection, connection))
         transaction.send_to_device(
             device.id, create_ice_servers_message(context.settings, device.id)

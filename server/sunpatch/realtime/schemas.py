@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import Field, RootModel
 
 from sunpatch.accounts.schemas import Account
+from sunpatch.alerts.schemas import Alert, AlertSettings
 from sunpatch.errors import ErrorCode
 from sunpatch.events.schemas import EVENT_WINDOW_SEC, DetectedEventType, Event
 from sunpatch.plans.schemas import Catalog
@@ -234,6 +235,16 @@ class EventMessage(ApiModel):
     event: Event
 
 
+class AlertMessage(ApiModel):
+    type: Literal["alert"] = "alert"
+    alert: Alert
+
+
+class AlertSettingsMessage(ApiModel):
+    type: Literal["alert_settings"] = "alert_settings"
+    settings: AlertSettings
+
+
 class ReportAckMessage(ApiModel):
     """Acknowledges one `event` or `monitoring_interval`, whether it was stored or discarded."""
 
@@ -280,6 +291,8 @@ AnyServerMessage = (
     | SessionEndedMessage
     | TalkbackAllowanceMessage
     | EventMessage
+    | AlertMessage
+    | AlertSettingsMessage
     | ReportAckMessage
     | MonitoringAckMessage
     | SegmentMessage

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, false, true
@@ -11,6 +11,7 @@ from sunpatch.outdoor.schemas import Location
 from sunpatch.schedules.models import ScheduleRow
 from sunpatch.stations.schemas import CameraFacing, MotionSensitivity, RecordingFault, StationStatus
 
+HEARTBEAT_TIMEOUT = timedelta(seconds=90)
 CONNECTED_STATUSES = (StationStatus.ONLINE, StationStatus.CAMERA_UNAVAILABLE)
 
 
@@ -42,6 +43,10 @@ class StationRow(Base):
     last_sound_at: Mapped[datetime | None]
     # The start of the open monitoring interval.
     listening_since: Mapped[datetime | None]
+    # From this time on, silence causes an offline alert. Null after that alert and after a stop.
+    offline_alert_armed_at: Mapped[datetime | None]
+    # True from the battery-low Event until the next discharge cycle.
+    battery_alert_sent: Mapped[bool] = mapped_column(server_default=false(), default=False)
 
     device: Mapped[DeviceRow] = relationship(lazy="raise")
     schedules: Mapped[list[ScheduleRow]] = relationship(lazy="raise", cascade="all, delete-orphan")

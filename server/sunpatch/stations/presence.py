@@ -1,19 +1,18 @@
 """The transitions of Station.status."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 
 from sqlalchemy import ColumnElement, and_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sunpatch.accounts.transaction import AccountTransaction, lock_account
+from sunpatch.alerts.station_health import alert_on_low_battery
 from sunpatch.auth.identity import Identity
 from sunpatch.context import Context
 from sunpatch.realtime.schemas import HeartbeatMessage
 from sunpatch.stations.changes import publish_station_changes
-from sunpatch.stations.models import CONNECTED_STATUSES, StationRow
+from sunpatch.stations.models import CONNECTED_STATUSES, HEARTBEAT_TIMEOUT, StationRow
 from sunpatch.stations.schemas import StationStatus
-
-HEARTBEAT_TIMEOUT = timedelta(seconds=90)
 
 
 async def record_heartbeat(
@@ -38,21 +37,29 @@ async def record_heartbeat(
         )
     if unchanged_station_id:
         return
-    async with (
-        lock_account(context, identity.user_id) as transaction,
-        publish_station_changes(transaction),
-    ):
+    async with lock_account(context, identity.user_id) as transaction:
         station = transaction.get_station(identity.device_id)
-        station.status = status
-        station.battery_pct = heartbeat.battery_pct
-        station.charging = heartbeat.charging
-        station.microphone_available = heartbeat.microphone_available
-        station.last_heartbeat = transaction.now
+        async with publish_station_changes(transaction):
+            station.status = status
+            station.battery_pct = heartbeat.battery_pct
+            station.charging = heartbeat.charging
+            station.microphone_available = heartbeat.microphone_available
+            station.last_heartbeat = transaction.now
+            station.offline_alert_armed_at = transaction.now
+        await alert_on_low_battery(context, transaction, station)
 
 
 async def mark_stopped(transaction: AccountTransaction, station: StationRow) -> None:
     async with publish_station_changes(transaction):
         station.status = StationStatus.OFFLINE
+        station.listening_since = None
+        station.offline_alert_armed_at = None
+
+
+async def mark_connected(transaction: AccountTransaction, station: StationRow) -> None:
+    """Forget the open interval, which may be from a run that crashed. A current one is resent."""
+    async with publish_station_changes(transaction):
+        station.listening_since = None
 
 
 async def mark_disconnected(transaction: AccountTransaction, station: StationRow) -> None:
@@ -67,6 +74,7 @@ async def mark_silent_stations_offline(transaction: AccountTransaction) -> None:
         for station in transaction.stations:
             if station.last_heartbeat and station.last_heartbeat <= deadline:
                 station.status = StationStatus.OFFLINE
+                station.listening_since = None
 
 
 def is_silent(now: datetime) -> ColumnElement[bool]:
