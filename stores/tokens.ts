@@ -21,6 +21,9 @@ export const useToken = (role: Role): string | null =>
 export const getToken = (role: Role): string | null =>
   useTokenStore.getState()[role]
 
+export const subscribeToTokens = (listener: () => void): (() => void) =>
+  useTokenStore.subscribe(listener)
+
 function isStoredToken(role: Role, token: string | null): boolean {
   return token !== null && secureStorage.getItem(TOKEN_KEYS[role]) === token
 }

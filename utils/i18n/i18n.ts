@@ -64,6 +64,13 @@ export function getActiveLocale(): Locale {
   return isLocale(i18n.language) ? i18n.language : getDeviceLocale()
 }
 
+/** Loads the strings of `locale` without switching to them. */
+export async function loadLocale(locale: Locale): Promise<void> {
+  if (!i18n.hasResourceBundle(locale, NAMESPACE)) {
+    i18n.addResourceBundle(locale, NAMESPACE, await loadCatalog(locale))
+  }
+}
+
 let latestRequestId = 0
 
 /**
@@ -72,9 +79,7 @@ let latestRequestId = 0
  */
 export async function applyLocale(locale: Locale): Promise<void> {
   const requestId = ++latestRequestId
-  if (!i18n.hasResourceBundle(locale, NAMESPACE)) {
-    i18n.addResourceBundle(locale, NAMESPACE, await loadCatalog(locale))
-  }
+  await loadLocale(locale)
   if (requestId === latestRequestId) await i18n.changeLanguage(locale)
 }
 

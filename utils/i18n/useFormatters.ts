@@ -21,7 +21,7 @@ function subscribeToCache(listener: () => void): () => void {
   return () => listeners.delete(listener)
 }
 
-function getFormatters(locale: Locale): Formatters {
+export function getFormatters(locale: Locale): Formatters {
   const formatters =
     cache.get(locale) ??
     createFormatters({
