@@ -5,6 +5,7 @@ export const HEARTBEAT_INTERVAL_MS = 30_000
 
 export interface StationHealth extends BatteryStatus {
   cameraAvailable: boolean
+  microphoneAvailable: boolean
 }
 
 /** Sends the Station's health on every new socket, on every change and every 30 s. */

@@ -13,13 +13,17 @@ import { UplinkReceiver } from "@/streaming/station/UplinkReceiver"
 import { fromByteArray } from "base64-js"
 import { createStore } from "zustand/vanilla"
 import { CameraSupervisor } from "./CameraSupervisor"
+import type { ThumbnailStore } from "./events/ThumbnailStore"
 import { HeartbeatSender } from "./HeartbeatSender"
+import { RoomMonitor, type RoomMonitorDependencies } from "./RoomMonitor"
 
 /** Polled, because Android reports level changes only at its low and okay thresholds. */
 const BATTERY_POLL_INTERVAL_MS = 5000
 const PICTURE_OPTIONS: JpegOptions = { maxDimension: 800, quality: 0.6 }
+const THUMBNAIL_OPTIONS: JpegOptions = { maxDimension: 320, quality: 0.6 }
 
-export interface StationRuntimeDependencies extends StreamingDependencies {
+export interface StationRuntimeDependencies
+  extends StreamingDependencies, RoomMonitorDependencies {
   camera: Camera
   readBatteryStatus(): Promise<BatteryStatus>
   captureJpeg(
@@ -28,7 +32,11 @@ export interface StationRuntimeDependencies extends StreamingDependencies {
   ): Promise<Uint8Array>
   playAudioFile: PlayAudioFile
   clipCache: ClipCache
-  storage: Pick<Storage, "getItem" | "setItem">
+  thumbnails: ThumbnailStore
+}
+
+function encodeBase64(bytes: Uint8Array | null): string | null {
+  return bytes && fromByteArray(bytes)
 }
 
 /** Everything that runs while a device is in Station mode. */
@@ -37,6 +45,7 @@ export class StationRuntime {
   readonly host: StationHost
   readonly uplink: UplinkReceiver
   readonly clips: ClipReceiver
+  readonly monitor: RoomMonitor
   /** Null until the first reading. */
   readonly batteryStore = createStore<BatteryStatus | null>(() => null)
   private readonly heartbeat: HeartbeatSender
@@ -46,7 +55,10 @@ export class StationRuntime {
   constructor(private readonly dependencies: StationRuntimeDependencies) {
     this.host = new StationHost({
       ...dependencies,
-      capturePicture: () => this.capturePicture(),
+      capturePicture: () =>
+        this.captureFrame(PICTURE_OPTIONS).then(encodeBase64),
+      readThumbnail: (eventId) =>
+        dependencies.thumbnails.readThumbnail(eventId).then(encodeBase64),
     })
     this.camera = new CameraSupervisor(dependencies.camera, () =>
       this.host.checkEncoderProgress(),
@@ -66,13 +78,26 @@ export class StationRuntime {
       dependencies.clipCache,
       dependencies.playAudioFile,
     )
+    this.monitor = new RoomMonitor({
+      ...dependencies,
+      isPlaybackActive: () =>
+        this.uplink.store.getState().talkerStream !== null ||
+        this.clips.isPlayingStore.getState(),
+      onEventStart: (eventId) =>
+        dependencies.thumbnails.storeThumbnail(
+          eventId,
+          this.captureFrame(THUMBNAIL_OPTIONS),
+        ),
+    })
     sendSoundLevels(this.host)
 
     this.camera.store.subscribe(({ capture }) => {
       this.host.setTracks(capture)
+      this.monitor.setCapture(capture)
       this.updateHealth()
     })
     this.batteryStore.subscribe(() => this.updateHealth())
+    this.monitor.sound.statusStore.subscribe(() => this.updateHealth())
   }
 
   /** The camera starts separately, through `camera.start(facing)`. */
@@ -80,6 +105,7 @@ export class StationRuntime {
     this.host.start()
     this.heartbeat.start()
     this.ledger.start()
+    this.monitor.start()
     void this.pollBattery()
     this.batteryTimer = setInterval(
       () => void this.pollBattery(),
@@ -93,6 +119,7 @@ export class StationRuntime {
     this.uplink.stop()
     this.clips.stop()
     this.ledger.stop()
+    this.monitor.stop()
     this.host.stop()
     this.camera.stop()
   }
@@ -106,28 +133,26 @@ export class StationRuntime {
 
   private updateHealth(): void {
     const battery = this.batteryStore.getState()
-    const { status } = this.camera.store.getState()
+    const { status, capture } = this.camera.store.getState()
     // While the camera starts, neither "available" nor "unavailable" is known to be true.
     if (battery === null || status === "starting") return
     this.heartbeat.setHealth({
       ...battery,
       cameraAvailable: status === "running",
+      microphoneAvailable:
+        Boolean(capture?.audioTrack) &&
+        this.monitor.sound.statusStore.getState() !== "unavailable",
     })
   }
 
-  private async capturePicture(): Promise<string | null> {
+  private async captureFrame(options: JpegOptions): Promise<Uint8Array | null> {
     const { status, capture } = this.camera.store.getState()
     if (status !== "running" || !capture) return null
     try {
-      return fromByteArray(
-        await this.dependencies.captureJpeg(
-          capture.videoTrack,
-          PICTURE_OPTIONS,
-        ),
-      )
+      return await this.dependencies.captureJpeg(capture.videoTrack, options)
     } catch (error) {
       console.warn(
-        "captureJpeg failed; the Viewer keeps its last picture",
+        `captureJpeg failed: maxDimension=${options.maxDimension}`,
         error,
       )
       return null

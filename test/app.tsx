@@ -9,10 +9,19 @@ import {
   within,
 } from "@testing-library/react-native"
 import { Dimensions, Linking, Platform } from "react-native"
+import { FakeMicrophone } from "./fakes/FakeMicrophone"
 import { FakeServer } from "./fakes/FakeServer"
 import { OWNER_TOKEN } from "./fakes/routes"
 import { presentedSheets } from "./mocks/trueSheet"
 import { resetState } from "./resetState"
+
+jest.mock("@/media/pcmCapture", () => ({
+  startPcmCapture: (...parameters) =>
+    require("./app").microphone.startPcmCapture(...parameters),
+}))
+jest.mock("@/media/soundModel", () => ({
+  loadSoundModel: () => require("./app").microphone.loadSoundModel(),
+}))
 
 /** Long enough for a few round trips to the FakeServer. */
 const SETTLE_DURATION_MS = 100
@@ -23,12 +32,14 @@ export const testOnAndroid = Platform.OS === "android" ? test : test.skip
 
 /** Replaced before each test of a file that imports this module. */
 export let server: FakeServer
+export let microphone: FakeMicrophone
 
 beforeEach(() => {
   resetState()
   presentedSheets.clear()
   setWindowSize(390, 844)
   server = FakeServer.install()
+  microphone = new FakeMicrophone()
 })
 
 export function setWindowSize(width, height) {

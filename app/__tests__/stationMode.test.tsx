@@ -5,6 +5,7 @@ import {
   getButton,
   getHeading,
   launchApp,
+  microphone,
   pressButton,
   pressControl,
   relaunchApp,
@@ -80,6 +81,21 @@ describe("while running", () => {
     await connectViewer()
     expect(screen.getByText("1 person watching")).toBeOnTheScreen()
     expect(screen.getByText("iPhone 17")).toBeOnTheScreen()
+  })
+
+  test("reports a bark to the server", async () => {
+    microphone.startBarking()
+    await advanceTime(1000)
+    expect(server.socket.getSentMessages("event")).toMatchObject([
+      { eventType: "bark" },
+    ])
+  })
+
+  test("says when it cannot listen", async () => {
+    jest.spyOn(console, "warn").mockImplementation()
+    microphone.isDelivering = false
+    await advanceTime(5000)
+    expect(screen.getByText(/can’t listen for sounds/)).toBeOnTheScreen()
   })
 
   test("asks to be plugged in", async () => {

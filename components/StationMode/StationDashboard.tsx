@@ -31,13 +31,14 @@ export function StationDashboard({
   onExit,
 }: StationDashboardProps): ReactElement {
   const { t } = useTranslation()
-  const { socket, runtime } = useStationRuntime(token, station.cameraFacing)
+  const { socket, runtime } = useStationRuntime(token, station)
   const socketStatus = useStore(socket.statusStore)
   const { status: cameraStatus, capture } = useStore(runtime.camera.store)
   const battery = useStore(runtime.batteryStore)
   const watcherNames = useStore(runtime.host.watcherStore)
   const { talkerStream, faceCamStream } = useStore(runtime.uplink.store)
   const isClipPlaying = useStore(runtime.clips.isPlayingStore)
+  const soundStatus = useStore(runtime.monitor.sound.statusStore)
   const updateStation = useUpdatePairedStation(station.id)
   useWakeLock()
 
@@ -114,6 +115,13 @@ export function StationDashboard({
                 tone="warning"
                 icon="mic-off"
                 title={t("stationMode.noMicrophone")}
+              />
+            )}
+            {soundStatus === "unavailable" && (
+              <Banner
+                tone="warning"
+                icon="mic-off"
+                title={t("stationMode.cannotHear")}
               />
             )}
             {battery?.batteryPct != null && !battery.charging && (

@@ -1,4 +1,4 @@
-import type { CameraFacing } from "@/api/schema"
+import type { Station } from "@/api/schema"
 import {
   createSocket,
   createStreamingDependencies,
@@ -9,9 +9,17 @@ import { playAudioFile } from "@/media/audioFilePlayer"
 import { readBatteryStatus } from "@/media/battery"
 import { camera } from "@/media/camera"
 import { captureJpeg } from "@/media/frameCapture"
+import { openLumaReader } from "@/media/lumaReader"
+import { startPcmCapture } from "@/media/pcmCapture"
+import { loadSoundModel } from "@/media/soundModel"
+import { ThumbnailStore } from "@/monitoring/events/ThumbnailStore"
 import { StationRuntime } from "@/monitoring/StationRuntime"
 import { fileStore } from "@/services/fileStore"
-import { pairingActions, STATION_CLIP_DIRECTORY } from "@/stores/pairing"
+import {
+  pairingActions,
+  STATION_CLIP_DIRECTORY,
+  STATION_THUMBNAIL_DIRECTORY,
+} from "@/stores/pairing"
 import { stationStorage } from "@/stores/storage"
 import { ClipCache } from "@/streaming/station/ClipCache"
 import { useEffect, useState } from "react"
@@ -34,6 +42,10 @@ function createStation(token: string): RunningStation {
     captureJpeg,
     playAudioFile,
     clipCache: new ClipCache(fileStore, STATION_CLIP_DIRECTORY),
+    thumbnails: new ThumbnailStore(fileStore, STATION_THUMBNAIL_DIRECTORY),
+    startPcmCapture,
+    loadSoundModel,
+    openLumaReader,
     storage: stationStorage,
   })
   return { socket, runtime }
@@ -42,7 +54,7 @@ function createStation(token: string): RunningStation {
 /** Runs this device as a Station while the component is mounted. Key the component by `token`. */
 export function useStationRuntime(
   token: string,
-  cameraFacing: CameraFacing,
+  { cameraFacing, monitoring, locked, motionSensitivity }: Station,
 ): RunningStation {
   const [station] = useState(() => createStation(token))
   const { socket, runtime } = station
@@ -52,14 +64,19 @@ export function useStationRuntime(
     runtime.start()
     const stopSocket = runSocket(socket)
     return () => {
+      runtime.stop()
       // A reload or a crash does not run this, so the Station then reads Reconnecting.
       socket.send({ type: "station_stop" })
       stopSocket()
-      runtime.stop()
     }
   }, [socket, runtime])
 
   useEffect(() => runtime.camera.start(cameraFacing), [runtime, cameraFacing])
+
+  useEffect(() => {
+    const isEnabled = monitoring && !locked
+    runtime.monitor.applySettings({ isEnabled, motionSensitivity })
+  }, [runtime, monitoring, locked, motionSensitivity])
 
   return station
 }

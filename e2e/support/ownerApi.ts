@@ -1,6 +1,8 @@
 import type { Page } from "@playwright/test"
 import type {
   Account,
+  Event,
+  EventPage,
   PairingCode,
   RedeemRequest,
   Station,
@@ -29,6 +31,10 @@ export class OwnerApi {
 
   listStations(): Promise<Station[]> {
     return this.sendRequest("GET", "/api/stations")
+  }
+
+  async listEvents(): Promise<Event[]> {
+    return (await this.sendRequest<EventPage>("GET", "/api/events")).events
   }
 
   /** Pairs a Station that has no device behind it, so it stays offline. */

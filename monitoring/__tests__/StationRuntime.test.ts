@@ -1,12 +1,16 @@
+import { fileStore } from "@/services/fileStore"
 import { stationStorage } from "@/stores/storage"
 import { FakeCamera } from "@/test/fakes/FakeCamera"
+import { FakeMicrophone } from "@/test/fakes/FakeMicrophone"
 import { FakePeerConnection } from "@/test/fakes/FakePeerConnection"
 import { createFakeDependencies } from "@/test/fakes/FakeSignalling"
 import { createAuthorizedViewer, createOffer } from "@/test/fixtures"
+import { ThumbnailStore } from "../events/ThumbnailStore"
 import { StationRuntime } from "../StationRuntime"
 
 let camera
 let captureJpeg
+let microphone
 let readBatteryStatus
 let runtime
 let signalling
@@ -38,6 +42,8 @@ beforeEach(async () => {
   const dependencies = createFakeDependencies()
   signalling = dependencies.signalling
   camera = new FakeCamera()
+  microphone = new FakeMicrophone()
+  stationStorage.clear()
   readBatteryStatus = jest.fn(async () => ({ batteryPct: 80, charging: true }))
   captureJpeg = jest.fn(async () => Uint8Array.of(1, 2, 3))
   runtime = new StationRuntime({
@@ -45,6 +51,9 @@ beforeEach(async () => {
     camera,
     readBatteryStatus,
     captureJpeg,
+    ...microphone,
+    openLumaReader: () => ({ readFrame: async () => null, close: jest.fn() }),
+    thumbnails: new ThumbnailStore(fileStore, "station/thumbnails"),
     storage: stationStorage,
   })
   runtime.start()
@@ -135,4 +144,56 @@ test("releases the camera, the connections and the timers on stop", async () => 
   runtime.stop()
   expect(camera.captures[0].close).toHaveBeenCalled()
   expect([connection.isClosed, jest.getTimerCount()]).toEqual([true, 0])
+})
+
+describe("while monitoring", () => {
+  beforeEach(async () => {
+    runtime.monitor.applySettings({
+      isEnabled: true,
+      motionSensitivity: "medium",
+    })
+    await startCamera()
+  })
+
+  test("reports a microphone that stopped", async () => {
+    jest.spyOn(console, "warn").mockImplementation()
+    microphone.isDelivering = false
+    await advanceTime(5000)
+    expect(getHeartbeat().microphoneAvailable).toBe(false)
+  })
+
+  test("creates no Event while a comfort clip plays", async () => {
+    runtime.clips.isPlayingStore.setState(true, true)
+    microphone.startBarking()
+    await advanceTime(5000)
+    expect(signalling.getSentMessages("event")).toEqual([])
+  })
+
+  test("creates no Event while the owner talks", async () => {
+    runtime.uplink.store.setState({ talkerStream: {} })
+    microphone.startBarking()
+    await advanceTime(5000)
+    expect(signalling.getSentMessages("event")).toEqual([])
+  })
+
+  test("sends an Event's thumbnail to a Viewer that asks", async () => {
+    microphone.startBarking()
+    await advanceTime(1000)
+    const [{ id: eventId }] = signalling.getSentMessages("event")
+    const { channel } = await connectViewer()
+    channel.receiveMessage({ type: "thumbnail_request", eventId })
+    await advanceTime()
+    expect(channel.getSentMessages("thumbnail")).toMatchObject([
+      { eventId, jpegBase64: "AQID" },
+    ])
+  })
+
+  test("answers null for an Event without a thumbnail", async () => {
+    const { channel } = await connectViewer()
+    channel.receiveMessage({ type: "thumbnail_request", eventId: "unknown" })
+    await advanceTime()
+    expect(channel.getSentMessages("thumbnail")).toMatchObject([
+      { jpegBase64: null },
+    ])
+  })
 })

@@ -14,6 +14,8 @@ const MAX_PICTURE_LENGTH = MAX_PEER_MESSAGE_LENGTH - 100
 export interface StationHostDependencies extends StreamingDependencies {
   /** Resolves to the camera's current frame as base64 JPEG, or to null if there is none. */
   capturePicture(): Promise<string | null>
+  /** Resolves to an Event's thumbnail as base64 JPEG, or to null if there is none. */
+  readThumbnail(eventId: string): Promise<string | null>
 }
 
 export interface WatcherMessage {
@@ -131,7 +133,9 @@ export class StationHost {
     message: PeerMessage,
   ): void {
     if (message.type === "picture_request") void this.sendPicture(connection)
-    else if (this.watchingConnections.includes(connection)) {
+    else if (message.type === "thumbnail_request") {
+      void this.sendThumbnail(connection, message.eventId)
+    } else if (this.watchingConnections.includes(connection)) {
       this.events.emit("watcherMessage", { connection, message })
     }
   }
@@ -141,6 +145,14 @@ export class StationHost {
     if (jpegBase64 !== null && jpegBase64.length <= MAX_PICTURE_LENGTH) {
       connection.transport.send({ type: "picture", jpegBase64 })
     }
+  }
+
+  private async sendThumbnail(
+    connection: StationConnection,
+    eventId: string,
+  ): Promise<void> {
+    const jpegBase64 = await this.dependencies.readThumbnail(eventId)
+    connection.transport.send({ type: "thumbnail", eventId, jpegBase64 })
   }
 
   private readonly enforceAccess = (): void => {

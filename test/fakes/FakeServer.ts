@@ -111,6 +111,7 @@ export class FakeServer {
     const request = {
       route: `${config.method.toUpperCase()} ${path}`,
       id,
+      params: config.params,
       body: config.data && JSON.parse(config.data),
       token: config.headers.Authorization?.replace("Bearer ", ""),
     }
