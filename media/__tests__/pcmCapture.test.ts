@@ -7,6 +7,7 @@ import {
   nativeCapture,
   startAudioCapture,
 } from "@/test/mocks/mediaCapture"
+import { resetState } from "@/test/resetState"
 import { Platform } from "react-native"
 import { startPcmCapture } from "../pcmCapture"
 
@@ -34,10 +35,7 @@ function suppressWarnings() {
   jest.spyOn(console, "warn").mockImplementation()
 }
 
-beforeEach(() => {
-  jest.useFakeTimers()
-  jest.clearAllMocks()
-})
+beforeEach(resetState)
 
 afterEach(async () => {
   for (const stop of stopFunctions.splice(0)) stop()
