@@ -12,7 +12,8 @@ export class Directory {
   }
 
   create({ intermediates, idempotent } = {}) {
-    if (this.exists && !idempotent) throw new Error(`${this.uri} exists`)
+    if (this.exists && idempotent) return
+    if (this.exists) throw new Error(`${this.uri} exists`)
     const parent = new File(this.uri).parentDirectory
     if (!parent.exists) {
       if (!intermediates) throw new Error(`${parent.uri} does not exist`)
@@ -54,6 +55,10 @@ export class File {
 
   get exists() {
     return device.files.has(this.uri)
+  }
+
+  get size() {
+    return device.files.get(this.uri)?.length ?? 0
   }
 
   async bytes() {
