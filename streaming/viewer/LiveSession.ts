@@ -12,6 +12,9 @@ import type { StationLink } from "./StationLink"
 const SAMPLE_INTERVAL_MS = 100
 const FIRST_FRAME_SAMPLE_INTERVAL_MS = 25
 
+/** What shows a Session: the Live screen's player, or a tile of Fleet View. */
+export type SessionView = "player" | "tile"
+
 export interface LiveState {
   status: ConnectionStatus
   /** The server's reason for refusing the Session; `status` is then "ended". */
@@ -21,6 +24,8 @@ export interface LiveState {
   staleFrameAtMs: number | null
   videoStream: MediaStream | null
   audioStream: MediaStream | null
+  /** True while only a tile shows the Session, which then has a low bitrate and no audio. */
+  isVideoOnly: boolean
 }
 
 const INITIAL_LIVE_STATE: LiveState = {
@@ -30,6 +35,7 @@ const INITIAL_LIVE_STATE: LiveState = {
   staleFrameAtMs: null,
   videoStream: null,
   audioStream: null,
+  isVideoOnly: false,
 }
 
 type LiveSessionEvents = {
@@ -45,6 +51,7 @@ export class LiveSession {
   /** Null after the Session has ended. */
   sessionId: string | null = null
 
+  private readonly views = new Set<SessionView>()
   private machine = new ConnectionStatusMachine(Date.now)
   private previousFrameAtMs: number | null = null
   private startedAtMs: number | null = null
@@ -60,9 +67,24 @@ export class LiveSession {
     private readonly dependencies: StreamingDependencies,
     private readonly stationId: string,
     readonly link: StationLink,
+    view: SessionView,
   ) {
+    this.views.add(view)
     link.events.on("frame", this.handleFrame)
     link.events.on("change", this.handleLinkChange)
+  }
+
+  hasViewOtherThan(view: SessionView): boolean {
+    return [...this.views].some((other) => other !== view)
+  }
+
+  /** Changes the quality on the open connection. */
+  setViewOpen(view: SessionView, isOpen: boolean): void {
+    if (isOpen === this.views.has(view)) return
+    if (isOpen) this.views.add(view)
+    else this.views.delete(view)
+    this.requestMedia()
+    this.publishState()
   }
 
   /** Starts a new Session, also after the previous one has ended. */
@@ -147,6 +169,10 @@ export class LiveSession {
     }
   }
 
+  private get isVideoOnly(): boolean {
+    return !this.views.has("player")
+  }
+
   private readonly handleFrame = (): void => {
     if (!this.isSuspended) this.machine.recordFrame()
     this.publishState()
@@ -176,7 +202,8 @@ export class LiveSession {
   private requestMedia(): void {
     this.link.setWatchRequest({
       sessionId: this.isSuspended ? null : this.sessionId,
-      isDataSaverActive: this.isDataSaverActive,
+      isDataSaverActive: this.isDataSaverActive || this.isVideoOnly,
+      isVideoOnly: this.isVideoOnly,
     })
   }
 
@@ -200,6 +227,7 @@ export class LiveSession {
       staleFrameAtMs: status === "connected" ? null : lastFrameAtMs,
       videoStream: connection?.transport.videoStream ?? null,
       audioStream: connection?.transport.audioStream ?? null,
+      isVideoOnly: this.isVideoOnly,
     }
     const previousState = this.store.getState()
     if (shallow(state, previousState)) return

@@ -105,6 +105,11 @@ export class ViewerConnection {
     return hasNewFrame
   }
 
+  private get isAudioRequested(): boolean {
+    const { sessionId, isVideoOnly } = this.watchRequest
+    return sessionId !== null && !isVideoOnly
+  }
+
   private setSenderTrack(
     sender: RTCRtpSender,
     track: MediaStreamTrack | null,
@@ -125,8 +130,7 @@ export class ViewerConnection {
 
   /** Waits for the first frame, which renegotiating and opening the audio device would delay. */
   private offerAudioIfRequired(): void {
-    const isRequired =
-      this.watchRequest.sessionId !== null && this.lastFrameAtMs !== null
+    const isRequired = this.isAudioRequested && this.lastFrameAtMs !== null
     if (isRequired && !this.isAudioOffered && !this.isAwaitingAnswer) {
       this.sendOffer()
     }
@@ -136,7 +140,7 @@ export class ViewerConnection {
     const { peerConnection } = this.transport
     const { sessionId } = this.watchRequest
     this.isAwaitingAnswer = true
-    this.isAudioOffered ||= sessionId !== null
+    this.isAudioOffered ||= this.isAudioRequested
 
     this.transport.enqueueOperation(async () => {
       if (this.isAudioOffered) this.audioTransceiver.direction = "sendrecv"

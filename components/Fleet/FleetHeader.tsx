@@ -1,0 +1,45 @@
+import { Footnote } from "@/components/Ui/Footnote"
+import { IconButton } from "@/components/Ui/IconButton"
+import { Text } from "@/components/Ui/Text"
+import { SPACING } from "@/utils/theme"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { StyleSheet, View } from "react-native"
+
+interface FleetHeaderProps {
+  hasTiles: boolean
+  onClose(): void
+}
+
+export function FleetHeader({
+  hasTiles,
+  onClose,
+}: FleetHeaderProps): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon="chevron-down"
+        label={t("common.close")}
+        onPress={onClose}
+      />
+      <View style={styles.labels}>
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
+          {t("fleet.title")}
+        </Text>
+        {hasTiles && <Footnote icon="volume-x" text={t("fleet.hint")} />}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  labels: { flex: 1 },
+})
