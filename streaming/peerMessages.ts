@@ -21,6 +21,8 @@ const MESSAGE_SCHEMAS = {
   watch: object({
     sessionId: string().nullable().defined(),
     isDataSaverActive: boolean().required(),
+    /** Stops the audio, for a tile of Fleet View. */
+    isVideoOnly: boolean().optional(),
   }),
   picture_request: object({}),
   thumbnail_request: object({ eventId: id.required() }),

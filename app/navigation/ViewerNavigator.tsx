@@ -1,6 +1,7 @@
 import { ViewerProvider } from "@/components/Viewer/ViewerProvider"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import type { ReactElement } from "react"
+import { FleetScreen } from "../screens/FleetScreen"
 import { LiveScreen } from "../screens/LiveScreen"
 import { PairScreen } from "../screens/PairScreen"
 import { RecordClipScreen } from "../screens/RecordClipScreen"
@@ -14,6 +15,12 @@ import { TabNavigator } from "./TabNavigator"
 
 const Stack = createNativeStackNavigator<ViewerParamList>()
 
+const VIDEO_SCREEN_OPTIONS = {
+  animation: "slide_from_bottom",
+  animationDuration: 200,
+  gestureEnabled: false,
+} as const
+
 export function ViewerNavigator({ token }: { token: string }): ReactElement {
   return (
     <ViewerProvider key={token} token={token}>
@@ -24,11 +31,12 @@ export function ViewerNavigator({ token }: { token: string }): ReactElement {
           name="Live"
           component={LiveScreen}
           getId={({ params }) => params.stationId}
-          options={{
-            animation: "slide_from_bottom",
-            animationDuration: 200,
-            gestureEnabled: false,
-          }}
+          options={VIDEO_SCREEN_OPTIONS}
+        />
+        <Stack.Screen
+          name="Fleet"
+          component={FleetScreen}
+          options={VIDEO_SCREEN_OPTIONS}
         />
         <Stack.Screen name="StationDetails" component={StationDetailsScreen} />
         <Stack.Screen

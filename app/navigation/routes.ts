@@ -23,6 +23,7 @@ export type ViewerParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined
   Pair: undefined
   Live: { stationId: string }
+  Fleet: undefined
   StationDetails: { stationId: string }
   Snapshot: { snapshotId: string }
   RecordClip: undefined
@@ -72,6 +73,7 @@ export const LINKING: LinkingOptions<RootParamList> = {
           RecordClip: "library/record",
           SavedClips: "library/saved-clips",
           SavedClip: "library/saved-clips/:clipId",
+          Fleet: "fleet",
           Live: "stations/:stationId/live",
           StationDetails: "stations/:stationId",
         },

@@ -1,4 +1,5 @@
 import { useStations } from "@/api/stations"
+import { isFleetAvailable } from "@/components/Fleet/isFleetAvailable"
 import { EmptyHome } from "@/components/Home/EmptyHome"
 import { HomeStatusBanners } from "@/components/Home/HomeStatusBanners"
 import { StationCard } from "@/components/Home/StationCard"
@@ -41,6 +42,13 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   const addStation = (): void => navigation.navigate("Pair")
   const header = (
     <TabHeader title={t("home.title")}>
+      {stations && isFleetAvailable(stations) && (
+        <IconButton
+          icon="layout-grid"
+          label={t("fleet.title")}
+          onPress={() => navigation.navigate("Fleet")}
+        />
+      )}
       {!!stations?.length && (
         <IconButton icon="plus" label={t("pair.title")} onPress={addStation} />
       )}

@@ -7,8 +7,11 @@ import { StyleSheet, View } from "react-native"
 
 export function LiveBadge({
   status,
+  stationName,
 }: {
   status: ConnectionStatus
+  /** Announced with the status, on a screen that has several badges. */
+  stationName?: string
 }): ReactElement {
   const { t } = useTranslation()
   const chips: Record<ConnectionStatus, ChipProps> = {
@@ -22,7 +25,8 @@ export function LiveBadge({
     offline: { tone: "error", icon: "cloud-off", label: t("status.offline") },
     ended: { tone: "neutral", icon: "circle-stop", label: t("status.ended") },
   }
-  useAnnouncement(chips[status].label)
+  const { label } = chips[status]
+  useAnnouncement(stationName ? `${stationName}, ${label}` : label)
   return (
     <View role="status" style={styles.badge}>
       <Chip {...chips[status]} />

@@ -1,6 +1,10 @@
 import { useViewer } from "@/components/Viewer/viewerContext"
 import { playConnectionCue, prepareConnectionCue } from "@/media/connectionCue"
-import type { LiveSession, LiveState } from "@/streaming/viewer/LiveSession"
+import type {
+  LiveSession,
+  LiveState,
+  SessionView,
+} from "@/streaming/viewer/LiveSession"
 import { useEffect } from "react"
 import { useStore } from "zustand"
 
@@ -9,12 +13,15 @@ export interface Live extends LiveState {
 }
 
 /** Watches `stationId` while the component is mounted. Returns undefined until the Session is open. */
-export function useOpenSession(stationId: string): LiveSession | undefined {
+export function useOpenSession(
+  stationId: string,
+  view: SessionView = "player",
+): LiveSession | undefined {
   const { client } = useViewer()
   useEffect(() => {
-    client.openSession(stationId)
-    return () => client.closeSession(stationId)
-  }, [client, stationId])
+    client.openSession(stationId, view)
+    return () => client.closeSession(stationId, view)
+  }, [client, stationId, view])
   return useStore(client.sessionStore, (sessions) => sessions.get(stationId))
 }
 

@@ -56,7 +56,10 @@ export class StationConnection {
         if (message.type !== "watch") return options.onMessage(message)
         const isQualityChanged =
           message.isDataSaverActive !== this.watchRequest.isDataSaverActive
+        const isAudioChanged =
+          !message.isVideoOnly !== !this.watchRequest.isVideoOnly
         this.watchRequest = message
+        if (isAudioChanged) this.updateSenders()
         if (isQualityChanged) this.updateEncoding()
         options.onStateChange()
       },
@@ -130,7 +133,9 @@ export class StationConnection {
     this.transport.enqueueOperation(async () => {
       const { video, audio } = this.getTransceivers()
       await video.sender.replaceTrack(this.tracks?.videoTrack ?? null)
-      await audio.sender.replaceTrack(this.tracks?.audioTrack ?? null)
+      const audioTrack =
+        this.watchRequest.isVideoOnly ? null : this.tracks?.audioTrack
+      await audio.sender.replaceTrack(audioTrack ?? null)
     })
   }
 

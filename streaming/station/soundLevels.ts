@@ -3,11 +3,14 @@ import type { StationHost } from "./StationHost"
 export const SOUND_LEVEL_INTERVAL_MS = 125
 
 async function sendLevel({ watchingConnections }: StationHost): Promise<void> {
-  const level = await watchingConnections[0]
+  const audioConnections = watchingConnections.filter(
+    ({ watchRequest }) => !watchRequest.isVideoOnly,
+  )
+  const level = await audioConnections[0]
     ?.readMicrophoneLevel()
     .catch(() => null)
   if (level === null || level === undefined) return
-  for (const { transport } of watchingConnections) {
+  for (const { transport } of audioConnections) {
     transport.send({ type: "sound_level", level })
   }
 }

@@ -2,7 +2,7 @@ import type { ServerMessage, Station } from "@/api/schema"
 import mitt from "mitt"
 import { createStore } from "zustand/vanilla"
 import type { StreamingDependencies } from "../signalling"
-import { LiveSession } from "./LiveSession"
+import { LiveSession, type SessionView } from "./LiveSession"
 import { StationLink } from "./StationLink"
 import { ThumbnailRequests } from "./ThumbnailRequests"
 
@@ -34,7 +34,7 @@ export class ViewerClient {
 
   stop(): void {
     this.stations = []
-    for (const stationId of this.sessions.keys()) this.closeSession(stationId)
+    for (const stationId of this.sessions.keys()) this.endSession(stationId)
     this.updateLinks()
     this.dependencies.signalling.events.off("open", this.handleSocketOpen)
     this.dependencies.signalling.events.off("message", this.handleSignal)
@@ -69,11 +69,12 @@ export class ViewerClient {
     this.sessions.forEach((session) => session.setSuspended(isSuspended))
   }
 
-  /** Starts watching `stationId`, unless it is already being watched. */
-  openSession(stationId: string): void {
-    if (this.sessions.has(stationId)) return
+  /** Shows `stationId` in `view`. The views of a Station share one Session and connection. */
+  openSession(stationId: string, view: SessionView = "player"): void {
+    const openSession = this.sessions.get(stationId)
+    if (openSession) return openSession.setViewOpen(view, true)
     const link = this.links.get(stationId) ?? this.createLink(stationId)
-    const session = new LiveSession(this.dependencies, stationId, link)
+    const session = new LiveSession(this.dependencies, stationId, link, view)
     session.start()
     session.setDataSaverActive(this.isDataSaverActive)
     this.setSessions(new Map(this.sessions).set(stationId, session))
@@ -85,15 +86,11 @@ export class ViewerClient {
     await connection?.transport.waitForOperations()
   }
 
-  closeSession(stationId: string): void {
+  /** Ends the Session when its last view closes. */
+  closeSession(stationId: string, view: SessionView = "player"): void {
     const session = this.sessions.get(stationId)
-    if (!session) return
-    // Closing the link releases the audio device and the last decoded frame.
-    this.closeLink(stationId)
-    session.close()
-    const sessions = new Map(this.sessions)
-    sessions.delete(stationId)
-    this.setSessions(sessions)
+    if (session?.hasViewOtherThan(view)) session.setViewOpen(view, false)
+    else this.endSession(stationId)
   }
 
   requestPictures(): void {
@@ -111,6 +108,17 @@ export class ViewerClient {
 
   private get sessions(): ReadonlyMap<string, LiveSession> {
     return this.sessionStore.getState()
+  }
+
+  private endSession(stationId: string): void {
+    const session = this.sessions.get(stationId)
+    if (!session) return
+    // Closing the link releases the audio device and the last decoded frame.
+    this.closeLink(stationId)
+    session.close()
+    const sessions = new Map(this.sessions)
+    sessions.delete(stationId)
+    this.setSessions(sessions)
   }
 
   private setSessions(sessions: ReadonlyMap<string, LiveSession>): void {
