@@ -10,7 +10,6 @@ import {
   advanceTime,
 } from "@/test/app"
 import { createDeferred } from "@/test/deferred"
-import { FakePeerConnection } from "@/test/fakes/FakePeerConnection"
 import { createEvent, createStation } from "@/test/fixtures"
 import { launchWithStandby, openLive, startVideo } from "@/test/live"
 import { fireEvent, screen } from "@testing-library/react-native"
@@ -131,9 +130,8 @@ describe("the list", () => {
 
   test("shows the thumbnail that the Station sends", async () => {
     serveEvents([bark])
-    await launchWithStandby()
+    const { channel } = await launchWithStandby()
     await pressControl("tab", "Events")
-    const { channel } = FakePeerConnection.getLatest()
     expect(channel.getSentMessages("thumbnail_request")).toMatchObject([
       { eventId: bark.id },
     ])

@@ -28,6 +28,10 @@ import { useKeepAwake } from "expo-keep-awake"
 import { BackHandler, DeviceEventEmitter, Linking } from "react-native"
 import { mediaDevices } from "react-native-webrtc"
 
+jest.mock("@/media/frameCapture", () => ({
+  captureJpeg: async () => Uint8Array.of(1, 2, 3),
+}))
+
 const station = createStation()
 
 const getCameraStream = () =>

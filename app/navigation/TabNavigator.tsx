@@ -1,3 +1,4 @@
+import { StandbyConnections } from "@/components/Viewer/StandbyConnections"
 import { useIsWideLayout } from "@/utils/theme"
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import type { ReactElement } from "react"
@@ -12,12 +13,21 @@ import { isRightToLeft } from "@/utils/i18n/locales"
 
 const Tab = createBottomTabNavigator<TabParamList>()
 
+/** These tabs show pictures from the Stations, and share the connections. */
+const STANDBY_TABS = ["Home", "Events"]
+
 export function TabNavigator(): ReactElement {
   const railPosition = isRightToLeft(useLocale()) ? "right" : "left"
   const tabBarPosition = useIsWideLayout() ? railPosition : "bottom"
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
+      layout={({ state: { routes, index }, children }) => (
+        <>
+          {STANDBY_TABS.includes(routes[index]!.name) && <StandbyConnections />}
+          {children}
+        </>
+      )}
       screenOptions={{ headerShown: false, tabBarPosition }}
     >
       <Tab.Screen name="Home" component={HomeScreen} />

@@ -3,7 +3,6 @@ import type { Event } from "@/api/schema"
 import { useStations } from "@/api/stations"
 import { EventFilters } from "@/components/Events/EventFilters"
 import { EventList } from "@/components/Events/EventList"
-import { useStandbyConnections } from "@/components/Home/useStandbyConnections"
 import { TabHeader } from "@/components/Ui/Header"
 import { ScreenFrame } from "@/components/Ui/Screen"
 import { SPACING } from "@/utils/theme"
@@ -24,7 +23,6 @@ export function EventsScreen({
   // The selected Station may have been removed since.
   const station = stations.find(({ id }) => id === selection.stationId)
   const filter = { ...selection, stationId: station?.id ?? null }
-  useStandbyConnections()
 
   function openRecording({ stationId, occurredAt }: Event): void {
     navigation.navigate("Library", {

@@ -4,7 +4,6 @@ import { EmptyHome } from "@/components/Home/EmptyHome"
 import { HomeStatusBanners } from "@/components/Home/HomeStatusBanners"
 import { StationCard } from "@/components/Home/StationCard"
 import { StationCardSkeleton } from "@/components/Home/StationCardSkeleton"
-import { useStandbyConnections } from "@/components/Home/useStandbyConnections"
 import { useNeedsMicrophoneNotice } from "@/components/Live/MicrophoneNotice"
 import { ErrorNotice } from "@/components/Ui/ErrorNotice"
 import { TabHeader } from "@/components/Ui/Header"
@@ -24,7 +23,6 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   const { data: stations, isPending, error, refetch } = useStations()
   const isWide = useIsWideLayout()
   const needsMicrophoneNotice = useNeedsMicrophoneNotice()
-  useStandbyConnections()
 
   async function watchStation(stationId: string): Promise<void> {
     // Rendering Live blocks the thread, so the Station is asked first and answers meanwhile.

@@ -1,13 +1,13 @@
-import { useIsDataSaverActive } from "@/components/Viewer/useIsDataSaverActive"
-import { useViewer } from "@/components/Viewer/viewerContext"
+import { useIsDataSaverActive } from "./useIsDataSaverActive"
+import { useViewer } from "./viewerContext"
 import { useIsForeground } from "@/utils/useIsForeground"
 import { useIsFocused } from "@react-navigation/native"
 import { useEffect } from "react"
 
 const PICTURE_REFRESH_INTERVAL_MS = 30_000
 
-/** Holds a connection without media to each Station while the screen is visible. */
-export function useStandbyConnections(): void {
+/** Holds a connection without media to each Station while it is mounted in a visible screen. */
+export function StandbyConnections(): null {
   const { client } = useViewer()
   const isFocused = useIsFocused()
   const isVisible = useIsForeground() && isFocused
@@ -25,4 +25,6 @@ export function useStandbyConnections(): void {
     )
     return () => clearInterval(timer)
   }, [client, isVisible, isDataSaverActive])
+
+  return null
 }
