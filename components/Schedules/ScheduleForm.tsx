@@ -45,7 +45,7 @@ export function ScheduleForm({
     resolver: yupResolver(scheduleFormSchema),
     defaultValues: schedule ?? {
       ...DEFAULT_WINDOW,
-      stationId: stations[0]?.id,
+      stationId: stations[0]?.id ?? "",
     },
     mode: "onChange",
   })
