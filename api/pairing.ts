@@ -1,5 +1,5 @@
-import { pairingActions } from "@/stores/pairing"
-import { describeDevice } from "@/utils/device"
+import { getPairedStation, pairingActions } from "@/stores/pairing"
+import { describeDevice, getTimeZone } from "@/utils/device"
 import { useMutation, type UseMutationResult } from "@tanstack/react-query"
 import { sendRequest } from "./client"
 import type {
@@ -64,6 +64,17 @@ export function useUpdatePairedStation(
       }),
     onSuccess: pairingActions.updateStation,
   })
+}
+
+/** Best effort: it is repeated on every connection. The result arrives as `station_status`. */
+export function reportTimeZone(): void {
+  const station = getPairedStation()
+  if (!station) return
+  sendRequest("station", {
+    method: "PATCH",
+    url: `/stations/${station.id}`,
+    data: { timeZone: getTimeZone() } satisfies StationUpdate,
+  }).catch(() => undefined)
 }
 
 /** Deletes this device's own Station and erases the pairing. */

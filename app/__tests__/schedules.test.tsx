@@ -205,6 +205,13 @@ describe("an existing schedule", () => {
     ])
   })
 
+  test("asks before discarding a change", async () => {
+    await pressControl("checkbox", "Monday")
+    await pressButton("Back")
+    await pressSheetButton(/^Discard/)
+    expect(getHeading("Schedules")).toBeOnTheScreen()
+  })
+
   test("is deleted after a confirmation", async () => {
     await pressButton("Delete")
     await pressSheetButton("Delete")

@@ -119,6 +119,7 @@ describe("set-up", () => {
     await pressButton("Start camera")
     expect(server.getRequests("PATCH /stations/:id")).toMatchObject([
       { token: STATION_TOKEN, body: { name: "Hallway" } },
+      { body: { timeZone: expect.any(String) } },
     ])
     expect(getButton("Hold to exit")).toBeOnTheScreen()
   })

@@ -31,6 +31,12 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
     navigation.navigate("Live", { stationId })
   }
 
+  function openFleet(): void {
+    // Opened before Home loses the focus, which releases its standby connections.
+    stations?.forEach(({ id }) => client.openSession(id, "tile"))
+    navigation.navigate("Fleet")
+  }
+
   async function refreshStations(): Promise<void> {
     socket.verifyConnection()
     client.requestPictures()
@@ -44,7 +50,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
         <IconButton
           icon="layout-grid"
           label={t("fleet.title")}
-          onPress={() => navigation.navigate("Fleet")}
+          onPress={openFleet}
         />
       )}
       {!!stations?.length && (

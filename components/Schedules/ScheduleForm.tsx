@@ -2,13 +2,14 @@ import { useSaveSchedule } from "@/api/schedules"
 import type { Station } from "@/api/schema"
 import { useErrorMessage } from "@/api/useErrorMessage"
 import { Button } from "@/components/Ui/Button"
+import { DiscardGuard } from "@/components/Ui/DiscardGuard"
 import { FieldError } from "@/components/Ui/FieldError"
 import { PickerRow } from "@/components/Ui/Picker"
 import { Section } from "@/components/Ui/Section"
 import { useSheet } from "@/components/Ui/Sheet"
 import { endsOnNextDay } from "@/monitoring/schedules/weeklySpans"
 import { yupResolver } from "@hookform/resolvers/yup"
-import { useState, type ReactElement } from "react"
+import { useEffect, useEffectEvent, useState, type ReactElement } from "react"
 import { useController, useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { DayPicker } from "./DayPicker"
@@ -41,7 +42,7 @@ export function ScheduleForm({
       .find(({ id }) => id === scheduleId),
   )
   const { open: openDeleteSheet, ...deleteSheet } = useSheet()
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: yupResolver(scheduleFormSchema),
     defaultValues: schedule ?? {
       ...DEFAULT_WINDOW,
@@ -58,6 +59,13 @@ export function ScheduleForm({
   })
   const end = useController({ control, name: "end" })
 
+  // DiscardGuard must render without changes before the screen can close.
+  const [isDone, setDone] = useState(false)
+  const handleDone = useEffectEvent(onDone)
+  useEffect(() => {
+    if (isDone) handleDone()
+  }, [isDone])
+
   const station = stations.find(({ id }) => id === stationId.value)
   const window = {
     days: days.field.value,
@@ -69,7 +77,7 @@ export function ScheduleForm({
   const submitForm = handleSubmit(() =>
     saveSchedule.mutate(
       { ...window, stationId: stationId.value },
-      { onSuccess: onDone },
+      { onSuccess: () => setDone(true) },
     ),
   )
 
@@ -132,6 +140,7 @@ export function ScheduleForm({
         onPress={() => void submitForm()}
         isLoading={saveSchedule.isPending}
       />
+      <DiscardGuard hasChanges={formState.isDirty && !isDone} />
       {schedule && (
         <>
           <Button
@@ -142,7 +151,7 @@ export function ScheduleForm({
           />
           <DeleteScheduleSheet
             schedule={schedule}
-            onDeleted={onDone}
+            onDeleted={() => setDone(true)}
             {...deleteSheet}
           />
         </>

@@ -1,12 +1,10 @@
 import type { ScheduleWindow } from "@/monitoring/schedules/weeklySpans"
+import { getFirstWeekday } from "@/utils/i18n/firstWeekday"
 import { useLocale } from "@/utils/i18n/i18n"
 import type { Locale } from "@/utils/i18n/locales"
 import { useFormatters } from "@/utils/i18n/useFormatters"
-import { getCalendars } from "expo-localization"
 import { useTranslation } from "react-i18next"
 import { convertTimeToDate } from "./timeOfDay"
-
-const MONDAY = 1
 
 export interface Weekday {
   /** 0 is Sunday. */
@@ -28,9 +26,7 @@ const weekdaysByLocale = new Map<Locale, Weekday[]>()
 function createWeekdays(locale: Locale): Weekday[] {
   const longFormat = new Intl.DateTimeFormat(locale, { weekday: "long" })
   const shortFormat = new Intl.DateTimeFormat(locale, { weekday: "short" })
-  // expo-localization counts from 1 for Sunday, and reports null in some browsers.
-  const { firstWeekday } = getCalendars()[0]
-  const firstDay = firstWeekday ? firstWeekday - 1 : MONDAY
+  const firstDay = getFirstWeekday()
   return Array.from({ length: 7 }, (_, index) => {
     const day = (firstDay + index) % 7
     // 7 January 2024 was a Sunday.

@@ -1,7 +1,6 @@
-import { useUpdatePairedStation } from "@/api/pairing"
 import type { Station } from "@/api/schema"
 import { BatteryChip } from "@/components/Station/BatteryChip"
-import { MonitoringRow } from "@/components/Station/MonitoringRow"
+import { MonitoringSwitch } from "@/components/Station/MonitoringSwitch"
 import { Banner } from "@/components/Ui/Banner"
 import { Card } from "@/components/Ui/Card"
 import { useWakeLock } from "@/media/useWakeLock"
@@ -31,7 +30,7 @@ export function StationDashboard({
   onExit,
 }: StationDashboardProps): ReactElement {
   const { t } = useTranslation()
-  const { socket, runtime } = useStationRuntime(token, station)
+  const { socket, scheduleRunner, runtime } = useStationRuntime(token, station)
   const socketStatus = useStore(socket.statusStore)
   const { status: cameraStatus, capture } = useStore(runtime.camera.store)
   const battery = useStore(runtime.batteryStore)
@@ -39,7 +38,6 @@ export function StationDashboard({
   const { talkerStream, faceCamStream } = useStore(runtime.uplink.store)
   const isClipPlaying = useStore(runtime.clips.isPlayingStore)
   const soundStatus = useStore(runtime.monitor.sound.statusStore)
-  const updateStation = useUpdatePairedStation(station.id)
   useWakeLock()
 
   if (socketStatus === "replaced") {
@@ -132,7 +130,10 @@ export function StationDashboard({
               />
             )}
             <Card>
-              <MonitoringRow station={station} updateStation={updateStation} />
+              <MonitoringSwitch
+                isOn={station.monitoring}
+                onChange={(isOn) => scheduleRunner.setMonitoring(isOn)}
+              />
             </Card>
             <HoldToExitButton onExit={onExit} />
           </View>

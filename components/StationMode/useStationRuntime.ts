@@ -1,3 +1,4 @@
+import { reportTimeZone } from "@/api/pairing"
 import type { Station } from "@/api/schema"
 import {
   createSocket,
@@ -13,9 +14,11 @@ import { openLumaReader } from "@/media/lumaReader"
 import { startPcmCapture } from "@/media/pcmCapture"
 import { loadSoundModel } from "@/media/soundModel"
 import { ThumbnailStore } from "@/monitoring/events/ThumbnailStore"
+import { ScheduleRunner } from "@/monitoring/schedules/ScheduleRunner"
 import { StationRuntime } from "@/monitoring/StationRuntime"
 import { fileStore } from "@/services/fileStore"
 import {
+  getPairedStation,
   pairingActions,
   STATION_CLIP_DIRECTORY,
   STATION_THUMBNAIL_DIRECTORY,
@@ -27,13 +30,17 @@ import { useEffect, useState } from "react"
 export interface RunningStation {
   socket: SocketClient
   runtime: StationRuntime
+  scheduleRunner: ScheduleRunner
 }
 
 function createStation(token: string): RunningStation {
   const socket = createSocket("station", token)
-  socket.events.on("message", (message) => {
-    if (message.type === "station_status")
-      pairingActions.updateStation(message.station)
+  socket.events.on("open", reportTimeZone)
+  const scheduleRunner = new ScheduleRunner({
+    ...createStreamingDependencies(socket),
+    storage: stationStorage,
+    getStation: getPairedStation,
+    storeStation: pairingActions.updateStation,
   })
   const runtime = new StationRuntime({
     ...createStreamingDependencies(socket),
@@ -48,7 +55,7 @@ function createStation(token: string): RunningStation {
     openLumaReader,
     storage: stationStorage,
   })
-  return { socket, runtime }
+  return { socket, scheduleRunner, runtime }
 }
 
 /** Runs this device as a Station while the component is mounted. Key the component by `token`. */
@@ -57,19 +64,21 @@ export function useStationRuntime(
   { cameraFacing, monitoring, locked, motionSensitivity }: Station,
 ): RunningStation {
   const [station] = useState(() => createStation(token))
-  const { socket, runtime } = station
+  const { socket, scheduleRunner, runtime } = station
 
   useEffect(() => {
     pairingActions.setStationModeActive(true)
+    scheduleRunner.start()
     runtime.start()
     const stopSocket = runSocket(socket)
     return () => {
+      scheduleRunner.stop()
       runtime.stop()
       // A reload or a crash does not run this, so the Station then reads Reconnecting.
       socket.send({ type: "station_stop" })
       stopSocket()
     }
-  }, [socket, runtime])
+  }, [socket, scheduleRunner, runtime])
 
   useEffect(() => runtime.camera.start(cameraFacing), [runtime, cameraFacing])
 
