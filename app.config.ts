@@ -68,6 +68,8 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    // The operator's Firebase project. Without it the app builds, but gets no push token.
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       foregroundImage: getImagePath("adaptive-icon.png"),
       monochromeImage: getImagePath("monochrome-icon.png"),
@@ -93,6 +95,14 @@ const config: ExpoConfig = {
     "expo-camera",
     "expo-font",
     ["expo-localization", { supportedLocales }],
+    [
+      "expo-notifications",
+      {
+        icon: getImagePath("monochrome-icon.png"),
+        color: PRIMARY_COLOR,
+        defaultChannel: "alerts",
+      },
+    ],
     ["expo-screen-orientation", { initialOrientation: "ALL" }],
     ["expo-secure-store", { faceIDPermission: false }],
     [

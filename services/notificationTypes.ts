@@ -1,8 +1,5 @@
 export type NotificationPermission =
-  | "granted"
-  | "undetermined"
-  | "denied"
-  | "unsupported"
+  "granted" | "undetermined" | "denied" | "unsupported"
 
 export interface LocalNotification {
   title: string

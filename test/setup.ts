@@ -10,6 +10,7 @@ jest.mock("expo-audio", () => require("./mocks/audio"))
 jest.mock("expo-battery", () => require("./mocks/battery"))
 jest.mock("expo-camera", () => require("./mocks/camera"))
 jest.mock("expo-file-system", () => require("./mocks/fileSystem"))
+jest.mock("expo-notifications", () => require("./mocks/notifications"))
 jest.mock("expo-sharing", () => ({
   shareAsync: jest.fn(async () => undefined),
 }))

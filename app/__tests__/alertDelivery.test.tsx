@@ -153,7 +153,7 @@ describe("a press on a notification", () => {
     await launch()
     await pressAlert()
     await pressAlert()
-    expect(server.socket.getMessages("session_start")).toHaveLength(1)
+    expect(server.socket.getSentMessages("session_start")).toHaveLength(1)
   })
 
   test("leaves a screen above the Viewer's stack", async () => {

@@ -137,5 +137,7 @@ test.each([
 ])("says that alerts need the open app when %s", async (_, arrange) => {
   arrange()
   await openAlerts()
-  expect(screen.getByText(/only arrive while Sunpatch is open/)).toBeOnTheScreen()
+  expect(
+    screen.getByText(/only arrive while Sunpatch is open/),
+  ).toBeOnTheScreen()
 })

@@ -1,6 +1,7 @@
 import { ViewerProvider } from "@/components/Viewer/ViewerProvider"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import type { ReactElement } from "react"
+import { AlertsScreen } from "../screens/AlertsScreen"
 import { FleetScreen } from "../screens/FleetScreen"
 import { LiveScreen } from "../screens/LiveScreen"
 import { PairScreen } from "../screens/PairScreen"
@@ -10,6 +11,7 @@ import { SchedulesScreen } from "../screens/SchedulesScreen"
 import { SnapshotScreen } from "../screens/SnapshotScreen"
 import { StationDetailsScreen } from "../screens/StationDetailsScreen"
 import { UpgradeScreen } from "../screens/UpgradeScreen"
+import { AlertHost } from "./AlertHost"
 import type { ViewerParamList } from "./routes"
 import { TabNavigator } from "./TabNavigator"
 
@@ -24,7 +26,10 @@ const VIDEO_SCREEN_OPTIONS = {
 export function ViewerNavigator({ token }: { token: string }): ReactElement {
   return (
     <ViewerProvider key={token} token={token}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={(props) => <AlertHost {...props} />}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Pair" component={PairScreen} />
         <Stack.Screen
@@ -45,6 +50,7 @@ export function ViewerNavigator({ token }: { token: string }): ReactElement {
           options={{ animation: "fade" }}
         />
         <Stack.Screen name="RecordClip" component={RecordClipScreen} />
+        <Stack.Screen name="Alerts" component={AlertsScreen} />
         <Stack.Screen name="Upgrade" component={UpgradeScreen} />
         <Stack.Screen name="Schedules" component={SchedulesScreen} />
         <Stack.Screen name="ScheduleForm" component={ScheduleFormScreen} />

@@ -29,6 +29,7 @@ export type ViewerParamList = {
   RecordClip: undefined
   SavedClips: undefined
   SavedClip: { clipId: string }
+  Alerts: undefined
   Upgrade: undefined
   Schedules: undefined
   ScheduleForm: { scheduleId: string } | undefined
@@ -66,6 +67,7 @@ export const LINKING: LinkingOptions<RootParamList> = {
             },
           },
           Pair: "stations/add",
+          Alerts: "settings/alerts",
           Upgrade: "upgrade",
           Schedules: "schedules",
           ScheduleForm: "schedules/edit",

@@ -37,9 +37,16 @@ export function AlertsScreen(): ReactElement {
           onRetry={() => void refetch()}
         />
       : <>
-          <Section title={t("alerts.petSection")} footer={t("alerts.petFooter")}>
+          <Section
+            title={t("alerts.petSection")}
+            footer={t("alerts.petFooter")}
+          >
             {DETECTED_TYPES.map((eventType) => (
-              <AlertToggleRow key={eventType} eventType={eventType} hasIconTile />
+              <AlertToggleRow
+                key={eventType}
+                eventType={eventType}
+                hasIconTile
+              />
             ))}
           </Section>
           <Section

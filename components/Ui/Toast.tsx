@@ -1,24 +1,50 @@
 import { useErrorMessage } from "@/api/useErrorMessage"
 import { CONTENT_WIDTH, RADIUS, SPACING } from "@/utils/theme"
 import type { ReactElement } from "react"
-import { AccessibilityInfo, StyleSheet, View } from "react-native"
+import { AccessibilityInfo, Pressable, StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import Toast, { type ToastConfig } from "react-native-toast-message"
 import { Banner, type BannerProps } from "./Banner"
+
+const DEFAULT_DURATION_MS = 4000
+
+/** A press anywhere on a toast runs its action and hides it. */
+function ToastBanner({
+  action,
+  isVisible,
+  ...banner
+}: BannerProps & { isVisible: boolean }): ReactElement {
+  // A hidden toast stays mounted, and its button would keep a place in the tab order.
+  if (!action || !isVisible) return <Banner {...banner} />
+  const runAction = (): void => {
+    Toast.hide()
+    action.onPress()
+  }
+  return (
+    <Pressable accessible={false} tabIndex={-1} onPress={runAction}>
+      <Banner {...banner} action={{ ...action, onPress: runAction }} />
+    </Pressable>
+  )
+}
 
 const TOAST_CONFIG: ToastConfig = {
   // The library keeps this type mounted off screen, 340 px wide, until the first toast.
   success: () => null,
   banner: ({ props, isVisible }) => (
     <View aria-hidden={!isVisible} style={styles.toast}>
-      <Banner {...(props as BannerProps)} />
+      <ToastBanner {...(props as BannerProps)} isVisible={isVisible} />
     </View>
   ),
 }
 
-export function showToast(banner: BannerProps): void {
-  Toast.show({ type: "banner", props: banner })
-  AccessibilityInfo.announceForAccessibility(banner.title)
+export function showToast(
+  banner: BannerProps,
+  durationMs = DEFAULT_DURATION_MS,
+): void {
+  Toast.show({ type: "banner", props: banner, visibilityTime: durationMs })
+  AccessibilityInfo.announceForAccessibility(
+    [banner.title, banner.description].filter(Boolean).join("\n"),
+  )
 }
 
 export function showErrorMessage(title: string): void {

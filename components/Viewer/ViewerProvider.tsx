@@ -1,4 +1,5 @@
 import { cacheAccount, cacheTalkback } from "@/api/account"
+import { cacheAlertSettings } from "@/api/alerts"
 import { cacheEvent, invalidateSummaries, keepFirstPage } from "@/api/events"
 import { cachePicture } from "@/api/pictures"
 import { createQueryClient } from "@/api/queryClient"
@@ -36,6 +37,8 @@ function applyMessage(queryClient: QueryClient, message: ServerMessage): void {
     invalidateSummaries(queryClient)
   }
   if (message.type === "event") cacheEvent(queryClient, message.event)
+  if (message.type === "alert_settings")
+    cacheAlertSettings(queryClient, message.settings)
   if (message.type === "station_removed")
     evictStation(queryClient, message.stationId)
   if (message.type === "talkback_allowance")

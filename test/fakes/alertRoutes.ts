@@ -1,5 +1,11 @@
 export function createAlertRoutes() {
-  const enabledTypes = new Set(["bark", "meow", "crash", "offline", "battery_low"])
+  const enabledTypes = new Set([
+    "bark",
+    "meow",
+    "crash",
+    "offline",
+    "battery_low",
+  ])
   const getSettings = () => ({ enabledTypes: [...enabledTypes] })
   return {
     "GET /alert-settings": getSettings,

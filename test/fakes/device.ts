@@ -11,6 +11,9 @@ function createDeviceState() {
   return {
     hasCameraPermission: true,
     hasMicrophonePermission: true,
+    notificationPermission: "granted",
+    pushToken: "push-token",
+    lastNotificationResponse: null,
     batteryLevel: 0.64,
     batteryState: "CHARGING",
     network: WIFI,

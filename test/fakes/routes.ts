@@ -1,4 +1,5 @@
 import { createStation } from "../fixtures"
+import { createAlertRoutes } from "./alertRoutes"
 
 export const OWNER_TOKEN = "owner-token"
 export const STATION_TOKEN = "station-token"
@@ -17,6 +18,7 @@ export class Refusal {
 export function createRoutes(server) {
   let pairingCodeCount = 0
   return {
+    ...createAlertRoutes(),
     "POST /auth/code": () => ({ resendAfterSec: 30 }),
     "POST /auth/verify": ({ body }) => {
       if (body.code !== SIGN_IN_CODE) throw new Refusal(400, "invalid_code")
