@@ -78,6 +78,8 @@ const config: ExpoConfig = {
     blockedPermissions: [
       "android.permission.BLUETOOTH",
       "android.permission.READ_EXTERNAL_STORAGE",
+      // Implied by LiteRT archives that declare no target SDK.
+      "android.permission.READ_PHONE_STATE",
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.WRITE_EXTERNAL_STORAGE",
     ],

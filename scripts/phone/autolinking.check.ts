@@ -77,13 +77,15 @@ describe("autolinking", () => {
   })
 
   for (const platform of ["ios", "android"]) {
-    test(`${platform} links react-native-webrtc`, () => {
+    test(`${platform} links the WebRTC and TensorFlow Lite libraries`, () => {
       const { dependencies } = runAutolinking<{ dependencies: object }>(
         "react-native-config",
         "--platform",
         platform,
       )
       assert.ok("react-native-webrtc" in dependencies)
+      assert.ok("react-native-fast-tflite" in dependencies)
+      assert.ok("react-native-nitro-modules" in dependencies)
     })
   }
 })

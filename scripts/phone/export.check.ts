@@ -71,6 +71,16 @@ describe("production export", () => {
     })
   }
 
+  for (const platform of PHONE_PLATFORMS) {
+    test(`${platform} contains the sound model`, () => {
+      const { fileMetadata } = JSON.parse(
+        readText(OUTPUT_DIRECTORY, "metadata.json"),
+      )
+      const assets: { ext: string }[] = fileMetadata[platform].assets
+      assert.ok(assets.some(({ ext }) => ext === "tflite"))
+    })
+  }
+
   // The web build takes the server's address from its own origin.
   for (const platform of PHONE_PLATFORMS) {
     test(`${platform} contains EXPO_PUBLIC_SERVER_URL`, () => {

@@ -24,6 +24,11 @@ const USAGE_DESCRIPTION_KEYS = [
   "NSLocalNetworkUsageDescription",
   "NSMicrophoneUsageDescription",
 ]
+const LITERT_IMPLIED_PERMISSIONS = [
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.READ_PHONE_STATE",
+  "android.permission.WRITE_EXTERNAL_STORAGE",
+]
 
 const copyRoot = createTemporaryDirectory()
 const androidSourceDirectory = path.join(copyRoot, "android", "app", "src")
@@ -104,6 +109,16 @@ describe("prebuild", () => {
         "android.permission.VIBRATE",
         "android.permission.WAKE_LOCK",
       ])
+    })
+
+    test("removes the permissions that LiteRT implies", async () => {
+      const { manifest } = await readManifest("main")
+      const removedPermissions = (manifest["uses-permission"] ?? [])
+        .filter((permission) => permission.$["tools:node"] === "remove")
+        .map((permission) => permission.$["android:name"])
+      for (const name of LITERT_IMPLIED_PERMISSIONS) {
+        assert.ok(removedPermissions.includes(name), name)
+      }
     })
 
     test("declares no service", async () => {
