@@ -19,6 +19,11 @@ jest.mock("@react-native-community/netinfo", () => require("./mocks/netInfo"))
 jest.mock("@lodev09/react-native-true-sheet", () =>
   require("./mocks/trueSheet"),
 )
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}))
 jest.mock("expo-crypto", () => ({
   getRandomValues: require("node:crypto").randomFillSync,
 }))
