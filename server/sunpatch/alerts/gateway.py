@@ -24,7 +24,7 @@ STATUS_TTL = timedelta(hours=24)
 
 GORUSH_PLATFORM_IOS = 1
 GORUSH_PLATFORM_ANDROID = 2
-# The app creates these in services/notifications.native.ts.
+# The app creates these in services/push.native.ts.
 AUDIBLE_CHANNEL_ID = "alerts"
 SILENT_CHANNEL_ID = "alert-updates"
 
@@ -79,13 +79,7 @@ class GatewayPushSender:
         await asyncio.gather(*(self._send_to_device(row, payload, ttl) for row in device_tokens))
 
     async def _send_to_device(self, row: DeviceTokenRow, alert: Alert, ttl: timedelta) -> None:
-        notification = create_notification(row.token, alert)
-        if row.platform is PushPlatform.IOS:
-            topic = self._context.settings.push_ios_topic
-            notification |= create_ios_fields(alert, topic, self._context.clock.now() + ttl)
-        else:
-            notification |= create_android_fields(alert, ttl)
-
+        notification = self._create_notification(row, alert, ttl)
         for delay_sec in (0, *self._retry_delays_sec):
             await asyncio.sleep(delay_sec)
             error = await self._post_notification(notification)
@@ -95,6 +89,17 @@ class GatewayPushSender:
                 await self._delete_token(row)
                 return
         logger.warning("Dropped a push to device %s: %s", row.device_id, error)
+
+    def _create_notification(
+        self, row: DeviceTokenRow, alert: Alert, ttl: timedelta
+    ) -> dict[str, Any]:
+        if row.platform is PushPlatform.IOS:
+            topic = self._context.settings.push_ios_topic
+            fields = create_ios_fields(alert, topic, self._context.clock.now() + ttl)
+        else:
+            fields = create_android_fields(alert, ttl)
+        priority = "high" if alert.mode is AlertMode.AUDIBLE else "normal"
+        return {"tokens": [row.token], "priority": priority} | fields
 
     async def _post_notification(self, notification: dict[str, Any]) -> str | None:
         """Return the reason for a failure, or None if the gateway accepted the push."""
@@ -126,25 +131,20 @@ def create_push_sender(context: Context) -> GatewayPushSender | None:
     return GatewayPushSender(context, str(url)) if url else None
 
 
-def create_notification(token: str, alert: Alert) -> dict[str, Any]:
-    return {
-        "tokens": [token],
-        "title": alert.title,
-        "message": alert.body,
-        "priority": "high" if alert.mode is AlertMode.AUDIBLE else "normal",
-        # On iOS, expo-notifications exposes only the key `body` as a notification's data.
-        "data": {"body": alert.model_dump(mode="json")},
-    }
-
-
 def create_ios_fields(alert: Alert, topic: str, expires_at: datetime) -> dict[str, Any]:
     fields = {
         "platform": GORUSH_PLATFORM_IOS,
         "topic": topic,
         "push_type": "alert",
+        "title": alert.title,
+        "message": alert.body,
         "collapse_id": alert.tag,
         "thread-id": str(alert.station_id),
         "expiration": int(expires_at.timestamp()),
+        # Wakes the app, which refreshes its widgets.
+        "content_available": True,
+        # expo-notifications exposes only the key `body` as a notification's data.
+        "data": {"body": alert.model_dump(mode="json")},
     }
     if alert.mode is AlertMode.AUDIBLE:
         return fields | {"sound": "default"}
@@ -152,17 +152,20 @@ def create_ios_fields(alert: Alert, topic: str, expires_at: datetime) -> dict[st
 
 
 def create_android_fields(alert: Alert, ttl: timedelta) -> dict[str, Any]:
-    """Omits `topic`, which on Android would broadcast to the FCM topic of that name."""
+    """Build a data-only message, which expo-notifications both presents and passes to the app.
+
+    With a top-level `title`, FCM would present it without waking the app. With `topic`, gorush
+    would broadcast it to the FCM topic of that name.
+    """
     is_audible = alert.mode is AlertMode.AUDIBLE
     return {
         "platform": GORUSH_PLATFORM_ANDROID,
-        "android": {
-            "ttl": f"{ttl.total_seconds():.0f}s",
-            "notification": {
-                "tag": alert.tag,
-                "channel_id": AUDIBLE_CHANNEL_ID if is_audible else SILENT_CHANNEL_ID,
-                # Android 7 has no channels.
-                "default_sound": is_audible,
-            },
+        "android": {"ttl": f"{ttl.total_seconds():.0f}s"},
+        "data": {
+            "title": alert.title,
+            "message": alert.body,
+            "tag": alert.tag,
+            "channelId": AUDIBLE_CHANNEL_ID if is_audible else SILENT_CHANNEL_ID,
+            "body": alert.model_dump_json(),
         },
     }

@@ -57,7 +57,7 @@ def format_duration(locale: Locale, total_minutes: int) -> str:
         for value, unit in ((hours, "duration-hour"), (minutes, "duration-minute"))
         if value
     ]
-    return format_list(parts, style="unit", locale=babel_locale)
+    return format_list(parts, locale=babel_locale)
 
 
 def get_babel_locale(locale: Locale) -> babel.Locale:
