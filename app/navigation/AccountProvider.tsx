@@ -1,0 +1,1 @@
+export { ViewerProvider as AccountProvider } from "@/components/Viewer/ViewerProvider"
