@@ -1,3 +1,6 @@
+// Lets the config plugins in plugins/ import other TypeScript files.
+import "tsx/cjs"
+
 import type { ExpoConfig } from "expo/config"
 import fs from "node:fs"
 import path from "node:path"
@@ -59,6 +62,7 @@ const config: ExpoConfig = {
   ),
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     infoPlist: {
       ...readUsageDescriptions(DEFAULT_LOCALE),
@@ -119,6 +123,7 @@ const config: ExpoConfig = {
         },
       },
     ],
+    path.join(__dirname, "plugins", "withGlance.ts"),
   ],
   experiments: { reactCompiler: true },
 }

@@ -8,6 +8,7 @@ import { configs as typescriptConfigs } from "typescript-eslint"
 /** From the top down. A directory imports only from its own layer and the layers below. */
 const LAYERS = [
   ["app"],
+  ["widgets"],
   ["components"],
   ["api", "stores", "streaming", "monitoring"],
   ["media", "services", "modules"],
@@ -76,7 +77,7 @@ export default defineConfig([
     },
   },
   {
-    files: ["app/**/*.tsx", "components/**/*.tsx"],
+    files: ["app/**/*.tsx", "components/**/*.tsx", "widgets/**/*.tsx"],
     ignores: TEST_FILES,
     plugins: { i18next },
     rules: {

@@ -1,9 +1,9 @@
 import { installServices, type Services } from "@/services/services"
 import NetInfo from "@react-native-community/netinfo"
-import { registerRootComponent } from "expo"
 import { setAudioModeAsync } from "expo-audio"
 import { preventAutoHideAsync } from "expo-splash-screen"
 import { App } from "./App"
+import { registerApp } from "./registerApp"
 
 /** Called once, by an entry point. */
 export function startApp(services: Services): void {
@@ -16,5 +16,5 @@ export function startApp(services: Services): void {
   // Set once here, because changing the mode during a Session would disturb WebRTC.
   void setAudioModeAsync({ playsInSilentMode: true })
   void preventAutoHideAsync()
-  registerRootComponent(App)
+  registerApp(App)
 }

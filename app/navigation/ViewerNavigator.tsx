@@ -1,4 +1,3 @@
-import { ViewerProvider } from "@/components/Viewer/ViewerProvider"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import type { ReactElement } from "react"
 import { AlertsScreen } from "../screens/AlertsScreen"
@@ -11,6 +10,7 @@ import { SchedulesScreen } from "../screens/SchedulesScreen"
 import { SnapshotScreen } from "../screens/SnapshotScreen"
 import { StationDetailsScreen } from "../screens/StationDetailsScreen"
 import { UpgradeScreen } from "../screens/UpgradeScreen"
+import { AccountProvider } from "./AccountProvider"
 import { AlertHost } from "./AlertHost"
 import type { ViewerParamList } from "./routes"
 import { TabNavigator } from "./TabNavigator"
@@ -25,7 +25,7 @@ const VIDEO_SCREEN_OPTIONS = {
 
 export function ViewerNavigator({ token }: { token: string }): ReactElement {
   return (
-    <ViewerProvider key={token} token={token}>
+    <AccountProvider key={token} token={token}>
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         layout={(props) => <AlertHost {...props} />}
@@ -55,6 +55,6 @@ export function ViewerNavigator({ token }: { token: string }): ReactElement {
         <Stack.Screen name="Schedules" component={SchedulesScreen} />
         <Stack.Screen name="ScheduleForm" component={ScheduleFormScreen} />
       </Stack.Navigator>
-    </ViewerProvider>
+    </AccountProvider>
   )
 }

@@ -22,6 +22,7 @@ const SOURCE_DIRECTORIES = [
   "components",
   "media",
   "monitoring",
+  "plugins",
   "services",
   "stores",
   "streaming",

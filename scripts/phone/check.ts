@@ -3,4 +3,5 @@
 import "./native-syntax.check"
 import "./autolinking.check"
 import "./prebuild.check"
+import "./glance.check"
 import "./export.check"

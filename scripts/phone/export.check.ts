@@ -81,6 +81,24 @@ describe("production export", () => {
     })
   }
 
+  test("web contains no widget or watch code", () => {
+    const widgetSources = readSourcePaths("web").filter((source) =>
+      /^widgets\/|glance|-widgets?\/|watch-connectivity|expo-(background-task|task-manager)/.test(
+        source,
+      ),
+    )
+    assert.deepEqual(widgetSources, [])
+  })
+
+  for (const platform of PHONE_PLATFORMS) {
+    test(`${platform} contains only its own widget`, () => {
+      const platforms = readSourcePaths(platform).flatMap(
+        (source) => /^widgets\/(ios|android)\//.exec(source)?.[1] ?? [],
+      )
+      assert.deepEqual([...new Set(platforms)], [platform])
+    })
+  }
+
   // The web build takes the server's address from its own origin.
   for (const platform of PHONE_PLATFORMS) {
     test(`${platform} contains EXPO_PUBLIC_SERVER_URL`, () => {

@@ -42,9 +42,11 @@ async function findSyntaxErrors(
 
 for (const { name, extension, invalidSource } of LANGUAGES) {
   describe(`${name} syntax`, () => {
-    const sourcePaths = findFiles(path.join(PROJECT_ROOT, "modules"), extension)
+    const sourcePaths = ["modules", "targets"].flatMap((name) =>
+      findFiles(path.join(PROJECT_ROOT, name), extension),
+    )
 
-    test("modules/ has source files", () => {
+    test("the project has source files", () => {
       assert.notEqual(sourcePaths.length, 0)
     })
 

@@ -1,24 +1,12 @@
+import plist from "@expo/plist"
 import { AndroidConfig } from "expo/config-plugins"
 import assert from "node:assert/strict"
-import fs from "node:fs"
 import path from "node:path"
 import { before, describe, test } from "node:test"
 
-import {
-  createTemporaryDirectory,
-  findFiles,
-  PROJECT_ROOT,
-  readText,
-  runBinary,
-} from "./project"
+import { copyRoot, prebuildCopy } from "./prebuildCopy"
+import { findFiles, PROJECT_ROOT, readText } from "./project"
 
-const PREBUILD_INPUTS = [
-  "app.config.ts",
-  "package.json",
-  "assets",
-  "locales",
-  "modules",
-]
 const USAGE_DESCRIPTION_KEYS = [
   "NSCameraUsageDescription",
   "NSLocalNetworkUsageDescription",
@@ -30,26 +18,12 @@ const LITERT_IMPLIED_PERMISSIONS = [
   "android.permission.WRITE_EXTERNAL_STORAGE",
 ]
 
-const copyRoot = createTemporaryDirectory()
 const androidSourceDirectory = path.join(copyRoot, "android", "app", "src")
 const iosAppDirectory = path.join(copyRoot, "ios", "Sunpatch")
 const locales = findFiles(
   path.join(PROJECT_ROOT, "locales"),
   "native.json",
 ).map((filePath) => path.basename(path.dirname(filePath)))
-
-function prebuildCopy(): void {
-  for (const name of PREBUILD_INPUTS) {
-    fs.cpSync(path.join(PROJECT_ROOT, name), path.join(copyRoot, name), {
-      recursive: true,
-    })
-  }
-  fs.symlinkSync(
-    path.join(PROJECT_ROOT, "node_modules"),
-    path.join(copyRoot, "node_modules"),
-  )
-  runBinary("expo", ["prebuild", "--no-install"], { cwd: copyRoot })
-}
 
 function readManifest(
   sourceSet: "main" | "debug",
@@ -121,8 +95,12 @@ describe("prebuild", () => {
       }
     })
 
-    test("declares no service", async () => {
-      assert.equal((await readApplication("main")).service, undefined)
+    test("declares only the widget library's service", async () => {
+      const { service = [] } = await readApplication("main")
+      assert.deepEqual(
+        service.map(({ $ }) => $["android:name"]),
+        ["com.reactnativeandroidwidget.RNWidgetCollectionService"],
+      )
     })
 
     test("disables backup", async () => {
@@ -182,8 +160,13 @@ describe("prebuild", () => {
       )
     })
 
-    test("declares no background mode", () => {
-      assert.doesNotMatch(readInfoPlist(), /UIBackgroundModes/)
+    test("declares only the background modes that refresh the widgets", () => {
+      const modes = plist.parse(readInfoPlist()).UIBackgroundModes
+      assert.deepEqual(modes.sort(), [
+        "fetch",
+        "processing",
+        "remote-notification",
+      ])
     })
 
     test("allows plain HTTP on the local network", () => {

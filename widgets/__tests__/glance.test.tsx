@@ -78,7 +78,7 @@ afterEach(() => {
 
 describe("in the background", () => {
   test("uses the chosen language although no screen has applied it", async () => {
-    jest.replaceProperty(i18n, "language", undefined)
+    i18n.language = undefined
     updatePreferences({ localeOverride: "de" })
     await loadBundleSignedIn([createStation({ status: "reconnecting" })])
     await runTask(PERIODIC_TASK)
