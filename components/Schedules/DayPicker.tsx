@@ -1,11 +1,14 @@
 import { FieldError } from "@/components/Ui/FieldError"
 import { Text } from "@/components/Ui/Text"
 import { Touchable } from "@/components/Ui/Touchable"
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme } from "@/utils/theme"
+import { RADIUS, SPACING, useTheme } from "@/utils/theme"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 import { useScheduleFormatters } from "./useScheduleFormatters"
+
+/** Seven fill the width of a common phone. */
+const DAY_SIZE = 46
 
 interface DayPickerProps {
   days: number[]
@@ -61,9 +64,8 @@ const styles = StyleSheet.create({
   label: { paddingHorizontal: SPACING.lg },
   days: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs },
   day: {
-    flexGrow: 1,
-    minWidth: MIN_TOUCH_SIZE,
-    minHeight: MIN_TOUCH_SIZE,
+    minWidth: DAY_SIZE,
+    minHeight: DAY_SIZE,
     alignItems: "center",
     justifyContent: "center",
     paddingHorizontal: SPACING.xs,

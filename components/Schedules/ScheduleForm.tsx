@@ -92,13 +92,13 @@ export function ScheduleForm({
           onChange={stationId.onChange}
         />
         <TimeRow
-          icon="play"
+          icon="circle-play"
           title={t("schedules.start")}
           time={window.start}
           onChange={start.field.onChange}
         />
         <TimeRow
-          icon="square"
+          icon="circle-stop"
           title={t("schedules.end")}
           description={
             hasTimes && endsOnNextDay(window) ?
