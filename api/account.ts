@@ -20,7 +20,7 @@ export function useAccount(): UseQueryResult<Account> {
 
 export function cacheAccount(queryClient: QueryClient, account: Account): void {
   // A response that is in flight may predate this change and would overwrite it.
-  void queryClient.cancelQueries({ queryKey: ACCOUNT_KEY }, { revert: false })
+  void queryClient.cancelQueries({ queryKey: ACCOUNT_KEY })
   queryClient.setQueryData(ACCOUNT_KEY, account)
 }
 

@@ -1,7 +1,10 @@
 import { startApp } from "@/app/startApp"
+import { getProductionServerUrl } from "@/services/serverUrl"
 import Constants from "expo-constants"
 import { Platform } from "react-native"
+import { FakeBilling } from "./FakeBilling"
 import { DEV_SERVER_PORT } from "./ports"
+import { showStoreSheet } from "./storeSheet"
 
 /** The API runs on the computer that serves the bundle, so a phone reaches both over the LAN. */
 function getDevelopmentHostname(): string {
@@ -9,6 +12,13 @@ function getDevelopmentHostname(): string {
   return new URL(`http://${Constants.expoConfig?.hostUri}`).hostname
 }
 
+/** The export of this entry, which the purchase tests use, is served by the server itself. */
+function getServerUrl(): string {
+  if (!__DEV__) return getProductionServerUrl()
+  return `http://${getDevelopmentHostname()}:${DEV_SERVER_PORT}/api`
+}
+
 startApp({
-  serverUrl: `http://${getDevelopmentHostname()}:${DEV_SERVER_PORT}/api`,
+  serverUrl: getServerUrl(),
+  billing: new FakeBilling(showStoreSheet),
 })

@@ -7,6 +7,7 @@ import {
   getRowButton,
   getStationCard,
   openStationDetails,
+  openAccount,
   openTab,
   getOption,
   requestSignInCode,
@@ -155,7 +156,7 @@ test("clears the account's cached data on sign-out", async ({
   await (await OwnerApi.create(server, viewerPage)).addStation("Kitchen")
   await expect.poll(() => readLocalStorage(viewerPage)).toContain("Kitchen")
 
-  await openTab(viewerPage, "Settings")
+  await openAccount(viewerPage)
   await getButton(viewerPage, "Sign out").click()
   await confirmSheet(viewerPage, "Sign out")
 

@@ -7,6 +7,7 @@ import {
   getButton,
   getField,
   getHeading,
+  openAccount,
   openTab,
   signIn,
   watchStation,
@@ -134,7 +135,7 @@ test("another account on the device sees no snapshots or clips", async ({
   await seedClips(viewerPage, server, ["Good dog"])
   await openTab(viewerPage, "Library")
   await expect(getSnapshotTiles(viewerPage)).toHaveCount(1)
-  await openTab(viewerPage, "Settings")
+  await openAccount(viewerPage)
   await getButton(viewerPage, "Sign out").click()
   await confirmSheet(viewerPage, "Sign out")
   await expect(

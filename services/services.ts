@@ -1,7 +1,10 @@
+import type { Billing } from "./billing"
+
 /** What an entry point supplies to the app. */
 export interface Services {
   /** The API's absolute base URL, without a trailing slash. */
   serverUrl: string
+  billing: Billing
 }
 
 let installedServices: Services | undefined

@@ -1,4 +1,5 @@
 import type { EncodedClip } from "@/media/captureTypes"
+import { getAccountDirectory } from "@/services/accountDirectory"
 import { fileStore } from "@/services/fileStore"
 import { createId } from "@/utils/ids"
 
@@ -26,7 +27,7 @@ export class ClipLimitError extends Error {
 }
 
 function getDirectory(accountId: string): string {
-  return `accounts/${accountId}/clips`
+  return `${getAccountDirectory(accountId)}/clips`
 }
 
 function getAudioPath(accountId: string, { id, format }: ClipMetadata): string {

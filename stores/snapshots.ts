@@ -1,3 +1,4 @@
+import { getAccountDirectory } from "@/services/accountDirectory"
 import { fileStore } from "@/services/fileStore"
 
 export interface Snapshot {
@@ -11,7 +12,7 @@ export interface Snapshot {
 const FILE_NAME_PATTERN = /^(\d+)_([\w-]+)\.jpg$/
 
 function getDirectory(accountId: string): string {
-  return `accounts/${accountId}/snapshots`
+  return `${getAccountDirectory(accountId)}/snapshots`
 }
 
 function parseFileName(accountId: string, id: string): Snapshot[] {

@@ -75,6 +75,8 @@ export function createAccount(overrides = {}) {
     email: "ada@example.com",
     plan: "free",
     premium: false,
+    premiumUntil: null,
+    subscriptionRenews: false,
     locale: "en",
     stationLimit: 2,
     talkback: createAllowance(),

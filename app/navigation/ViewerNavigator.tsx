@@ -1,7 +1,9 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import type { ReactElement } from "react"
+import { AccountScreen } from "../screens/AccountScreen"
 import { AlertsScreen } from "../screens/AlertsScreen"
 import { FleetScreen } from "../screens/FleetScreen"
+import { LicensesScreen } from "../screens/LicensesScreen"
 import { LiveScreen } from "../screens/LiveScreen"
 import { PairScreen } from "../screens/PairScreen"
 import { RecordClipScreen } from "../screens/RecordClipScreen"
@@ -52,6 +54,8 @@ export function ViewerNavigator({ token }: { token: string }): ReactElement {
         <Stack.Screen name="RecordClip" component={RecordClipScreen} />
         <Stack.Screen name="Alerts" component={AlertsScreen} />
         <Stack.Screen name="Upgrade" component={UpgradeScreen} />
+        <Stack.Screen name="Account" component={AccountScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
         <Stack.Screen name="Schedules" component={SchedulesScreen} />
         <Stack.Screen name="ScheduleForm" component={ScheduleFormScreen} />
       </Stack.Navigator>

@@ -31,6 +31,8 @@ export type ViewerParamList = {
   SavedClip: { clipId: string }
   Alerts: undefined
   Upgrade: undefined
+  Account: undefined
+  Licenses: undefined
   Schedules: undefined
   ScheduleForm: { scheduleId: string } | undefined
 }
@@ -69,6 +71,8 @@ export const LINKING: LinkingOptions<RootParamList> = {
           Pair: "stations/add",
           Alerts: "settings/alerts",
           Upgrade: "upgrade",
+          Account: "settings/account",
+          Licenses: "settings/licenses",
           Schedules: "schedules",
           ScheduleForm: "schedules/edit",
           Snapshot: "library/snapshot",

@@ -1,3 +1,4 @@
+import { useAccount } from "@/api/account"
 import { hasErrorCode } from "@/api/errors"
 import { useStations } from "@/api/stations"
 import { PairedNotice } from "@/components/Pair/PairedNotice"
@@ -15,11 +16,12 @@ import type { ScreenProps } from "../navigation/routes"
 export function PairScreen({ navigation }: ScreenProps<"Pair">): ReactElement {
   const { t } = useTranslation()
   const stations = useStations().data ?? []
+  const stationLimit = useAccount().data?.stationLimit
   const {
     data: pairingCode,
     error,
     mutate: issueCode,
-  } = usePairingCode(stations.length)
+  } = usePairingCode(stations.length, stationLimit)
   // A user has one live code, so a Station created after it is the one that redeemed it.
   const pairedStation = stations.find(
     ({ createdAt }) =>

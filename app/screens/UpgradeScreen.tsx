@@ -1,16 +1,18 @@
-import { useAccount } from "@/api/account"
-import { PlanCard } from "@/components/Settings/PlanCard"
-import { StackHeader } from "@/components/Ui/Header"
-import { Screen } from "@/components/Ui/Screen"
+import { UpgradeFlow } from "@/components/Premium/UpgradeFlow"
+import { AccountGate } from "@/components/Settings/AccountGate"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
+import type { ScreenProps } from "../navigation/routes"
 
-export function UpgradeScreen(): ReactElement {
+export function UpgradeScreen({
+  navigation,
+}: ScreenProps<"Upgrade">): ReactElement {
   const { t } = useTranslation()
-  const account = useAccount().data
   return (
-    <Screen header={<StackHeader title={t("plan.upgrade")} />}>
-      {account && <PlanCard account={account} />}
-    </Screen>
+    <AccountGate title={t("paywall.title")}>
+      {(account) => (
+        <UpgradeFlow account={account} onDone={navigation.goBack} />
+      )}
+    </AccountGate>
   )
 }

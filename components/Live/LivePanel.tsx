@@ -1,3 +1,4 @@
+import { UpgradeButton } from "@/components/Premium/UpgradeButton"
 import { ComfortAction } from "@/components/Presence/ComfortAction"
 import { FaceCamAction } from "@/components/Presence/FaceCamAction"
 import { TalkButton } from "@/components/Presence/TalkButton"
@@ -93,6 +94,9 @@ export function LivePanel({
           <Footnote icon="keyboard" text={t("talk.keyHint")} />
         )}
       </View>
+      {controls.remainingTalkSec === 0 && presence.talkStatus === "idle" && (
+        <UpgradeButton variant="text" />
+      )}
     </ScrollView>
   )
 }

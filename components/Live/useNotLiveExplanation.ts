@@ -1,4 +1,5 @@
 import type { Station } from "@/api/schema"
+import { useOpenUpgrade } from "@/components/Premium/useOpenUpgrade"
 import type { IconName } from "@/components/Ui/Icon"
 import { useSocketStatus, useViewer } from "@/components/Viewer/viewerContext"
 import { useFormatters } from "@/utils/i18n/useFormatters"
@@ -17,6 +18,7 @@ function useCauseExplanation(station: Station, live: Live): Explanation {
   const { t } = useTranslation()
   const { socket } = useViewer()
   const socketStatus = useSocketStatus()
+  const openUpgrade = useOpenUpgrade()
   const { name } = station
   const restart = (): void => live.session.start()
   const unreachableTitle = t("live.unreachable", { name })
@@ -30,11 +32,16 @@ function useCauseExplanation(station: Station, live: Live): Explanation {
       action,
     }
   }
+  if (live.refusalCode === "station_locked" && station.premium) {
+    const action = { label: t("live.continue"), onPress: restart }
+    return { icon: "lock-open", title: t("plan.premium"), action }
+  }
   if (live.refusalCode === "station_locked") {
     return {
       icon: "lock",
       title: t("status.locked"),
       description: t("station.lockedDescription"),
+      action: { label: t("plan.upgrade"), onPress: openUpgrade },
     }
   }
   if (live.refusalCode !== null) {

@@ -1,5 +1,6 @@
 import { useAccount } from "@/api/account"
 import { useStations } from "@/api/stations"
+import { UpgradeButton } from "@/components/Premium/UpgradeButton"
 import { RemovableStationRow } from "@/components/Station/RemovableStationRow"
 import { Notice } from "@/components/Ui/Notice"
 import { Section } from "@/components/Ui/Section"
@@ -8,7 +9,7 @@ import { useTranslation } from "react-i18next"
 
 export function StationLimitNotice(): ReactElement {
   const { t } = useTranslation()
-  const isFreePlan = (useAccount().data?.plan ?? "free") === "free"
+  const isFreePlan = !useAccount().data?.premium
   const stations = useStations().data ?? []
   return (
     <Notice
@@ -16,6 +17,7 @@ export function StationLimitNotice(): ReactElement {
       title={t("pair.limitTitle")}
       description={isFreePlan ? t("pair.limitFree") : t("pair.limitPremium")}
     >
+      {isFreePlan && <UpgradeButton />}
       <Section>
         {stations.map((station) => (
           <RemovableStationRow key={station.id} station={station} />

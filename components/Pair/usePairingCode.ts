@@ -7,11 +7,12 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query"
 import { useEffect, useRef } from "react"
 
 /**
- * Issues a code on mount, on each `mutate()` and when a Station is removed, which frees
- * a slot or discards the device that used the code. Cancels it when the screen closes.
+ * Issues a code on mount, on each `mutate()`, when the limit rises, and when a Station is removed,
+ * which frees a slot or discards the device that used the code. Cancels it when the screen closes.
  */
 export function usePairingCode(
   stationCount: number,
+  stationLimit = Infinity,
 ): UseMutationResult<IssuedPairingCode, Error, void> {
   const requestRef = useRef<Promise<IssuedPairingCode>>(null)
   const mutation = useMutation({
@@ -32,11 +33,16 @@ export function usePairingCode(
       )
   }, [mutate])
 
-  const previousCountRef = useRef(stationCount)
+  const previousRef = useRef({ stationCount, stationLimit })
   useEffect(() => {
-    if (stationCount < previousCountRef.current) mutate()
-    previousCountRef.current = stationCount
-  }, [stationCount, mutate])
+    const previous = previousRef.current
+    if (
+      stationCount < previous.stationCount ||
+      stationLimit > previous.stationLimit
+    )
+      mutate()
+    previousRef.current = { stationCount, stationLimit }
+  }, [stationCount, stationLimit, mutate])
 
   return mutation
 }

@@ -7,7 +7,7 @@ export function DataSaverRow(): ReactElement {
   const { t } = useTranslation()
   return (
     <PickerRow
-      icon="gauge"
+      icon="signal"
       title={t("dataSaver.title")}
       description={t("dataSaver.description")}
       options={[

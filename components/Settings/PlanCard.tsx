@@ -1,42 +1,56 @@
+import { useUpgrades } from "@/api/plans"
 import type { Account } from "@/api/schema"
-import { PetFace } from "@/components/Illustrations/PetFace"
-import { Text } from "@/components/Ui/Text"
-import { RADIUS, SPACING, useTheme } from "@/utils/theme"
+import { RestoreButton } from "@/components/Premium/RestoreButton"
+import { SunCard } from "@/components/Premium/SunCard"
+import { useOpenUpgrade } from "@/components/Premium/useOpenUpgrade"
+import { usePlanSummary } from "@/components/Premium/usePlanSummary"
+import { Button } from "@/components/Ui/Button"
+import { SPACING } from "@/utils/theme"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 
-const PLAN_TITLE_KEYS = {
-  free: "plan.free",
-  premium: "plan.premium",
-  founders: "plan.founders",
-} as const
-
 export function PlanCard({ account }: { account: Account }): ReactElement {
   const { t } = useTranslation()
-  const theme = useTheme()
+  const openUpgrade = useOpenUpgrade()
+  const { title, captions } = usePlanSummary(account)
+  const { offers, catalog } = useUpgrades()
+  const isFoundersOffered = offers?.some(
+    ({ productId }) => productId === "founders_lifetime",
+  )
+
+  function getCaptions(): string[] {
+    if (!isFoundersOffered || !catalog) return captions
+    const foundersCaption = t("plan.foundersRemaining", {
+      count: catalog.foundersRemaining,
+      cap: catalog.foundersCap,
+    })
+    return account.premium ? [...captions, foundersCaption] : [foundersCaption]
+  }
+
+  // Restore stays mounted when it changes the plan, so that it can report its result.
   return (
-    <View style={[styles.card, { backgroundColor: theme.primary }]}>
-      <View style={styles.labels}>
-        <Text role="heading" variant="heading" color="onPrimary">
-          {t(PLAN_TITLE_KEYS[account.plan])}
-        </Text>
-        <Text variant="caption" color="onPrimary">
-          {t("plan.summary", { count: account.stationLimit })}
-        </Text>
+    <SunCard title={title} captions={getCaptions()}>
+      <View style={styles.actions}>
+        {(!account.premium || isFoundersOffered) && (
+          <View style={styles.upgrade}>
+            <Button
+              variant="inverse"
+              label={t("plan.upgrade")}
+              onPress={openUpgrade}
+            />
+          </View>
+        )}
+        <View style={styles.restore}>
+          <RestoreButton variant="tonal" />
+        </View>
       </View>
-      <PetFace species="dog" size={52} />
-    </View>
+    </SunCard>
   )
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-    padding: SPACING.screen,
-    borderRadius: RADIUS.card,
-  },
-  labels: { flex: 1, gap: 2 },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  upgrade: { flexGrow: 12, flexShrink: 1 },
+  restore: { flexGrow: 1, flexShrink: 1 },
 })

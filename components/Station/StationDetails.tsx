@@ -1,6 +1,7 @@
 import type { Station } from "@/api/schema"
 import { useUpdateStation } from "@/api/stations"
 import { RecordingSwitchRow } from "@/components/Recordings/RecordingSwitchRow"
+import { useOpenUpgrade } from "@/components/Premium/useOpenUpgrade"
 import { Banner } from "@/components/Ui/Banner"
 import { Card } from "@/components/Ui/Card"
 import { ButtonRow, Row } from "@/components/Ui/Row"
@@ -26,6 +27,7 @@ export function StationDetails({
   const { t } = useTranslation()
   const { formatRelativeTime } = useFormatters()
   const nowMs = useNow(30_000)
+  const openUpgrade = useOpenUpgrade()
   const updateStation = useUpdateStation(station.id)
   const { open: openDeleteSheet, ...deleteSheet } = useSheet()
 
@@ -39,6 +41,7 @@ export function StationDetails({
           tone="info"
           icon="lock"
           title={t("station.lockedDescription")}
+          action={{ label: t("plan.upgrade"), onPress: openUpgrade }}
         />
       )}
       <Section>

@@ -8,6 +8,8 @@ import { Touchable } from "./Touchable"
 const VARIANTS = {
   primary: { container: "primary", content: "onPrimary" },
   secondary: { container: "surfaceContainer", content: "onSurface" },
+  tonal: { container: "primaryContainer", content: "onSurface" },
+  inverse: { container: "onSurface", content: "surface" },
   destructive: { container: "errorContainer", content: "error" },
   text: { container: null, content: "onPrimaryContainer" },
 } as const satisfies Record<string, Record<string, ColorRole | null>>

@@ -2,6 +2,7 @@ import { cacheAccount, cacheTalkback } from "@/api/account"
 import { cacheAlertSettings } from "@/api/alerts"
 import { cacheEvent, invalidateSummaries, keepFirstPage } from "@/api/events"
 import { cachePicture } from "@/api/pictures"
+import { cacheCatalog } from "@/api/plans"
 import { createQueryClient } from "@/api/queryClient"
 import type { ServerMessage } from "@/api/schema"
 import {
@@ -10,6 +11,7 @@ import {
   runSocket,
 } from "@/api/socket"
 import { cacheStation, evictStation } from "@/api/stations"
+import { eraseAccountFiles } from "@/services/eraseAccountFiles"
 import { createAccountCache } from "@/stores/tokens"
 import { ViewerClient } from "@/streaming/viewer/ViewerClient"
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister"
@@ -32,6 +34,9 @@ interface AccountRuntime extends Viewer {
 
 function applyMessage(queryClient: QueryClient, message: ServerMessage): void {
   if (message.type === "account") cacheAccount(queryClient, message.account)
+  if (message.type === "account_deleted")
+    void eraseAccountFiles(message.accountId)
+  if (message.type === "catalog") cacheCatalog(queryClient, message.catalog)
   if (message.type === "station_status") {
     cacheStation(queryClient, message.station)
     invalidateSummaries(queryClient)

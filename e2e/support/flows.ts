@@ -137,6 +137,15 @@ export async function openStationDetails(
   await getButton(viewerPage, t("station.detailsNamed", { name })).click()
 }
 
+/** Goes from any tab to Account. */
+export async function openAccount(
+  page: Page,
+  t = translateToEnglish,
+): Promise<void> {
+  await openTab(page, t("settings.title"))
+  await getButton(page, t("settings.account")).click()
+}
+
 /** Holds the exit button until Station mode closes. */
 export async function exitStationMode(
   stationPage: Page,

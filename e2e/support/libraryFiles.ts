@@ -86,3 +86,21 @@ async function writeFiles(
     { keys: paths, base64: bytes.toString("base64") },
   )
 }
+
+export function listStoredPaths(page: Page): Promise<IDBValidKey[]> {
+  return page.evaluate(
+    () =>
+      new Promise<IDBValidKey[]>((resolve, reject) => {
+        const request = indexedDB.open("sunpatch-files")
+        request.onerror = () => reject(request.error)
+        request.onsuccess = () => {
+          const keys = request.result
+            .transaction("files")
+            .objectStore("files")
+            .getAllKeys()
+          keys.onsuccess = () => resolve(keys.result)
+          request.result.close()
+        }
+      }),
+  )
+}

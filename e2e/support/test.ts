@@ -9,12 +9,15 @@ import { createLaunchOptions, type ChromiumOptions } from "./chromium"
 import { openDevicePage } from "./devicePage"
 import { prepareSmallFakeVideo } from "./fakeMedia"
 import { pairStation, signIn } from "./flows"
+import { WEB_ROOT } from "./paths"
 import { installPeerProbe } from "./peerProbe"
 import { TestServer } from "./testServer"
 
 interface Fixtures {
   /** Server settings. Set them with `test.use`. */
   serverEnvironment: Record<string, string>
+  /** The web export that the server serves. Set it with `test.use`. */
+  webRoot: string
   /** A server per test, so that clocks, rate limits and data are isolated. */
   server: TestServer
   /** An address that no other test uses. */
@@ -31,13 +34,17 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
   serverEnvironment: [{}, { option: true }],
+  webRoot: [WEB_ROOT, { option: true }],
 
   // Two workers that each encode full-size footage would saturate a two-core machine.
   launchOptions: ({}, provide) =>
     provide(createLaunchOptions({ videoPath: prepareSmallFakeVideo() })),
 
-  server: async ({ serverEnvironment }, provide, testInfo) => {
-    const server = await TestServer.start({ environment: serverEnvironment })
+  server: async ({ serverEnvironment, webRoot }, provide, testInfo) => {
+    const server = await TestServer.start({
+      environment: serverEnvironment,
+      webRoot,
+    })
     await provide(server)
     await server.dispose()
     if (testInfo.status !== testInfo.expectedStatus) {

@@ -1,3 +1,4 @@
+import { noStoreBilling } from "@/services/billing"
 import { installServices } from "@/services/services"
 import axios, { AxiosError } from "axios"
 import { createAccount, SERVER_URL, SESSION_DURATION_SEC } from "../fixtures"
@@ -33,7 +34,7 @@ export class FakeServer {
 
   static install() {
     const server = new FakeServer()
-    installServices({ serverUrl: SERVER_URL })
+    installServices({ serverUrl: SERVER_URL, billing: noStoreBilling })
     axios.defaults.adapter = (config) => server.handleRequest(config)
     FakeWebSocket.install((socket) => server.handleSocket(socket))
     return server

@@ -1,0 +1,40 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query"
+import { sendRequest } from "./client"
+import { hasErrorCode } from "./errors"
+import type { SignedInDevice } from "./schema"
+
+const DEVICES_KEY = ["devices"]
+
+/** No socket message updates the list, so each screen that shows it fetches it again. */
+export function useSignedInDevices(): UseQueryResult<SignedInDevice[]> {
+  return useQuery({
+    queryKey: DEVICES_KEY,
+    queryFn: () =>
+      sendRequest<SignedInDevice[]>("owner", { url: "/account/devices" }),
+    staleTime: 0,
+  })
+}
+
+/** A device that has already signed out counts as a success. */
+export function useSignOutDevice(): UseMutationResult<void, Error, string> {
+  const queryClient = useQueryClient()
+  return useMutation({
+    mutationFn: (deviceId) =>
+      sendRequest("owner", {
+        method: "DELETE",
+        url: `/account/devices/${deviceId}`,
+      }).catch((error) => {
+        if (!hasErrorCode(error, "not_found")) throw error
+      }),
+    onSuccess: (_, deviceId) =>
+      queryClient.setQueryData<SignedInDevice[]>(DEVICES_KEY, (devices) =>
+        devices?.filter(({ id }) => id !== deviceId),
+      ),
+  })
+}

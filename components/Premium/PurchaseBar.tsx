@@ -1,0 +1,39 @@
+import { Button } from "@/components/Ui/Button"
+import { Text } from "@/components/Ui/Text"
+import type { Offer } from "@/services/billing"
+import { SPACING } from "@/utils/theme"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { StyleSheet, View } from "react-native"
+import { PRODUCT_TEXT_KEYS } from "./products"
+
+interface PurchaseBarProps {
+  offer: Offer
+  isPending: boolean
+  onBuy(): void
+}
+
+/** The purchase button, with what it will charge. */
+export function PurchaseBar({
+  offer,
+  isPending,
+  onBuy,
+}: PurchaseBarProps): ReactElement {
+  const { t } = useTranslation()
+  const keys = PRODUCT_TEXT_KEYS[offer.productId]
+  return (
+    <View style={styles.bar}>
+      <Button label={t(keys.action)} isLoading={isPending} onPress={onBuy} />
+      <Text
+        variant="caption"
+        color="onSurfaceVariant"
+        isCentered
+        maxFontSizeMultiplier={1.4}
+      >
+        {t(keys.terms, { price: offer.displayPrice })}
+      </Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({ bar: { gap: SPACING.sm } })
