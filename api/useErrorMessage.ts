@@ -13,6 +13,7 @@ const MESSAGE_KEYS = {
   mail_unavailable: "errors.mailUnavailable",
   premium_required: "errors.premiumRequired",
   schedule_limit_reached: "schedules.errors.limit",
+  pet_limit_reached: "errors.petLimitReached",
   not_found: "errors.notFound",
 } as const satisfies Partial<Record<ApiErrorCode, string>>
 

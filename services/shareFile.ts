@@ -1,8 +1,6 @@
+import { downloadFile } from "./downloadFile"
 import { fileStore } from "./fileStore"
 import { getMimeType } from "./fileStoreTypes"
-
-/** Long enough for the browser to start the download. */
-const DOWNLOAD_URI_LIFETIME_MS = 60_000
 
 /** Opens the share sheet, or downloads the file in a browser that cannot share files. */
 export async function shareFile(
@@ -17,9 +15,5 @@ export async function shareFile(
       if (error.name !== "AbortError") throw error
     })
   }
-  const link = document.createElement("a")
-  link.href = URL.createObjectURL(file)
-  link.download = sharedName
-  link.click()
-  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_URI_LIFETIME_MS)
+  downloadFile(file)
 }

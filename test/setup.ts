@@ -11,6 +11,12 @@ jest.mock("expo-battery", () => require("./mocks/battery"))
 jest.mock("expo-camera", () => require("./mocks/camera"))
 jest.mock("expo-file-system", () => require("./mocks/fileSystem"))
 jest.mock("expo-notifications", () => require("./mocks/notifications"))
+jest.mock("expo-location", () => require("./mocks/location"))
+jest.mock("expo-print", () => require("./mocks/print"))
+jest.mock("expo-mail-composer", () => ({
+  isAvailableAsync: jest.fn(async () => true),
+  composeAsync: jest.fn(async () => ({ status: "sent" })),
+}))
 jest.mock("expo-sharing", () => ({
   shareAsync: jest.fn(async () => undefined),
 }))

@@ -12,7 +12,8 @@ const ZERO_CODE_POINTS = [
   0xff10, // Full-width
 ]
 
-function convertToAsciiDigit(character: string): string {
+/** Returns an empty string unless `character` is a digit. */
+export function convertToAsciiDigit(character: string): string {
   const codePoint = character.charCodeAt(0)
   const zero = ZERO_CODE_POINTS.find(
     (candidate) => codePoint >= candidate && codePoint <= candidate + 9,

@@ -1,4 +1,4 @@
-import { object, string } from "yup"
+import { object, string, type StringSchema } from "yup"
 
 export const MAX_NAME_LENGTH = 30
 const MAX_EMAIL_LENGTH = 254
@@ -22,10 +22,17 @@ export const emailFormSchema = object({
     .required(),
 })
 
+/** One line of text, which may be empty. */
+export function createTextSchema(maxLength: number): StringSchema<string> {
+  return (
+    string()
+      .transform((text: string) => text.replace(/\s+/g, " ").trim())
+      .defined()
+      // Counts code points, as the server does.
+      .test("max", (text) => [...text].length <= maxLength)
+  )
+}
+
 export const nameFormSchema = object({
-  name: string()
-    .transform((name: string) => name.replace(/\s+/g, " ").trim())
-    .required()
-    // Counts code points, as the server does.
-    .test("max", (name) => [...name].length <= MAX_NAME_LENGTH),
+  name: createTextSchema(MAX_NAME_LENGTH).required(),
 })

@@ -13,6 +13,7 @@ const TABS = {
   Home: { icon: "house", labelKey: "home.title" },
   Events: { icon: "activity", labelKey: "events.title" },
   Library: { icon: "images", labelKey: "library.title" },
+  Pets: { icon: "paw-print", labelKey: "pets.title" },
   Settings: { icon: "settings", labelKey: "settings.title" },
 } as const satisfies Record<
   keyof TabParamList,

@@ -5,6 +5,7 @@ import type { ReactElement } from "react"
 import { EventsScreen } from "../screens/EventsScreen"
 import { HomeScreen } from "../screens/HomeScreen"
 import { LibraryScreen } from "../screens/LibraryScreen"
+import { PetsScreen } from "../screens/PetsScreen"
 import { SettingsScreen } from "../screens/SettingsScreen"
 import type { TabParamList } from "./routes"
 import { TabBar } from "./TabBar"
@@ -33,6 +34,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Events" component={EventsScreen} />
       <Tab.Screen name="Library" component={LibraryScreen} />
+      <Tab.Screen name="Pets" component={PetsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   )

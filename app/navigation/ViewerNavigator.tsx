@@ -2,9 +2,13 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import type { ReactElement } from "react"
 import { AccountScreen } from "../screens/AccountScreen"
 import { AlertsScreen } from "../screens/AlertsScreen"
+import { AddPetScreen } from "../screens/AddPetScreen"
+import { EditPetScreen } from "../screens/EditPetScreen"
 import { FleetScreen } from "../screens/FleetScreen"
+import { InsightsScreen } from "../screens/InsightsScreen"
 import { LicensesScreen } from "../screens/LicensesScreen"
 import { LiveScreen } from "../screens/LiveScreen"
+import { OutdoorSafetyScreen } from "../screens/OutdoorSafetyScreen"
 import { PairScreen } from "../screens/PairScreen"
 import { RecordClipScreen } from "../screens/RecordClipScreen"
 import { ScheduleFormScreen } from "../screens/ScheduleFormScreen"
@@ -53,6 +57,10 @@ export function ViewerNavigator({ token }: { token: string }): ReactElement {
         />
         <Stack.Screen name="RecordClip" component={RecordClipScreen} />
         <Stack.Screen name="Alerts" component={AlertsScreen} />
+        <Stack.Screen name="AddPet" component={AddPetScreen} />
+        <Stack.Screen name="EditPet" component={EditPetScreen} />
+        <Stack.Screen name="OutdoorSafety" component={OutdoorSafetyScreen} />
+        <Stack.Screen name="Insights" component={InsightsScreen} />
         <Stack.Screen name="Upgrade" component={UpgradeScreen} />
         <Stack.Screen name="Account" component={AccountScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />

@@ -15,6 +15,7 @@ export type TabParamList = {
         eventTimeMs?: number
       }
     | undefined
+  Pets: undefined
   Settings: undefined
 }
 
@@ -30,6 +31,10 @@ export type ViewerParamList = {
   SavedClips: undefined
   SavedClip: { clipId: string }
   Alerts: undefined
+  AddPet: undefined
+  EditPet: { petId: string }
+  OutdoorSafety: undefined
+  Insights: undefined
   Upgrade: undefined
   Account: undefined
   Licenses: undefined
@@ -65,11 +70,16 @@ export const LINKING: LinkingOptions<RootParamList> = {
               Home: "",
               Events: "events",
               Library: { path: "library", parse: { eventTimeMs: Number } },
+              Pets: "pets",
               Settings: "settings",
             },
           },
           Pair: "stations/add",
           Alerts: "settings/alerts",
+          AddPet: "pets/add",
+          EditPet: "pets/:petId",
+          OutdoorSafety: "outdoor-safety",
+          Insights: "insights",
           Upgrade: "upgrade",
           Account: "settings/account",
           Licenses: "settings/licenses",

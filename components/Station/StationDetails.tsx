@@ -1,5 +1,6 @@
 import type { Station } from "@/api/schema"
 import { useUpdateStation } from "@/api/stations"
+import { StationLocationRow } from "@/components/Outdoor/StationLocationRow"
 import { RecordingSwitchRow } from "@/components/Recordings/RecordingSwitchRow"
 import { useOpenUpgrade } from "@/components/Premium/useOpenUpgrade"
 import { Banner } from "@/components/Ui/Banner"
@@ -52,6 +53,7 @@ export function StationDetails({
       <Section>
         <RenameStationRow station={station} />
         <CameraFacingRow station={station} />
+        <StationLocationRow station={station} />
         <Row
           icon={PLATFORM_ICONS[station.platform]}
           title={t("station.device")}

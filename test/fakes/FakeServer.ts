@@ -16,6 +16,7 @@ function createTimeoutError(config) {
 export class FakeServer {
   account = createAccount()
   stations = []
+  pets = []
   isReachable = true
   requests = []
   /** A test may replace or add a handler. One that never settles causes a timeout. */

@@ -1,4 +1,5 @@
 import { createStation } from "../fixtures"
+import { createPetRoutes } from "./petRoutes"
 import { createAlertRoutes } from "./alertRoutes"
 
 export const OWNER_TOKEN = "owner-token"
@@ -49,6 +50,7 @@ export function createRoutes(server) {
     },
     "GET /events": () => ({ events: [], nextCursor: null }),
     "GET /monitoring-summary": () => null,
+    ...createPetRoutes(server),
     "GET /stations": () => server.stations,
     "PATCH /stations/:id": ({ id, body }) => {
       const station = { ...server.stations.find((s) => s.id === id), ...body }

@@ -1,3 +1,5 @@
+import { normalizeSearchText } from "../searchText"
+
 /** Each locale's name in its own language, in the language picker's order. */
 export const LOCALE_NAMES = {
   id: "Bahasa Indonesia",
@@ -161,16 +163,9 @@ export function getRegionalTag(
   return numberingSystem ? `${baseTag}-u-nu-${numberingSystem}` : baseTag
 }
 
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase()
-}
-
 /** Matches `query` against native names, English names and tags, ignoring case and accents. */
 export function searchLocales(query: string): Locale[] {
-  const searchText = normalizeSearchText(query.trim())
+  const searchText = normalizeSearchText(query)
   return LOCALES.filter((locale) =>
     [LOCALE_NAMES[locale], ENGLISH_NAMES[locale], locale].some((name) =>
       normalizeSearchText(name).includes(searchText),

@@ -1,0 +1,54 @@
+import type { SafetyHour } from "@/api/schema"
+import { Banner } from "@/components/Ui/Banner"
+import { useDateTimeFormat } from "@/utils/i18n/useDateTimeFormat"
+import { useFormatters } from "@/utils/i18n/useFormatters"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+
+/** Says when it next becomes safe, or until when it stays safe, in the Station's `timeZone`. */
+export function OutlookBanner({
+  hours,
+  timeZone,
+}: {
+  hours: SafetyHour[]
+  timeZone: string
+}): ReactElement {
+  const { t } = useTranslation()
+  const { formatTime: formatDeviceTime } = useFormatters()
+  const timeFormat = useDateTimeFormat({
+    hour: "numeric",
+    minute: "2-digit",
+    timeZone,
+  })
+  const dayFormat = useDateTimeFormat({ day: "numeric", timeZone })
+  const isSafeNow = hours[0].verdict === "safe"
+  const currentHourMs = Date.parse(hours[0].startsAt)
+  const changeHour = hours.find(
+    ({ verdict }) => (verdict === "safe") !== isSafeNow,
+  )
+
+  function getTitle(): string {
+    if (!changeHour)
+      return isSafeNow ? t("outdoor.safeThroughout") : t("outdoor.noSafeHour")
+    const changeMs = Date.parse(changeHour.startsAt)
+    const time = timeFormat.format(changeMs)
+    if (dayFormat.format(changeMs) === dayFormat.format(currentHourMs)) {
+      return t(isSafeNow ? "outdoor.safeUntil" : "outdoor.nextSafe", { time })
+    }
+    return t(
+      isSafeNow ? "outdoor.safeUntilTomorrow" : "outdoor.nextSafeTomorrow",
+      { time },
+    )
+  }
+
+  const isDeviceTime =
+    timeFormat.format(currentHourMs) === formatDeviceTime(currentHourMs)
+  return (
+    <Banner
+      tone={isSafeNow || changeHour ? "success" : "warning"}
+      icon="clock"
+      title={getTitle()}
+      description={isDeviceTime ? undefined : t("outdoor.stationTime")}
+    />
+  )
+}

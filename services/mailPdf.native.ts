@@ -1,0 +1,28 @@
+import { File, Paths } from "expo-file-system"
+import { composeAsync, isAvailableAsync } from "expo-mail-composer"
+import { printToFileAsync } from "expo-print"
+import { shareAsync } from "expo-sharing"
+import { PAGE_SIZE, type PdfDelivery, type PdfMail } from "./mailPdfTypes"
+
+/** Opens the mail composer with the PDF attached, or the share sheet on a phone without mail. */
+export async function mailPdf({
+  html,
+  fileName,
+  subject,
+  body,
+}: PdfMail): Promise<PdfDelivery> {
+  const { uri } = await printToFileAsync({ html, ...PAGE_SIZE })
+  const file = new File(Paths.cache, fileName)
+  await new File(uri).move(file, { overwrite: true })
+
+  if (await isAvailableAsync()) {
+    await composeAsync({ subject, body, attachments: [file.uri] })
+  } else {
+    await shareAsync(file.uri, {
+      mimeType: "application/pdf",
+      UTI: "com.adobe.pdf",
+      dialogTitle: subject,
+    })
+  }
+  return { kind: "attached" }
+}
