@@ -6,37 +6,65 @@ const PROCESSOR_URL = "/runtime/pcmProcessor.worklet.js"
 const LOW_PASS_FREQUENCY_HZ = 7600
 const LOW_PASS_RESONANCES_DB = [-5.72, -3.01, 5.72]
 
-export const startPcmCapture: StartPcmCapture = async (track, onSamples) => {
+interface PcmGraph {
+  context: AudioContext
+  input: AudioNode
+  port: MessagePort
+}
+
+let graphPromise: Promise<PcmGraph> | null = null
+let openCaptureCount = 0
+
+async function createGraph(context: AudioContext): Promise<PcmGraph> {
+  await context.audioWorklet.addModule(PROCESSOR_URL)
+  const processor = new AudioWorkletNode(context, "pcm", {
+    channelCount: 1,
+    channelCountMode: "explicit",
+    processorOptions: { outputSampleRate: SAMPLE_RATE_HZ },
+  })
+  // The processor's output is silent; some browsers run only nodes that reach the destination.
+  processor.connect(context.destination)
+  processor.port.start()
+
+  let input: AudioNode = processor
+  for (const Q of LOW_PASS_RESONANCES_DB) {
+    const filter = new BiquadFilterNode(context, { frequency: LOW_PASS_FREQUENCY_HZ, Q })
+    filter.connect(input)
+    input = filter
+  }
+  await context.suspend()
+  return { context, input, port: processor.port }
+}
+
+/** The graph is created once, so that a later capture starts without the server. */
+export function loadPcmGraph(): Promise<PcmGraph> {
+  if (graphPromise) return graphPromise
   // The context keeps the device's rate, because Firefox refuses a microphone at any other.
   const context = new AudioContext({ latencyHint: "playback" })
-  try {
-    await context.audioWorklet.addModule(PROCESSOR_URL)
-    const processor = new AudioWorkletNode(context, "pcm", {
-      channelCount: 1,
-      channelCountMode: "explicit",
-      processorOptions: { outputSampleRate: SAMPLE_RATE_HZ },
-    })
-    processor.port.onmessage = ({ data }: MessageEvent<Float32Array>) => {
-      // A muted or ended track yields zeros, which are not a quiet room.
-      if (track.readyState === "live" && !track.muted) onSamples(data)
-    }
-
-    let node: AudioNode = context.createMediaStreamSource(
-      new MediaStream([track]),
-    )
-    for (const Q of LOW_PASS_RESONANCES_DB) {
-      node = node.connect(
-        new BiquadFilterNode(context, { frequency: LOW_PASS_FREQUENCY_HZ, Q }),
-      )
-    }
-    // The processor's output is silent; some browsers run only nodes that reach the destination.
-    node.connect(processor).connect(context.destination)
-    return () => {
-      processor.port.close()
-      void context.close()
-    }
-  } catch (error) {
+  graphPromise = createGraph(context).catch((error: unknown) => {
+    graphPromise = null
     void context.close()
     throw error
+  })
+  return graphPromise
+}
+
+export const startPcmCapture: StartPcmCapture = async (track, onSamples) => {
+  const { context, input, port } = await loadPcmGraph()
+  const source = context.createMediaStreamSource(new MediaStream([track]))
+  const handleChunk = ({ data }: MessageEvent<Float32Array>): void => {
+    // A muted or ended track yields zeros, which are not a quiet room.
+    if (track.readyState === "live" && !track.muted) onSamples(data)
+  }
+  source.connect(input)
+  port.addEventListener("message", handleChunk)
+  openCaptureCount += 1
+  void context.resume()
+
+  return () => {
+    source.disconnect()
+    port.removeEventListener("message", handleChunk)
+    openCaptureCount -= 1
+    if (openCaptureCount === 0) void context.suspend()
   }
 }

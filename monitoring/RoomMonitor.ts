@@ -59,6 +59,7 @@ export class RoomMonitor {
 
   start(): void {
     this.queue.start()
+    this.sound.preloadModel()
     this.options.signalling.events.on("open", this.handleSocketOpen)
   }
 

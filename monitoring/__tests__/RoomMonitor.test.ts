@@ -24,18 +24,14 @@ async function startMonitoring() {
   await advanceTime(1000)
 }
 
-beforeEach(() => {
-  jest.useFakeTimers()
-  stationStorage.clear()
+function createMonitor() {
+  monitor?.stop()
   const dependencies = createFakeDependencies()
   signalling = dependencies.signalling
   signalling.handleSend = ({ id, durationSec }) =>
     setTimeout(() =>
       signalling.receiveMessage({ type: "report_ack", id, durationSec }),
     )
-  frame = createFrame(getRoomLuma)
-  microphone = new FakeMicrophone()
-  onEventStart = jest.fn()
   monitor = new RoomMonitor({
     ...dependencies,
     ...microphone,
@@ -46,14 +42,27 @@ beforeEach(() => {
   })
   monitor.start()
   monitor.setCapture({ audioTrack: {}, videoTrack: {} })
+}
+
+beforeEach(() => {
+  jest.useFakeTimers()
+  stationStorage.clear()
+  frame = createFrame(getRoomLuma)
+  microphone = new FakeMicrophone()
+  onEventStart = jest.fn()
+  createMonitor()
 })
 
 afterEach(() => monitor.stop())
 
-test("neither loads the model nor listens while monitoring is off", async () => {
+test("does not listen while monitoring is off", async () => {
   await advanceTime(5000)
-  expect(microphone.loadSoundModel).not.toHaveBeenCalled()
+  expect(microphone.startPcmCapture).not.toHaveBeenCalled()
   expect(signalling.sentMessages).toEqual([])
+})
+
+test("loads the model before monitoring is switched on", () => {
+  expect(microphone.loadSoundModel).toHaveBeenCalledTimes(1)
 })
 
 describe("Events", () => {
@@ -189,6 +198,7 @@ describe("failures", () => {
 
   test("loads the model again after a failed download", async () => {
     microphone.loadSoundModel.mockRejectedValueOnce(new Error("Offline"))
+    createMonitor()
     await startMonitoring()
     await advanceTime(RETRY_DELAY_MS)
     expect(getSoundStatus()).toBe("listening")

@@ -27,6 +27,11 @@ export class SoundMonitor {
 
   constructor(private readonly options: SoundMonitorOptions) {}
 
+  /** Lets a schedule start the listening during an outage. A failure is retried by `setTrack`. */
+  preloadModel(): void {
+    this.loadModel().catch(() => undefined)
+  }
+
   /** Null stops listening. */
   setTrack(track: MediaStreamTrack | null): void {
     if (track === this.track) return
