@@ -1,5 +1,6 @@
 import { useStations } from "@/api/stations"
 import { isFleetAvailable } from "@/components/Fleet/isFleetAvailable"
+import { AlertPermissionBanner } from "@/components/Alerts/AlertPermissionBanner"
 import { EmptyHome } from "@/components/Home/EmptyHome"
 import { HomeStatusBanners } from "@/components/Home/HomeStatusBanners"
 import { StationCard } from "@/components/Home/StationCard"
@@ -71,6 +72,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
       )}
       {stations && <ConnectionBanner />}
       {stations && <HomeStatusBanners stations={stations} />}
+      {!!stations?.length && <AlertPermissionBanner />}
       {stations?.length === 0 && <EmptyHome onAddStation={addStation} />}
       {!!stations?.length && (
         <View style={styles.grid}>
