@@ -28,7 +28,10 @@ async function createGraph(context: AudioContext): Promise<PcmGraph> {
 
   let input: AudioNode = processor
   for (const Q of LOW_PASS_RESONANCES_DB) {
-    const filter = new BiquadFilterNode(context, { frequency: LOW_PASS_FREQUENCY_HZ, Q })
+    const filter = new BiquadFilterNode(context, {
+      frequency: LOW_PASS_FREQUENCY_HZ,
+      Q,
+    })
     filter.connect(input)
     input = filter
   }
