@@ -31,7 +31,10 @@ test("alerts", async ({ tour, server, viewerPage, openDevice }) => {
   await expect(viewerPage.getByRole("switch")).toHaveCount(7)
   for (const permission of ["granted", "default", "denied", null] as const) {
     await emulatePermission(viewerPage, permission)
-    await capture(viewerPage, `alerts-permission-${permission ?? "unsupported"}`)
+    await capture(
+      viewerPage,
+      `alerts-permission-${permission ?? "unsupported"}`,
+    )
   }
 
   await viewerPage.route("**/api/alert-settings", (route) => route.abort())

@@ -1,13 +1,8 @@
 import type { Page } from "@playwright/test"
-import type {
-  Alert,
-  ClientMessage,
-  EventReportMessage,
-  PairingCode,
-  RedeemResponse,
-} from "../../api/schema"
 import { randomUUID } from "node:crypto"
+import type { Alert, ClientMessage, EventReportMessage } from "../../api/schema"
 import { STATION_NAME } from "./flows"
+import { OwnerApi } from "./ownerApi"
 import type { TestServer } from "./testServer"
 
 declare global {
@@ -18,7 +13,10 @@ declare global {
 }
 
 /** Returns what the server gave to its PushSender for the account `email`. */
-export function listPushes(server: TestServer, email: string): Promise<Alert[]> {
+export function listPushes(
+  server: TestServer,
+  email: string,
+): Promise<Alert[]> {
   const query = new URLSearchParams({ email })
   return server.sendRequest("GET", `/api/dev/pushes?${query}`)
 }
@@ -58,25 +56,20 @@ export class ScriptedStation {
     viewerPage: Page,
     page: Page,
   ): Promise<ScriptedStation> {
-    const ownerToken = await viewerPage.evaluate(() =>
-      localStorage.getItem("ownerToken"),
-    )
-    const { code } = await server.sendRequest<PairingCode>(
-      "POST",
-      "/api/pairing-codes",
-      { token: ownerToken ?? undefined },
-    )
-    const { token } = await server.sendRequest<RedeemResponse>(
-      "POST",
-      "/api/pairing-codes/redeem",
-      { body: { code, name: STATION_NAME, deviceName: "Pixel 6", platform: "phone" } },
-    )
+    const ownerApi = await OwnerApi.create(server, viewerPage)
+    const { token } = await ownerApi.addStation(STATION_NAME)
     await page.goto(`${server.url}/api/health`)
-    await page.evaluate(async (protocols) => {
-      const socket = new WebSocket(`ws://${location.host}/api/socket`, protocols)
-      window.stationSocket = socket
-      await new Promise((resolve) => (socket.onmessage = resolve))
-    }, ["sunpatch", `bearer.${token}`])
+    await page.evaluate(
+      async (protocols) => {
+        const socket = new WebSocket(
+          `ws://${location.host}/api/socket`,
+          protocols,
+        )
+        window.stationSocket = socket
+        await new Promise((resolve) => (socket.onmessage = resolve))
+      },
+      ["sunpatch", `bearer.${token}`],
+    )
 
     const station = new ScriptedStation(page)
     await station.sendMessage({

@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from "@playwright/test"
+import { OwnerApi } from "./ownerApi"
 import type { TestServer } from "./testServer"
 import { translateToEnglish } from "./translator"
 
@@ -111,6 +112,10 @@ export async function pairStation(
   name = STATION_NAME,
   t = translateToEnglish,
 ): Promise<void> {
+  // The fake microphone barks, and the toast would cover the header at an arbitrary moment.
+  const ownerApi = await OwnerApi.create(server, viewerPage)
+  await ownerApi.disableAlerts(["bark", "meow", "crash"])
+
   const code = await showPairingCode(viewerPage, t)
   await setUpStation(stationPage, server, code, name, t)
   await getButton(viewerPage, t("common.done")).click()

@@ -3,8 +3,10 @@ import type {
   Account,
   Event,
   EventPage,
+  EventType,
   PairingCode,
   RedeemRequest,
+  RedeemResponse,
   Station,
 } from "../../api/schema"
 import type { TestServer } from "./testServer"
@@ -37,8 +39,17 @@ export class OwnerApi {
     return (await this.sendRequest<EventPage>("GET", "/api/events")).events
   }
 
+  async disableAlerts(eventTypes: EventType[]): Promise<void> {
+    for (const eventType of eventTypes) {
+      await this.server.sendRequest("PATCH", "/api/alert-settings", {
+        body: { eventType, enabled: false },
+        token: this.token,
+      })
+    }
+  }
+
   /** Pairs a Station that has no device behind it, so it stays offline. */
-  async addStation(name: string): Promise<void> {
+  async addStation(name: string): Promise<RedeemResponse> {
     const { code } = await this.sendRequest<PairingCode>(
       "POST",
       "/api/pairing-codes",
@@ -49,7 +60,9 @@ export class OwnerApi {
       deviceName: "Pixel 6",
       platform: "phone",
     }
-    await this.server.sendRequest("POST", "/api/pairing-codes/redeem", { body })
+    return this.server.sendRequest("POST", "/api/pairing-codes/redeem", {
+      body,
+    })
   }
 
   async deleteStations(): Promise<void> {
