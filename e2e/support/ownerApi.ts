@@ -75,7 +75,11 @@ export class OwnerApi {
     return this.sendRequest("POST", "/api/auth/sign-out")
   }
 
-  private sendRequest<Body>(method: string, route: string): Promise<Body> {
-    return this.server.sendRequest(method, route, { token: this.token })
+  sendRequest<Body>(
+    method: string,
+    route: string,
+    body?: unknown,
+  ): Promise<Body> {
+    return this.server.sendRequest(method, route, { body, token: this.token })
   }
 }
