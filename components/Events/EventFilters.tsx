@@ -1,8 +1,8 @@
 import type { EventFilter } from "@/api/events"
 import type { EventType, Station } from "@/api/schema"
-import { ChoiceChip } from "@/components/Ui/ChoiceChip"
+import { ChoiceChip, ChoiceChips } from "@/components/Ui/ChoiceChip"
 import { PickerChip } from "@/components/Ui/PickerChip"
-import { SPACING } from "@/utils/theme"
+import { SPACING, useIsWideLayout } from "@/utils/theme"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView, StyleSheet } from "react-native"
@@ -22,13 +22,9 @@ export function EventFilters({
   onChange,
 }: EventFiltersProps): ReactElement {
   const { t } = useTranslation()
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
-    >
+  const isWide = useIsWideLayout()
+  const chips = (
+    <>
       {stations.length > 1 && (
         <PickerChip
           title={t("events.station")}
@@ -48,6 +44,18 @@ export function EventFilters({
           onPress={() => onChange({ ...filter, type })}
         />
       ))}
+    </>
+  )
+  // A mouse cannot drag a row sideways, so the wide layout wraps it.
+  if (isWide) return <ChoiceChips>{chips}</ChoiceChips>
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}
+    >
+      {chips}
     </ScrollView>
   )
 }
