@@ -132,7 +132,8 @@ class BatchSampler:
         indices = np.rint(peak_indices + (np.arange(FRAME_COUNT) - peak_indices) * rates)
         last_index = FRAME_COUNT - 1
         reflected_indices = last_index - np.abs(last_index - np.abs(indices.astype(np.intp)))
-        return power[np.arange(BATCH_SIZE)[:, None], reflected_indices]
+        stretched: FloatArray = power[np.arange(BATCH_SIZE)[:, None], reflected_indices]
+        return stretched
 
     def _draw_power_gains(self, probability: float, min_db: float, max_db: float) -> FloatArray:
         """Return [example, 1, 1] gains: in the given range with `probability`, otherwise 0."""

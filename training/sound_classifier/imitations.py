@@ -88,7 +88,7 @@ def synthesize_barks(rng: np.random.Generator) -> FloatArray:
     for _ in range(rng.integers(1, 4)):
         envelope_knots = [0, 1, rng.uniform(0.7, 1), rng.uniform(0.3, 0.8), 0.15, 0]
         bark = synthesize_call(rng, duration_sec, pitch_hz, formants_hz, roughness, envelope_knots)
-        parts.append(np.pad(bark, (0, rng.integers(1_000, 5_000))))
+        parts.append(np.pad(bark, (0, int(rng.integers(1_000, 5_000)))))
     return np.concatenate(parts)
 
 
@@ -121,5 +121,5 @@ def synthesize_imitation(rng: np.random.Generator, group: str) -> FloatArray:
     direct = np.pad(sound, (SAMPLE_RATE_HZ // 4, IMITATION_SAMPLE_COUNT))[:IMITATION_SAMPLE_COUNT]
     reverberant = apply_impulse_response(direct, generate_reverberation_tail(rng))
     noise = synthesize_colored_noise(rng, rng.uniform(0.5, 2), IMITATION_SAMPLE_COUNT)
-    mixture = direct + reverberant * draw_log_uniform(rng, 0.05, 0.7)
+    mixture: FloatArray = direct + reverberant * draw_log_uniform(rng, 0.05, 0.7)
     return mixture + noise * draw_log_uniform(rng, 0.0002, 0.005)

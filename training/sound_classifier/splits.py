@@ -1,7 +1,7 @@
 """Which recordings each model may use.
 
-A group is the unit of separation: an ESC-50 fold, a speaker's prompts, a music track or the
-synthetic sounds. Every training example is made from the audio of exactly one group.
+A group is the unit of separation: an ESC-50 fold, a speaker's prompts, a music track or a
+kind of synthetic sound. Every training example is made from the audio of exactly one group.
 """
 
 from dataclasses import dataclass

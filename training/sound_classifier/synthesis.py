@@ -53,7 +53,7 @@ def synthesize_gate(rng: np.random.Generator) -> FloatArray:
 def synthesize_near_silence(rng: np.random.Generator) -> FloatArray:
     """Return the lowest bits of a 16-bit converter, down to digital silence."""
     noise = synthesize_noise(rng) * draw_log_uniform(rng, 0.1, 4)
-    return np.round(noise) * PCM16_STEP
+    return np.asarray(np.round(noise) * PCM16_STEP, dtype=np.float32)
 
 
 def synthesize_noise(rng: np.random.Generator) -> FloatArray:
@@ -86,7 +86,7 @@ def synthesize_beep(rng: np.random.Generator) -> FloatArray:
 
 def synthesize_chime(rng: np.random.Generator) -> FloatArray:
     """Return a few decaying notes, like a doorbell or a notification."""
-    chime = np.zeros_like(TIMES_SEC)
+    chime: FloatArray = np.zeros_like(TIMES_SEC)
     decay_sec = draw_log_uniform(rng, 0.05, 0.8)
     for onset_sec in rng.uniform(-0.2, 0.9, rng.integers(1, 6)).tolist():
         envelope = (onset_sec <= TIMES_SEC) * np.exp(-np.abs(TIMES_SEC - onset_sec) / decay_sec)
