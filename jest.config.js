@@ -30,7 +30,7 @@ function createProject(platform) {
     ],
     setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
     testMatch: ["**/__tests__/**/*.test.ts?(x)"],
-    modulePathIgnorePatterns: ["<rootDir>/(build|dist|server/.venv)/"],
+    modulePathIgnorePatterns: ["<rootDir>/(build|dist|server/.venv|training)/"],
   }
 }
 
