@@ -61,7 +61,7 @@ test("shows the email address", async () => {
 
 describe("signed-in devices", () => {
   async function signOutTablet() {
-    await pressButton(/^Sign out .iPad/)
+    await pressButton("Sign out iPad")
     await pressSheetButton("Sign out")
   }
 

@@ -103,7 +103,7 @@ describe("the offers", () => {
     await openUpgrade()
     await pressControl("radio", /^Monthly/)
     expect(
-      screen.getByText(/^.\$4\.99. now, then every month/),
+      screen.getByText(/^\$4\.99 now, then every month/),
     ).toBeOnTheScreen()
   })
 
@@ -280,7 +280,7 @@ describe("an upgrade from", () => {
 
   test("a locked Station unlocks it", async () => {
     await launchSignedIn(createStations(3))
-    await pressButton(/^Details for .Bedroom/)
+    await pressButton("Details for Bedroom")
     await subscribeAndReturn()
     expect(screen.queryByText(/over your plan’s limit/)).toBeNull()
   })
