@@ -211,6 +211,7 @@ describe("the device token", () => {
     await launch()
     await pressControl("tab", "Settings")
     server.isReachable = false
+    await pressButton("Account")
     await pressButton("Sign out")
     await pressSheetButton("Sign out")
     expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalled()

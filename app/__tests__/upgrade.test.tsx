@@ -15,7 +15,13 @@ import {
   createSubscriptionFields,
   installPlanRoutes,
 } from "@/test/fakes/planRoutes"
-import { createStation, SERVER_URL } from "@/test/fixtures"
+import {
+  createAllowance,
+  createErrorMessage,
+  createStation,
+  SERVER_URL,
+} from "@/test/fixtures"
+import { openLive } from "@/test/live"
 import { screen } from "@testing-library/react-native"
 
 const CATALOG_ROUTE = "GET /plans/catalog"
@@ -102,9 +108,7 @@ describe("the offers", () => {
   test("state the terms of the selected product", async () => {
     await openUpgrade()
     await pressControl("radio", /^Monthly/)
-    expect(
-      screen.getByText(/^\$4\.99 now, then every month/),
-    ).toBeOnTheScreen()
+    expect(screen.getByText(/^\$4\.99 now, then every month/)).toBeOnTheScreen()
   })
 
   test("are only Founders for a subscriber", async () => {
@@ -276,6 +280,22 @@ describe("an upgrade from", () => {
     await pressButton("Add a Station")
     await subscribeAndReturn()
     expect(screen.getByLabelText(/^Pairing code/)).toBeOnTheScreen()
+  })
+
+  test("Live is offered only when the talk time is used up", async () => {
+    await openLive()
+    expect(screen.queryByRole("button", { name: "Upgrade" })).toBeNull()
+    await changeAccount({ talkback: createAllowance({ remainingSec: 0 }) })
+    await pressButton("Upgrade")
+    expect(getHeading("Sunpatch Premium")).toBeOnTheScreen()
+  })
+
+  test("a Session that a lock refused lets it continue", async () => {
+    server.replies.session_start = ({ sessionId }) =>
+      createErrorMessage("station_locked", { sessionId })
+    await openLive()
+    await subscribeAndReturn()
+    expect(getButton("Continue watching")).toBeOnTheScreen()
   })
 
   test("a locked Station unlocks it", async () => {
