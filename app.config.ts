@@ -67,6 +67,7 @@ const config: ExpoConfig = {
     infoPlist: {
       ...readUsageDescriptions(DEFAULT_LOCALE),
       CFBundleAllowMixedLocalizations: true,
+      NSLocationDefaultAccuracyReduced: true,
     },
   },
   android: {
@@ -80,6 +81,7 @@ const config: ExpoConfig = {
       backgroundColor: PRIMARY_COLOR,
     },
     blockedPermissions: [
+      "android.permission.ACCESS_FINE_LOCATION",
       "android.permission.BLUETOOTH",
       "android.permission.READ_EXTERNAL_STORAGE",
       // Implied by LiteRT archives that declare no target SDK.
@@ -101,6 +103,15 @@ const config: ExpoConfig = {
     "expo-camera",
     "expo-font",
     ["expo-localization", { supportedLocales }],
+    [
+      "expo-location",
+      {
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    "expo-mail-composer",
     [
       "expo-notifications",
       {

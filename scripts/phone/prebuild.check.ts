@@ -10,6 +10,7 @@ import { findFiles, PROJECT_ROOT, readText } from "./project"
 const USAGE_DESCRIPTION_KEYS = [
   "NSCameraUsageDescription",
   "NSLocalNetworkUsageDescription",
+  "NSLocationWhenInUseUsageDescription",
   "NSMicrophoneUsageDescription",
 ]
 const LITERT_IMPLIED_PERMISSIONS = [
@@ -75,6 +76,7 @@ describe("prebuild", () => {
         .filter((permission) => permission.$["tools:node"] !== "remove")
         .map((permission) => permission.$["android:name"])
       assert.deepEqual(permissions.sort(), [
+        "android.permission.ACCESS_COARSE_LOCATION",
         "android.permission.ACCESS_NETWORK_STATE",
         "android.permission.CAMERA",
         "android.permission.INTERNET",
@@ -167,6 +169,13 @@ describe("prebuild", () => {
         "processing",
         "remote-notification",
       ])
+    })
+
+    test("asks for an approximate location", () => {
+      assert.match(
+        readInfoPlist(),
+        /NSLocationDefaultAccuracyReduced<\/key>\s*<true\/>/,
+      )
     })
 
     test("allows plain HTTP on the local network", () => {
