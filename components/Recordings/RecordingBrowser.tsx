@@ -1,0 +1,153 @@
+import { fetchSegmentUrl, useTimeline } from "@/api/recordings"
+import type { Clip, Station } from "@/api/schema"
+import { ErrorNotice } from "@/components/Ui/ErrorNotice"
+import { Section } from "@/components/Ui/Section"
+import { Skeleton } from "@/components/Ui/Skeleton"
+import { clampTime } from "@/streaming/playback/coverage"
+import { RADIUS, SPACING } from "@/utils/theme"
+import { useNow } from "@/utils/useNow"
+import { useQueryClient } from "@tanstack/react-query"
+import { useState, type ReactElement, type ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { StyleSheet, View } from "react-native"
+import { ClipEditor } from "./ClipEditor"
+import type { ClipDraft } from "./clipRange"
+import { getDayRange } from "./days"
+import { DaySwitcher } from "./DaySwitcher"
+import { GapMessage } from "./GapMessage"
+import { NoRecordingsNotice } from "./NoRecordingsNotice"
+import { PlaybackStage } from "./PlaybackStage"
+import { RecordingSwitchRow } from "./RecordingSwitchRow"
+import { SaveClipButton } from "./SaveClipButton"
+import { TIMELINE_HEIGHT, TimelineView } from "./TimelineView"
+import { TransportControls } from "./TransportControls"
+import { useInitialPosition } from "./useInitialPosition"
+import { usePlayback } from "./usePlayback"
+import { useTimelineZoom } from "./useTimelineZoom"
+
+interface RecordingBrowserProps {
+  station: Station
+  /** The time of the Event to open. */
+  initialEventTimeMs: number | undefined
+  stationPicker: ReactNode
+  /** Shown below the controls, except in the clip editor. */
+  footer: ReactNode
+  onClipSaved(clip: Clip): void
+}
+
+/** One Station's recordings, a day at a time. Key it by the Station and the Event. */
+export function RecordingBrowser({
+  station,
+  initialEventTimeMs,
+  stationPicker,
+  footer,
+  onClipSaved,
+}: RecordingBrowserProps): ReactElement {
+  const { t } = useTranslation()
+  const queryClient = useQueryClient()
+  const nowMs = useNow(30_000)
+  const [{ day, eventTimeMs }, setSelection] = useState(() => ({
+    day: getDayRange(initialEventTimeMs ?? Date.now()),
+    eventTimeMs: initialEventTimeMs,
+  }))
+  const [draft, setDraft] = useState<ClipDraft | null>(null)
+  const { data: timeline, error, refetch } = useTimeline(station.id, day)
+  const { playback, views } = usePlayback((segmentId, isRenewed) =>
+    fetchSegmentUrl(queryClient, station.id, segmentId, isRenewed),
+  )
+  const zoom = useTimelineZoom(eventTimeMs !== undefined)
+  useInitialPosition(playback, timeline, day, eventTimeMs)
+
+  const latestMs = Math.max(nowMs, timeline?.latestEndMs ?? 0)
+  const bounds = { startMs: day.startMs, endMs: clampTime(latestMs, day) }
+
+  function showDay(timeMs: number): void {
+    setSelection({ day: getDayRange(timeMs), eventTimeMs: undefined })
+  }
+
+  if (timeline?.latestEndMs === null) {
+    return (
+      <>
+        <View style={styles.pickers}>{stationPicker}</View>
+        <NoRecordingsNotice
+          station={station}
+          timeline={timeline}
+          eventTimeMs={eventTimeMs}
+        />
+        {footer}
+      </>
+    )
+  }
+
+  function renderDay(): ReactElement {
+    if (timeline) {
+      const dayProps = { playback, timeline }
+      return (
+        <>
+          <TimelineView {...dayProps} day={day} bounds={bounds} zoom={zoom} />
+          <TransportControls {...dayProps} zoom={zoom} />
+          <SaveClipButton {...dayProps} onStart={setDraft} />
+        </>
+      )
+    }
+    if (!error) return <Skeleton style={styles.skeleton} />
+    return (
+      <ErrorNotice
+        title={t("recordings.errorTitle")}
+        error={error}
+        onRetry={refetch}
+      />
+    )
+  }
+
+  return (
+    <>
+      {(timeline || !error) && (
+        <PlaybackStage playback={playback} views={views}>
+          {timeline && (
+            <GapMessage
+              playback={playback}
+              station={station}
+              timeline={timeline}
+              eventTimeMs={eventTimeMs}
+              onShowDay={showDay}
+            />
+          )}
+        </PlaybackStage>
+      )}
+      {draft ?
+        <ClipEditor
+          playback={playback}
+          stationId={station.id}
+          initialDraft={draft}
+          events={timeline?.events ?? []}
+          onCancel={() => setDraft(null)}
+          onSaved={(clip) => {
+            setDraft(null)
+            onClipSaved(clip)
+          }}
+        />
+      : <>
+          <View style={styles.pickers}>
+            {stationPicker}
+            <DaySwitcher day={day} nowMs={nowMs} onShowDay={showDay} />
+          </View>
+          {renderDay()}
+          {footer}
+          <Section>
+            <RecordingSwitchRow station={station} />
+          </Section>
+        </>
+      }
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  pickers: {
+    flexDirection: "row",
+    justifyContent: "space-between",
+    gap: SPACING.sm,
+  },
+  skeleton: { height: TIMELINE_HEIGHT, borderRadius: RADIUS.card },
+})
