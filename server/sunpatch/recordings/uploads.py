@@ -18,7 +18,13 @@ from sunpatch.errors import ApiError, ErrorCode
 from sunpatch.realtime.schemas import SegmentMessage
 from sunpatch.recordings.files import require_quota, store_video
 from sunpatch.recordings.models import RecordingRow
-from sunpatch.recordings.schemas import MAX_SEGMENT_BYTES, RETENTION, SegmentTiming, parse_epoch_ms
+from sunpatch.recordings.schemas import (
+    MAX_SEGMENT_BYTES,
+    RETENTION,
+    SegmentTiming,
+    get_epoch_ms,
+    parse_epoch_ms,
+)
 from sunpatch.recordings.timeline import serialize_segment
 from sunpatch.recordings.video.normalize import normalize_segment
 from sunpatch.stations.changes import publish_station_changes
@@ -79,7 +85,7 @@ async def store_segment(context: Context, upload: Upload) -> None:
         context.blob_store.create_temporary_path() as output_path,
     ):
         await write_body(context, upload.chunks, input_path)
-        duration_sec = await asyncio.get_running_loop().run_in_executor(
+        duration_ms = await asyncio.get_running_loop().run_in_executor(
             normalization_executor, normalize_segment, input_path, output_path
         )
         async with store_video(context, user_id, station_id, output_path) as transaction:
@@ -87,7 +93,7 @@ async def store_segment(context: Context, upload: Upload) -> None:
             # A retry can overtake a request that the Station has given up on.
             if await is_stored(account.database, upload):
                 return
-            row = await create_row(account.database, upload, timedelta(seconds=duration_sec))
+            row = await create_row(account.database, upload, timedelta(milliseconds=duration_ms))
             transaction.add_row(row)
             await set_fault(account, station_id, None)
             segment = serialize_segment(row.id, row.start_at, row.end_at)
@@ -125,7 +131,9 @@ async def write_body(context: Context, chunks: AsyncIterable[bytes], path: Path)
 async def create_row(database: AsyncSession, upload: Upload, duration: timedelta) -> RecordingRow:
     """Place the segment by its age. Reusing the last clock offset keeps segments contiguous."""
     station_id = upload.station.device_id
-    clock_offset = upload.received_at - parse_epoch_ms(upload.timing.sent_at_ms)
+    # Whole milliseconds, so that the app sees exactly the stored times.
+    received_at = parse_epoch_ms(get_epoch_ms(upload.received_at))
+    clock_offset = received_at - parse_epoch_ms(upload.timing.sent_at_ms)
     previous_offset = await database.scalar(
         select(RecordingRow.clock_offset)
         .where(RecordingRow.station_id == station_id)
@@ -135,7 +143,7 @@ async def create_row(database: AsyncSession, upload: Upload, duration: timedelta
     if previous_offset is not None and abs(clock_offset - previous_offset) < CLOCK_OFFSET_TOLERANCE:
         clock_offset = previous_offset
     # A clock that was set back since the recording would place it in the future.
-    latest_start_at = upload.received_at + CLOCK_OFFSET_TOLERANCE - duration
+    latest_start_at = received_at + CLOCK_OFFSET_TOLERANCE - duration
     start_at = min(parse_epoch_ms(upload.timing.started_at_ms) + clock_offset, latest_start_at)
     return RecordingRow(
         station_id=station_id,

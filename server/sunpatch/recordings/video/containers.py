@@ -6,14 +6,16 @@ from typing import Any
 
 import av
 from av.container import InputContainer, OutputContainer
+from av.stream import Stream
 
 from sunpatch.errors import ApiError, ErrorCode
 
 MAX_PIXEL_COUNT = 1920 * 1920
+CODEC_NAMES = ("h264", "vp8", "vp9", "aac", "opus", "libopus", "vorbis")
 DECODER_OPTIONS = {"max_pixels": str(MAX_PIXEL_COUNT)}
 INPUT_OPTIONS = {
     **DECODER_OPTIONS,
-    "codec_whitelist": "h264,vp8,vp9,aac,opus,libopus,vorbis",
+    "codec_whitelist": ",".join(CODEC_NAMES),
     "protocol_whitelist": "file",
 }
 EBML_SIGNATURE = b"\x1a\x45\xdf\xa3"
@@ -32,6 +34,11 @@ def detect_format(path: Path) -> str:
 
 def open_input(path: Path) -> InputContainer:
     return av.open(path, "r", format=detect_format(path), options=INPUT_OPTIONS)
+
+
+def is_supported_stream(stream: Stream) -> bool:
+    """`codec_whitelist` restricts only the decoders that opening a file uses."""
+    return stream.cctx is not None and stream.cctx.name in CODEC_NAMES
 
 
 def open_output(path: Path) -> OutputContainer:

@@ -11,6 +11,7 @@ from av.container import InputContainer, OutputContainer
 
 from sunpatch.recordings.video.containers import (
     decode_first_frame,
+    get_time_base,
     get_time_sec,
     open_input,
     open_output,
@@ -72,7 +73,7 @@ def read_video(
     """Yield the packets from the key frame at or before `start_sec`, then an empty one."""
     container.seek(max(0, round(start_sec * av.time_base)))
     for packet in container.demux(video=0):
-        if packet.dts is None or packet.dts * packet.time_base < end_sec:
+        if packet.dts is None or packet.dts < round(end_sec / get_time_base(packet)):
             yield packet
 
 
@@ -84,6 +85,6 @@ def read_audio(
     for packet in container.demux(audio=0):
         if packet.duration:
             time_sec = get_time_sec(packet)
-            packet_end_sec = time_sec + float(packet.duration * packet.time_base)
+            packet_end_sec = time_sec + float(packet.duration * get_time_base(packet))
             if max(0, start_sec) <= time_sec and packet_end_sec <= end_sec:
                 yield packet

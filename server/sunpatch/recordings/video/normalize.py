@@ -10,6 +10,7 @@ from sunpatch.recordings.schemas import MAX_SEGMENT_DURATION_SEC
 from sunpatch.recordings.video.containers import (
     DECODER_OPTIONS,
     get_time_sec,
+    is_supported_stream,
     open_input,
     open_output,
 )
@@ -40,8 +41,8 @@ class SegmentInfo:
     has_audio: bool
 
 
-def normalize_segment(input_path: Path, output_path: Path) -> float:
-    """Write `output_path` and return its duration in seconds."""
+def normalize_segment(input_path: Path, output_path: Path) -> int:
+    """Write `output_path` and return its duration in milliseconds."""
     try:
         info = inspect_segment(input_path)
         write_segment(input_path, output_path, info)
@@ -49,7 +50,7 @@ def normalize_segment(input_path: Path, output_path: Path) -> float:
         if is_storage_full(error):
             raise
         raise create_decode_error() from error
-    return info.duration_sec
+    return round(info.duration_sec * 1000)
 
 
 def create_decode_error() -> ApiError:
@@ -87,10 +88,11 @@ def read_packet_times(path: Path) -> tuple[list[float], list[float]]:
     video_times: list[float] = []
     audio_times: list[float] = []
     with open_input(path) as container:
-        if not container.streams.video:
+        streams = [*container.streams.video[:1], *container.streams.audio[:1]]
+        if not container.streams.video or not all(map(is_supported_stream, streams)):
             raise create_decode_error()
         video = container.streams.video[0]
-        for packet in container.demux(video, *container.streams.audio[:1]):
+        for packet in container.demux(*streams):
             if packet.is_corrupt:
                 raise create_decode_error()
             if packet.size:
@@ -108,8 +110,6 @@ def decode_key_frames(path: Path) -> tuple[str, av.VideoFrame]:
     first_frame = None
     with open_input(path) as container:
         stream = container.streams.video[0]
-        if stream.cctx is None:
-            raise create_decode_error()
         stream.cctx.options = {**DECODER_OPTIONS, "err_detect": "explode"}
         for packet in container.demux(stream):
             if packet.is_keyframe or not packet.size:

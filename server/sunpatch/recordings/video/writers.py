@@ -92,7 +92,7 @@ class VideoEncoder:
 
     def _write_frame(self, source_frame: av.VideoFrame, time_sec: float) -> None:
         pts = round(time_sec / VIDEO_TIME_BASE)
-        if pts <= self._last_pts or time_sec >= self._duration_sec:
+        if pts <= self._last_pts or pts >= round(self._duration_sec / VIDEO_TIME_BASE):
             return
         frame = fit_frame(source_frame, *self._size)
         frame.pts, frame.time_base = pts, VIDEO_TIME_BASE
