@@ -40,7 +40,9 @@ export function useTimeline(
   })
 }
 
-export async function refetchRecordings(queryClient: QueryClient): Promise<void> {
+export async function refetchRecordings(
+  queryClient: QueryClient,
+): Promise<void> {
   await Promise.all([
     queryClient.invalidateQueries({ queryKey: [TIMELINE_KEY] }),
     queryClient.invalidateQueries({ queryKey: CLIPS_KEY }),
@@ -130,7 +132,10 @@ export function fetchSegmentUrl(
   return fetchSignedUrl(queryClient, scopePath, videoPath, isRenewed)
 }
 
-function getClipPath({ stationId, id }: Pick<Clip, "stationId" | "id">): string {
+function getClipPath({
+  stationId,
+  id,
+}: Pick<Clip, "stationId" | "id">): string {
   return `/stations/${stationId}/clips/${id}`
 }
 

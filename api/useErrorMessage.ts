@@ -14,6 +14,9 @@ const MESSAGE_KEYS = {
   premium_required: "errors.premiumRequired",
   schedule_limit_reached: "schedules.errors.limit",
   pet_limit_reached: "errors.petLimitReached",
+  quota_exceeded: "recordings.fault.quotaExceeded",
+  server_storage_full: "recordings.fault.serverStorageFull",
+  recording_unavailable: "savedClips.unavailable",
   not_found: "errors.notFound",
 } as const satisfies Partial<Record<ApiErrorCode, string>>
 

@@ -27,6 +27,7 @@ const MIME_TYPES: Record<string, string> = {
   jpg: "image/jpeg",
   wav: "audio/wav",
   m4a: "audio/mp4",
+  mp4: "video/mp4",
 }
 
 export function getMimeType(path: string): string {

@@ -17,6 +17,7 @@ jest.mock("expo-mail-composer", () => ({
   isAvailableAsync: jest.fn(async () => true),
   composeAsync: jest.fn(async () => ({ status: "sent" })),
 }))
+jest.mock("expo-video", () => require("./mocks/video"))
 jest.mock("expo-sharing", () => ({
   shareAsync: jest.fn(async () => undefined),
 }))

@@ -13,6 +13,8 @@ import { PairScreen } from "../screens/PairScreen"
 import { RecordClipScreen } from "../screens/RecordClipScreen"
 import { ScheduleFormScreen } from "../screens/ScheduleFormScreen"
 import { SchedulesScreen } from "../screens/SchedulesScreen"
+import { SavedClipScreen } from "../screens/SavedClipScreen"
+import { SavedClipsScreen } from "../screens/SavedClipsScreen"
 import { SnapshotScreen } from "../screens/SnapshotScreen"
 import { StationDetailsScreen } from "../screens/StationDetailsScreen"
 import { UpgradeScreen } from "../screens/UpgradeScreen"
@@ -61,6 +63,8 @@ export function ViewerNavigator({ token }: { token: string }): ReactElement {
         <Stack.Screen name="EditPet" component={EditPetScreen} />
         <Stack.Screen name="OutdoorSafety" component={OutdoorSafetyScreen} />
         <Stack.Screen name="Insights" component={InsightsScreen} />
+        <Stack.Screen name="SavedClips" component={SavedClipsScreen} />
+        <Stack.Screen name="SavedClip" component={SavedClipScreen} />
         <Stack.Screen name="Upgrade" component={UpgradeScreen} />
         <Stack.Screen name="Account" component={AccountScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />

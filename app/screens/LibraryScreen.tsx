@@ -19,7 +19,8 @@ export function LibraryScreen({
   const { t } = useTranslation()
   const { params } = route
   // A link can name any section.
-  const section = SECTIONS.find((each) => each === params?.section) ?? "snapshots"
+  const section =
+    SECTIONS.find((each) => each === params?.section) ?? "snapshots"
   const header = (
     <View style={styles.header}>
       <TabHeader title={t("library.title")} />
@@ -38,13 +39,13 @@ export function LibraryScreen({
   )
   return (
     <ScreenFrame header={header} width="wide">
-      {section === "snapshots" &&
+      {section === "snapshots" && (
         <SnapshotGallery
           onOpenSnapshot={(snapshotId) =>
             navigation.navigate("Snapshot", { snapshotId })
           }
         />
-      }
+      )}
       {params?.section === "recordings" && (
         <RecordingsSection
           target={params}
@@ -52,12 +53,16 @@ export function LibraryScreen({
             navigation.setParams({ stationId, eventTimeMs: undefined })
           }
           onOpenClips={() => navigation.navigate("SavedClips")}
-          onClipSaved={({ id }) => navigation.navigate("SavedClip", { clipId: id })}
+          onClipSaved={({ id }) =>
+            navigation.navigate("SavedClip", { clipId: id })
+          }
           onAddStation={() => navigation.navigate("Pair")}
           onUpgrade={() => navigation.navigate("Upgrade")}
         />
       )}
-      {section === "clips" && <ClipList onRecordClip={() => navigation.navigate("RecordClip")} />}
+      {section === "clips" && (
+        <ClipList onRecordClip={() => navigation.navigate("RecordClip")} />
+      )}
     </ScreenFrame>
   )
 }

@@ -70,7 +70,8 @@ export function SavedClipScreen({
         isPending={deletion.isPending}
         error={deletion.error}
         onConfirm={() =>
-          clip && deletion.mutate(clip, { onSuccess: () => navigation.goBack() })
+          clip &&
+          deletion.mutate(clip, { onSuccess: () => navigation.goBack() })
         }
       />
     </Screen>

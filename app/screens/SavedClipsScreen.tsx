@@ -50,7 +50,9 @@ export function SavedClipsScreen({
           <SavedClipRow
             clip={clip}
             nowMs={nowMs}
-            onPress={() => navigation.navigate("SavedClip", { clipId: clip.id })}
+            onPress={() =>
+              navigation.navigate("SavedClip", { clipId: clip.id })
+            }
           />
         )}
         ListEmptyComponent={renderEmptyState()}

@@ -54,10 +54,13 @@ export function ClipEditor({
 
   useFocusEffect(() => {
     if (Platform.OS !== "android") return
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onCancel()
-      return true
-    })
+    const subscription = BackHandler.addEventListener(
+      "hardwareBackPress",
+      () => {
+        onCancel()
+        return true
+      },
+    )
     return () => subscription.remove()
   })
 
@@ -101,10 +104,17 @@ export function ClipEditor({
         label={t("savedClips.save")}
         isLoading={saveClip.isPending}
         onPress={() =>
-          saveClip.mutate({ id, stationId, ...range }, { onSuccess: handleSaved })
+          saveClip.mutate(
+            { id, stationId, ...range },
+            { onSuccess: handleSaved },
+          )
         }
       />
-      <Button variant="secondary" label={t("common.cancel")} onPress={onCancel} />
+      <Button
+        variant="secondary"
+        label={t("common.cancel")}
+        onPress={onCancel}
+      />
     </>
   )
 }

@@ -41,7 +41,10 @@ export function ClipProgress({
         style={styles.track}
       >
         <View
-          style={[styles.line, { width, backgroundColor: theme.outlineVariant }]}
+          style={[
+            styles.line,
+            { width, backgroundColor: theme.outlineVariant },
+          ]}
         />
         <View style={[styles.line, elapsedStyle]} />
         <TrackHandle
@@ -49,7 +52,9 @@ export function ClipProgress({
           track={track}
           timeMs={timeMs}
           // The end is exclusive, so the last frame is just before it.
-          onMove={(targetMs) => playback.scrub(Math.min(targetMs, bounds.endMs - 1))}
+          onMove={(targetMs) =>
+            playback.scrub(Math.min(targetMs, bounds.endMs - 1))
+          }
           onRelease={() => playback.endScrub()}
         >
           <View style={[styles.thumb, { backgroundColor: theme.onSurface }]} />

@@ -34,8 +34,12 @@ export function NoRecordingsNotice({
 
   function getMessage(): Message {
     if (eventTimeMs !== undefined && wasRecording === station.recording)
-      return MISSING_REASONS[getMissingReason(station, timeline, eventTimeMs, nowMs)]
-    return isRecordingEnabled(station) ? MISSING_REASONS.uploading : EMPTY_MESSAGE
+      return MISSING_REASONS[
+        getMissingReason(station, timeline, eventTimeMs, nowMs)
+      ]
+    return isRecordingEnabled(station) ?
+        MISSING_REASONS.uploading
+      : EMPTY_MESSAGE
   }
 
   const { icon, titleKey, descriptionKey } = getMessage()

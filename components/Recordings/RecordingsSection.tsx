@@ -88,7 +88,9 @@ export function RecordingsSection({
         <ErrorNotice
           title={t("recordings.errorTitle")}
           error={error}
-          onRetry={() => void Promise.all([account.refetch(), stations.refetch()])}
+          onRetry={() =>
+            void Promise.all([account.refetch(), stations.refetch()])
+          }
         />
       )
     }
@@ -106,8 +108,7 @@ export function RecordingsSection({
       )
     }
     const station =
-      stations.data.find(({ id }) => id === stationId) ??
-      stations.data[0]
+      stations.data.find(({ id }) => id === stationId) ?? stations.data[0]
     if (!station) {
       return (
         <Notice

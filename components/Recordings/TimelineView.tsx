@@ -123,14 +123,27 @@ export function TimelineView({
                 />
               ))}
               {layout.markers.map(({ id, type, timeMs }) => (
-                <TimePoint key={id} {...axis} timeMs={timeMs} style={styles.marker}>
+                <TimePoint
+                  key={id}
+                  {...axis}
+                  timeMs={timeMs}
+                  style={styles.marker}
+                >
                   <EventDot type={type} />
                 </TimePoint>
               ))}
               {layout.ticksMs.map((timeMs) => (
-                <TimePoint key={timeMs} {...axis} timeMs={timeMs} style={styles.tick}>
+                <TimePoint
+                  key={timeMs}
+                  {...axis}
+                  timeMs={timeMs}
+                  style={styles.tick}
+                >
                   <View
-                    style={[styles.tickMark, { backgroundColor: theme.outline }]}
+                    style={[
+                      styles.tickMark,
+                      { backgroundColor: theme.outline },
+                    ]}
                   />
                   <Text
                     variant="caption"

@@ -15,7 +15,10 @@ export interface Track {
 }
 
 /** Returns the distance from the track's centre, which no layout direction mirrors. */
-export function getTrackOffset({ bounds, width }: Track, timeMs: number): number {
+export function getTrackOffset(
+  { bounds, width }: Track,
+  timeMs: number,
+): number {
   const elapsedMs = clampTime(timeMs, bounds) - bounds.startMs
   return (elapsedMs / (bounds.endMs - bounds.startMs) - 0.5) * width
 }

@@ -80,7 +80,10 @@ export function TrimBar({
       <View
         style={[
           styles.band,
-          { width: width + 2 * GRIP_WIDTH, backgroundColor: theme.surfaceContainer },
+          {
+            width: width + 2 * GRIP_WIDTH,
+            backgroundColor: theme.surfaceContainer,
+          },
         ]}
       />
       <View

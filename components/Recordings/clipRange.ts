@@ -26,7 +26,10 @@ export function createClipDraft(
   const startMs = Math.round(Math.max(span.startMs, timeMs - REACH_BEFORE_MS))
   const reachMs = Math.min(span.endMs, timeMs + REACH_AFTER_MS) - startMs
   if (reachMs < MIN_CLIP_DURATION_MS) return null
-  const bounds = { startMs, endMs: startMs + Math.floor(reachMs / STEP_MS) * STEP_MS }
+  const bounds = {
+    startMs,
+    endMs: startMs + Math.floor(reachMs / STEP_MS) * STEP_MS,
+  }
   const endMs = clampTime(
     snapTime(timeMs + DEFAULT_CLIP_DURATION_MS, bounds),
     bounds,

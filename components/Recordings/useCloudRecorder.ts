@@ -31,7 +31,7 @@ function createCloudRecorder(stationId: string, token: string): CloudRecorder {
 export function useCloudRecorder(
   token: string,
   { id, premium, recording, monitoring, locked }: Station,
-  { socket, runtime }: RunningStation,
+  { socket, runtime }: Pick<RunningStation, "socket" | "runtime">,
 ): CloudRecorderState {
   const [recorder] = useState(() => createCloudRecorder(id, token))
 

@@ -1,5 +1,9 @@
 import type { Timeline } from "@/api/schema"
-import { clampTime, containsTime, type TimeRange } from "@/streaming/playback/coverage"
+import {
+  clampTime,
+  containsTime,
+  type TimeRange,
+} from "@/streaming/playback/coverage"
 import type { SegmentPlayback } from "@/streaming/playback/SegmentPlayback"
 import { useEffect, useEffectEvent } from "react"
 import { getEventStartMs } from "./eventRecording"

@@ -63,7 +63,10 @@ export function useTimelineGestures(
           velocity: -velocityX,
           velocityFactor: scale,
           deceleration: FLING_DECELERATION,
-          clamp: [Math.min(bounds.startMs, startMs), Math.max(bounds.endMs, startMs)],
+          clamp: [
+            Math.min(bounds.startMs, startMs),
+            Math.max(bounds.endMs, startMs),
+          ],
         },
         (isFinished) => {
           isFlinging.set(false)
@@ -90,8 +93,9 @@ export function useTimelineGestures(
       else scheduleOnRN(endScrub)
     })
 
-  const pinch = Gesture.Pinch()
-    .onChange(({ scaleChange }) => zoomBy(scaleChange))
+  const pinch = Gesture.Pinch().onChange(({ scaleChange }) =>
+    zoomBy(scaleChange),
+  )
 
   const tap = Gesture.Tap()
     .maxDistance(DRAG_THRESHOLD_PX * 2)

@@ -1,6 +1,7 @@
 import type { Station } from "@/api/schema"
 import { useUpdateStation } from "@/api/stations"
 import { StationLocationRow } from "@/components/Outdoor/StationLocationRow"
+import { RecordingFaultBanner } from "@/components/Recordings/RecordingFaultBanner"
 import { RecordingSwitchRow } from "@/components/Recordings/RecordingSwitchRow"
 import { useOpenUpgrade } from "@/components/Premium/useOpenUpgrade"
 import { Banner } from "@/components/Ui/Banner"
@@ -45,6 +46,7 @@ export function StationDetails({
           action={{ label: t("plan.upgrade"), onPress: openUpgrade }}
         />
       )}
+      <RecordingFaultBanner station={station} />
       <Section>
         <MonitoringRow station={station} updateStation={updateStation} />
         <MotionSensitivityRow stations={[station]} />

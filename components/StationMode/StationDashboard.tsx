@@ -1,4 +1,6 @@
 import type { Station } from "@/api/schema"
+import { StationRecordingStatus } from "@/components/Recordings/StationRecordingStatus"
+import { useCloudRecorder } from "@/components/Recordings/useCloudRecorder"
 import { BatteryChip } from "@/components/Station/BatteryChip"
 import { MonitoringSwitch } from "@/components/Station/MonitoringSwitch"
 import { Banner } from "@/components/Ui/Banner"
@@ -31,6 +33,7 @@ export function StationDashboard({
 }: StationDashboardProps): ReactElement {
   const { t } = useTranslation()
   const { socket, scheduleRunner, runtime } = useStationRuntime(token, station)
+  const recorderState = useCloudRecorder(token, station, { socket, runtime })
   const socketStatus = useStore(socket.statusStore)
   const { status: cameraStatus, capture } = useStore(runtime.camera.store)
   const battery = useStore(runtime.batteryStore)
@@ -80,6 +83,7 @@ export function StationDashboard({
             watcherNames={watcherNames}
           />
           <View style={styles.controls}>
+            <StationRecordingStatus station={station} {...recorderState} />
             {talkerStream && (
               <Banner
                 tone="success"

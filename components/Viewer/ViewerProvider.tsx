@@ -4,6 +4,7 @@ import { cacheEvent, invalidateSummaries, keepFirstPage } from "@/api/events"
 import { cachePicture } from "@/api/pictures"
 import { cacheCatalog } from "@/api/plans"
 import { createQueryClient } from "@/api/queryClient"
+import { cacheSegment, cacheTimelineEvent } from "@/api/recordings"
 import type { ServerMessage } from "@/api/schema"
 import {
   createSocket,
@@ -41,7 +42,11 @@ function applyMessage(queryClient: QueryClient, message: ServerMessage): void {
     cacheStation(queryClient, message.station)
     invalidateSummaries(queryClient)
   }
-  if (message.type === "event") cacheEvent(queryClient, message.event)
+  if (message.type === "event") {
+    cacheEvent(queryClient, message.event)
+    cacheTimelineEvent(queryClient, message.event)
+  }
+  if (message.type === "segment") cacheSegment(queryClient, message)
   if (message.type === "alert_settings")
     cacheAlertSettings(queryClient, message.settings)
   if (message.type === "station_removed")

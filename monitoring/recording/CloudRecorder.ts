@@ -108,7 +108,8 @@ export class CloudRecorder {
     try {
       await this.dependencies.queue.addSegment(segment)
       this.failureCount = 0
-      if (this.store.getState().isRecording) this.store.setState({ failure: null })
+      if (this.store.getState().isRecording)
+        this.store.setState({ failure: null })
     } catch (error) {
       console.warn(`Segment lost: startedAtMs=${segment.startedAtMs}`, error)
       const isFull = error instanceof StorageFullError

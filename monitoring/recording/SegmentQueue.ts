@@ -31,7 +31,8 @@ export class SegmentQueue {
     const names = await fileStore.listFiles(directory)
     return names
       .flatMap((name) => {
-        const [, startedAtMs, id, byteLength] = FILE_NAME_PATTERN.exec(name) ?? []
+        const [, startedAtMs, id, byteLength] =
+          FILE_NAME_PATTERN.exec(name) ?? []
         if (id === undefined) return []
         return {
           id,
@@ -52,7 +53,8 @@ export class SegmentQueue {
       await segment.moveTo(path)
     } catch (error) {
       // Frees space for the next segment, so that a full device keeps its newest footage.
-      if (error instanceof StorageFullError) await this.evictBytes(2 * byteLength)
+      if (error instanceof StorageFullError)
+        await this.evictBytes(2 * byteLength)
       throw error
     }
     // The recorder delivers its last segment after a revocation has erased the directory.

@@ -109,10 +109,14 @@ export class FakeServer {
     if (!this.isReachable) throw new AxiosError("Network Error", "ERR_NETWORK")
     // An id is a path segment that ends in a number, such as "station-1".
     const id = config.url.match(/[^/]+-\d+/)?.[0]
-    const path = id ? config.url.replace(id, ":id") : config.url
+    const path = (id ? config.url.replace(id, ":id") : config.url).replace(
+      /clips\/[^/]+/,
+      "clips/:clipId",
+    )
     const request = {
       route: `${config.method.toUpperCase()} ${path}`,
       id,
+      url: config.url,
       params: config.params,
       body: config.data && JSON.parse(config.data),
       token: config.headers.Authorization?.replace("Bearer ", ""),

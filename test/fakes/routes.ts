@@ -51,6 +51,12 @@ export function createRoutes(server) {
     "GET /events": () => ({ events: [], nextCursor: null }),
     "GET /monitoring-summary": () => null,
     ...createPetRoutes(server),
+    "GET /clips": () => [],
+    "GET /stations/:id/timeline": () => ({
+      segments: [],
+      events: [],
+      latestEndMs: null,
+    }),
     "GET /stations": () => server.stations,
     "PATCH /stations/:id": ({ id, body }) => {
       const station = { ...server.stations.find((s) => s.id === id), ...body }

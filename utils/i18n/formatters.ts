@@ -11,6 +11,9 @@ export type FormatSettings = {
 export type Formatters = {
   /** Hours and minutes. */
   formatTime: (epochMs: number) => string
+  formatTimeWithSeconds: (epochMs: number) => string
+  /** The abbreviated weekday and date. */
+  formatShortDay: (epochMs: number) => string
   /** The time, with the date unless it is today and the year unless it is this year. */
   formatDateTime: (epochMs: number, nowMs: number) => string
   /** The weekday and date, with the year unless it is this year. */
@@ -59,6 +62,15 @@ export function createFormatters({
     day: "numeric",
   } as const
   const timeFormat = new Intl.DateTimeFormat(regionalTag, timeOptions)
+  const secondsFormat = new Intl.DateTimeFormat(regionalTag, {
+    ...timeOptions,
+    second: "2-digit",
+  })
+  const shortDayFormat = new Intl.DateTimeFormat(regionalTag, {
+    weekday: "short",
+    month: "short",
+    day: "numeric",
+  })
   const dateFormat = new Intl.DateTimeFormat(regionalTag, dateOptions)
   const yearFormat = new Intl.DateTimeFormat(regionalTag, {
     ...dateOptions,
@@ -88,6 +100,8 @@ export function createFormatters({
     formatNumber,
     formatPercent: (percent) => percentFormat.format(percent / 100),
     formatTime: (epochMs) => timeFormat.format(epochMs),
+    formatTimeWithSeconds: (epochMs) => secondsFormat.format(epochMs),
+    formatShortDay: (epochMs) => shortDayFormat.format(epochMs),
 
     formatDateTime(epochMs, nowMs) {
       const date = new Date(epochMs)
