@@ -22,8 +22,8 @@ class ElementPlayer implements FilePlayer {
   }
 
   /** A ref callback. */
-  readonly mount = (container: HTMLElement): (() => void) => {
-    container.append(this.video)
+  readonly mount = (container: HTMLElement | null): (() => void) => {
+    container?.append(this.video)
     return () => {
       this.video.remove()
       this.video.removeAttribute("src")
