@@ -8,17 +8,19 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { hide as hideSplashScreen } from "expo-splash-screen"
 import { useState, type ReactElement } from "react"
-import { LanguageScreen } from "../screens/LanguageScreen"
 import { SignInScreen } from "../screens/SignInScreen"
-import { StationModeScreen } from "../screens/StationModeScreen"
-import { StationPairScreen } from "../screens/StationPairScreen"
-import { StationSetupScreen } from "../screens/StationSetupScreen"
 import { VerifyCodeScreen } from "../screens/VerifyCodeScreen"
+import { deferScreen } from "./deferScreen"
 import { LINKING, type RootParamList } from "./routes"
 import { takeSavedNavigationState } from "./savedState"
 import { ViewerNavigator } from "./ViewerNavigator"
 
 const Stack = createNativeStackNavigator<RootParamList>()
+
+const LanguageScreen = deferScreen("LanguageScreen")
+const StationModeScreen = deferScreen("StationModeScreen")
+const StationPairScreen = deferScreen("StationPairScreen")
+const StationSetupScreen = deferScreen("StationSetupScreen")
 
 export function RootNavigator(): ReactElement {
   const theme = useTheme()

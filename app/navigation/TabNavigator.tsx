@@ -2,17 +2,19 @@ import { StandbyConnections } from "@/components/Viewer/StandbyConnections"
 import { useIsWideLayout } from "@/utils/theme"
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import type { ReactElement } from "react"
-import { EventsScreen } from "../screens/EventsScreen"
 import { HomeScreen } from "../screens/HomeScreen"
-import { LibraryScreen } from "../screens/LibraryScreen"
-import { PetsScreen } from "../screens/PetsScreen"
-import { SettingsScreen } from "../screens/SettingsScreen"
+import { deferScreen } from "./deferScreen"
 import type { TabParamList } from "./routes"
 import { TabBar } from "./TabBar"
 import { useLocale } from "@/utils/i18n/i18n"
 import { isRightToLeft } from "@/utils/i18n/locales"
 
 const Tab = createBottomTabNavigator<TabParamList>()
+
+const EventsScreen = deferScreen("EventsScreen")
+const LibraryScreen = deferScreen("LibraryScreen")
+const PetsScreen = deferScreen("PetsScreen")
+const SettingsScreen = deferScreen("SettingsScreen")
 
 /** These tabs show pictures from the Stations, and share the connections. */
 const STANDBY_TABS = ["Home", "Events"]

@@ -1,29 +1,31 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import type { ReactElement } from "react"
-import { AccountScreen } from "../screens/AccountScreen"
-import { AlertsScreen } from "../screens/AlertsScreen"
-import { AddPetScreen } from "../screens/AddPetScreen"
-import { EditPetScreen } from "../screens/EditPetScreen"
-import { FleetScreen } from "../screens/FleetScreen"
-import { InsightsScreen } from "../screens/InsightsScreen"
-import { LicensesScreen } from "../screens/LicensesScreen"
-import { LiveScreen } from "../screens/LiveScreen"
-import { OutdoorSafetyScreen } from "../screens/OutdoorSafetyScreen"
-import { PairScreen } from "../screens/PairScreen"
-import { RecordClipScreen } from "../screens/RecordClipScreen"
-import { ScheduleFormScreen } from "../screens/ScheduleFormScreen"
-import { SchedulesScreen } from "../screens/SchedulesScreen"
-import { SavedClipScreen } from "../screens/SavedClipScreen"
-import { SavedClipsScreen } from "../screens/SavedClipsScreen"
-import { SnapshotScreen } from "../screens/SnapshotScreen"
-import { StationDetailsScreen } from "../screens/StationDetailsScreen"
-import { UpgradeScreen } from "../screens/UpgradeScreen"
 import { AccountProvider } from "./AccountProvider"
 import { AlertHost } from "./AlertHost"
+import { deferScreen } from "./deferScreen"
 import type { ViewerParamList } from "./routes"
 import { TabNavigator } from "./TabNavigator"
 
 const Stack = createNativeStackNavigator<ViewerParamList>()
+
+const AccountScreen = deferScreen("AccountScreen")
+const AddPetScreen = deferScreen("AddPetScreen")
+const AlertsScreen = deferScreen("AlertsScreen")
+const EditPetScreen = deferScreen("EditPetScreen")
+const FleetScreen = deferScreen("FleetScreen")
+const InsightsScreen = deferScreen("InsightsScreen")
+const LicensesScreen = deferScreen("LicensesScreen")
+const LiveScreen = deferScreen("LiveScreen")
+const OutdoorSafetyScreen = deferScreen("OutdoorSafetyScreen")
+const PairScreen = deferScreen("PairScreen")
+const RecordClipScreen = deferScreen("RecordClipScreen")
+const SavedClipScreen = deferScreen("SavedClipScreen")
+const SavedClipsScreen = deferScreen("SavedClipsScreen")
+const ScheduleFormScreen = deferScreen("ScheduleFormScreen")
+const SchedulesScreen = deferScreen("SchedulesScreen")
+const SnapshotScreen = deferScreen("SnapshotScreen")
+const StationDetailsScreen = deferScreen("StationDetailsScreen")
+const UpgradeScreen = deferScreen("UpgradeScreen")
 
 const VIDEO_SCREEN_OPTIONS = {
   animation: "slide_from_bottom",

@@ -2,12 +2,9 @@ import { CONTENT_WIDTH, SPACING, useTheme } from "@/utils/theme"
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
 import { useContext, type ReactElement, type ReactNode } from "react"
 import { StyleSheet, View, type ViewStyle } from "react-native"
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { FormScrollView } from "./FormScrollView"
 import { useRefreshControl } from "./useRefreshControl"
-
-/** Leaves room for a field's error and the button below it. */
-const KEYBOARD_CLEARANCE = 110
 
 type ContentWidth = keyof typeof CONTENT_WIDTH
 
@@ -72,14 +69,13 @@ export function Screen({
   const refreshControl = useRefreshControl(onRefresh)
   return (
     <ScreenFrame {...frameProps}>
-      <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
+      <FormScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
         refreshControl={refreshControl}
       >
         {children}
-      </KeyboardAwareScrollView>
+      </FormScrollView>
     </ScreenFrame>
   )
 }
