@@ -40,7 +40,8 @@ test.use({
 function readPlayer(page: Page): Promise<{ url: string; positionSec: number }> {
   return page.evaluate(() => {
     const video = [...document.querySelectorAll("video")].find(
-      (each) => each.checkVisibility({ opacityProperty: true }) && !each.seeking,
+      (each) =>
+        each.checkVisibility({ opacityProperty: true }) && !each.seeking,
     )
     return { url: video?.src ?? "", positionSec: video?.currentTime ?? NaN }
   })
@@ -80,9 +81,13 @@ test("records footage, opens it from an Event, scrubs, and saves a clip across s
 
   await test.step("an Event opens 5 s early and plays into the next segment", async () => {
     await server.seedHistory(stationId, {
-      events: [{ type: "meow", ageSec: (Date.now() - boundaryMs - 2000) / 1000 }],
+      events: [
+        { type: "meow", ageSec: (Date.now() - boundaryMs - 2000) / 1000 },
+      ],
     })
-    const { occurredAt } = (await api.listEvents()).find(({ type }) => type === "meow")!
+    const { occurredAt } = (await api.listEvents()).find(
+      ({ type }) => type === "meow",
+    )!
     await openTab(viewerPage, "Events")
     await viewerPage.evaluate(() =>
       document.addEventListener(
@@ -147,16 +152,24 @@ test("records footage, opens it from an Event, scrubs, and saves a clip across s
       .slice(1)
       .map((index, position) => getFrameDistance(indices[position]!, index))
     const cameraFrameCount = distances.reduce((sum, each) => sum + each)
-    expect(Math.max(...distances.map(Math.abs))).toBeLessThan(MAX_FRAME_DISTANCE)
-    expect(cameraFrameCount / FRAME_RATE / expectedDurationSec).toBeGreaterThan(0.8)
-    expect(cameraFrameCount / FRAME_RATE / expectedDurationSec).toBeLessThan(1.1)
+    expect(Math.max(...distances.map(Math.abs))).toBeLessThan(
+      MAX_FRAME_DISTANCE,
+    )
+    expect(cameraFrameCount / FRAME_RATE / expectedDurationSec).toBeGreaterThan(
+      0.8,
+    )
+    expect(cameraFrameCount / FRAME_RATE / expectedDurationSec).toBeLessThan(
+      1.1,
+    )
   })
 
   await test.step("deleting the clip deletes its file", async () => {
     await getButton(viewerPage, "Delete").click()
     await confirmSheet(viewerPage, "Delete")
     await expect(getButton(viewerPage, "Save a clip")).toBeVisible()
-    expect(readdirSync(`${server.storageDirectory}/${stationId}`)).toHaveLength(2)
+    expect(readdirSync(`${server.storageDirectory}/${stationId}`)).toHaveLength(
+      2,
+    )
     expect(server.output).not.toContain("token=")
   })
 })

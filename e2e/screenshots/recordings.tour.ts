@@ -1,5 +1,10 @@
 import { openAsBlob } from "node:fs"
-import { confirmSheet, getButton, getHeading, getRowButton } from "../support/flows"
+import {
+  confirmSheet,
+  getButton,
+  getHeading,
+  getRowButton,
+} from "../support/flows"
 import { OwnerApi } from "../support/ownerApi"
 import {
   getSlider,
@@ -28,7 +33,9 @@ test("empty recordings", async ({
   await capture(viewerPage, "recordings-locked")
 
   await server.setPlan(email, "premium")
-  await expect(getHeading(viewerPage, t("recordings.empty.title"))).toBeVisible()
+  await expect(
+    getHeading(viewerPage, t("recordings.empty.title")),
+  ).toBeVisible()
   await capture(viewerPage, "recordings-empty")
 
   await viewerPage.getByRole("switch", { name: t("recordings.switch") }).click()
@@ -46,7 +53,9 @@ test("recordings and clips", async ({
   const api = await OwnerApi.create(server, page)
   const pairing = await api.addStation("Living room")
   const stationId = pairing.station.id
-  await api.sendRequest("PATCH", `/api/stations/${stationId}`, { recording: true })
+  await api.sendRequest("PATCH", `/api/stations/${stationId}`, {
+    recording: true,
+  })
   const content = await openAsBlob(prepareSegmentFile())
   const nowMs = Date.now()
   await uploadSegment(server, pairing, content, nowMs - 2 * MINUTE_MS)

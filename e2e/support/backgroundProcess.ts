@@ -43,6 +43,10 @@ export class BackgroundProcess {
     })
   }
 
+  get pid(): number | undefined {
+    return this.child.pid
+  }
+
   get isRunning(): boolean {
     return runningProcesses.has(this)
   }

@@ -21,7 +21,10 @@ export function getSlider(page: Page, name: string): Locator {
 }
 
 /** Drags horizontally from the centre of `locator`. */
-export async function dragBy(locator: Locator, distancePx: number): Promise<void> {
+export async function dragBy(
+  locator: Locator,
+  distancePx: number,
+): Promise<void> {
   const { mouse } = locator.page()
   await locator.hover()
   const { x, y, width, height } = (await locator.boundingBox())!

@@ -18,7 +18,10 @@ function convertFootage(ffmpegArgs: string[], extension: string): string {
 }
 
 /** Returns the path of camera footage whose top left quarter shows each frame's index as two patches. */
-export function prepareNumberedVideo(height: number, frameRate: number): string {
+export function prepareNumberedVideo(
+  height: number,
+  frameRate: number,
+): string {
   const digit = "if(lt(X,W/2),floor(N/10),mod(N,10))"
   const filter = [
     `[0]scale=-2:${height},fps=${frameRate}[footage]`,

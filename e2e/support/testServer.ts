@@ -72,6 +72,10 @@ export class TestServer {
     return this.processes.map((child) => child.output).join("")
   }
 
+  get pid(): number | undefined {
+    return this.processes.at(-1)?.pid
+  }
+
   /** Shuts the server down gracefully and keeps its database. */
   async stop(): Promise<void> {
     await this.processes.at(-1)?.stop("SIGTERM")
