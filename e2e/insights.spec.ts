@@ -40,6 +40,7 @@ const createEvents = (
   count: number,
 ): History["events"] => range(count, start).map((minute) => ({ type, minute }))
 
+// Seeding shifts each Station by some milliseconds, so no score may lie exactly on a half.
 const HALLWAY: History = {
   intervals: [
     { start: toMinute(-3, 9), length: 100 },
@@ -66,7 +67,7 @@ const KITCHEN: History = {
     { start: toMinute(6, 18), length: 90 },
   ],
   events: [
-    ...createEvents("bark", toMinute(0, 8) + 1, 9),
+    ...createEvents("bark", toMinute(0, 8) + 2, 9),
     ...createEvents("meow", toMinute(6, 18) + 30, 14),
   ],
 }
@@ -201,7 +202,7 @@ test("saves the report as a PDF and opens a mail draft", async ({
   })
   const { download, draftUrl } = await exportReport(page)
 
-  expect(scriptUrls).toEqual([expect.stringContaining("exportReport")])
+  expect(scriptUrls).toEqual([expect.stringContaining("createPdf")])
   expect(download.suggestedFilename()).toMatch(
     /^sunpatch-report-[\d-]{10}\.pdf$/,
   )

@@ -1,33 +1,5 @@
-import { PDFDocument } from "@cantoo/pdf-lib"
 import { downloadFile } from "./downloadFile"
-import { PAGE_SIZE, type PdfDelivery, type PdfMail } from "./mailPdfTypes"
-import { rasterizeHtml } from "./rasterizeHtml"
-
-const CSS_PIXELS_PER_POINT = 96 / 72
-
-/**
- * The page is a picture that the browser has laid out. A PDF library would need an embedded font
- * and its own shaping and bidi algorithm for every script that a name can be in.
- */
-async function createPdf(
-  html: string,
-  title: string,
-): Promise<Uint8Array<ArrayBuffer>> {
-  const jpegDataUrl = await rasterizeHtml(
-    html,
-    Math.round(PAGE_SIZE.width * CSS_PIXELS_PER_POINT),
-  )
-  const pdf = await PDFDocument.create()
-  pdf.setTitle(title)
-  const image = await pdf.embedJpg(jpegDataUrl)
-  const size = image.scaleToFit(PAGE_SIZE.width, PAGE_SIZE.height)
-  pdf.addPage([PAGE_SIZE.width, PAGE_SIZE.height]).drawImage(image, {
-    ...size,
-    x: (PAGE_SIZE.width - size.width) / 2,
-    y: PAGE_SIZE.height - size.height,
-  })
-  return Uint8Array.from(await pdf.save())
-}
+import type { PdfDelivery, PdfMail } from "./mailPdfTypes"
 
 /** Downloads the PDF and opens a mail draft. */
 export async function mailPdf({
@@ -36,6 +8,8 @@ export async function mailPdf({
   subject,
   body,
 }: PdfMail): Promise<PdfDelivery> {
+  // The PDF library is large, so it is downloaded on first use.
+  const { createPdf } = await import("./createPdf")
   const bytes = await createPdf(html, subject)
   downloadFile(new File([bytes], fileName, { type: "application/pdf" }))
   // expo-mail-composer encodes a space as "+", which mail clients show literally.

@@ -10,7 +10,7 @@ import { useTranslation } from "react-i18next"
 import { formatCoordinates, parseCoordinates } from "./coordinates"
 import { DeviceLocationButton } from "./DeviceLocationButton"
 
-const EXAMPLE_COORDINATES = "48.86, 2.35"
+const EXAMPLE_COORDINATES = "48.86,\u00a02.35"
 
 export function LocationSheet({
   station,

@@ -10,7 +10,7 @@ import { useLocale } from "@/utils/i18n/i18n"
 import { useMutation } from "@tanstack/react-query"
 import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { loadExporter } from "./loadExporter"
+import { exportReport } from "./exportReport"
 import type { Report } from "./reportTemplate"
 
 export type ReportData = Pick<Report, "insights" | "week" | "stations">
@@ -39,9 +39,7 @@ export function ReportForm({
     data: delivery,
     isPending,
     isError,
-  } = useMutation({
-    mutationFn: async (report: Report) => (await loadExporter())(report),
-  })
+  } = useMutation({ mutationFn: exportReport })
 
   function createReport(): void {
     mutate(

@@ -37,7 +37,7 @@ const BARK_COUNTS = [
   55,
 ]
 /** Mixes scripts and markup, all of which must reach the report as text. */
-const PET_NAME = "Mochi もち موتشي <b>🐾"
+const PET_NAME = "Mochi もち موتشي <b>&"
 
 /** The Station listens from 08:00 to 16:00. */
 function createHistory(): StationHistory {
