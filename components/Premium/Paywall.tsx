@@ -1,5 +1,6 @@
 import { useUpgrades } from "@/api/plans"
 import type { Account } from "@/api/schema"
+import { Hero } from "@/components/Illustrations/Hero"
 import { StackHeader } from "@/components/Ui/Header"
 import { ScreenFrame, useScreenContentStyle } from "@/components/Ui/Screen"
 import type { ProductId } from "@/services/billing"
@@ -24,6 +25,7 @@ interface PaywallProps {
   account: Account
   /** The product of the previous attempt, which stays selected. */
   initialProductId: ProductId | undefined
+  wasCancelled: boolean
   isBuying: boolean
   onBuy(productId: ProductId): void
 }
@@ -31,6 +33,7 @@ interface PaywallProps {
 export function Paywall({
   account,
   initialProductId,
+  wasCancelled,
   isBuying,
   onBuy,
 }: PaywallProps): ReactElement {
@@ -51,6 +54,7 @@ export function Paywall({
   const purchaseBar = offer && (
     <PurchaseBar
       offer={offer}
+      wasCancelled={wasCancelled}
       isPending={isBuying}
       onBuy={() => onBuy(offer.productId)}
     />
@@ -66,6 +70,7 @@ export function Paywall({
     >
       <ScrollView contentContainerStyle={[contentStyle, isWide && styles.wide]}>
         <View style={[styles.column, isWide && styles.wideColumn]}>
+          {isWide && <Hero />}
           {account.premium ?
             <SunCard {...planSummary} />
           : <SunCard

@@ -7,7 +7,7 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, useWindowDimensions, View } from "react-native"
 
-const COLUMN_WIDTH = 76
+const COLUMN_WIDTH = 80
 /** In a narrower window, the icons would leave too little room for the names. */
 const MIN_WIDTH_FOR_ICONS = 360
 
@@ -152,6 +152,6 @@ const styles = StyleSheet.create({
   cell: {
     width: COLUMN_WIDTH,
     alignItems: "center",
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 2,
   },
 })

@@ -2,7 +2,7 @@ import { useBuyProduct, type PurchaseOutcome } from "@/api/purchases"
 import type { Account, ProductId } from "@/api/schema"
 import { StackHeader } from "@/components/Ui/Header"
 import { Screen } from "@/components/Ui/Screen"
-import { showToast, useErrorToast } from "@/components/Ui/Toast"
+import { useErrorToast } from "@/components/Ui/Toast"
 import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { Paywall } from "./Paywall"
@@ -29,11 +29,7 @@ export function UpgradeFlow({
   const isUpgraded = account.premium && account.plan !== initialPlan
 
   function showOutcome(outcome: PurchaseOutcome): void {
-    if (outcome === "cancelled") {
-      showToast({ tone: "info", icon: "info", title: t("purchase.cancelled") })
-    } else if (outcome !== "success") {
-      setProblem(outcome)
-    }
+    if (outcome !== "success" && outcome !== "cancelled") setProblem(outcome)
   }
 
   function buyProduct(productId: ProductId): void {
@@ -65,6 +61,7 @@ export function UpgradeFlow({
     <Paywall
       account={account}
       initialProductId={purchase.variables}
+      wasCancelled={purchase.data === "cancelled"}
       isBuying={purchase.isPending}
       onBuy={buyProduct}
     />

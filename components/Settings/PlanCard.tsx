@@ -18,6 +18,7 @@ export function PlanCard({ account }: { account: Account }): ReactElement {
   const isFoundersOffered = offers?.some(
     ({ productId }) => productId === "founders_lifetime",
   )
+  const canUpgrade = !account.premium || isFoundersOffered
 
   function getCaptions(): string[] {
     if (!isFoundersOffered || !catalog) return captions
@@ -32,7 +33,7 @@ export function PlanCard({ account }: { account: Account }): ReactElement {
   return (
     <SunCard title={title} captions={getCaptions()}>
       <View style={styles.actions}>
-        {(!account.premium || isFoundersOffered) && (
+        {canUpgrade && (
           <View style={styles.upgrade}>
             <Button
               variant="inverse"
@@ -41,7 +42,7 @@ export function PlanCard({ account }: { account: Account }): ReactElement {
             />
           </View>
         )}
-        <View style={styles.restore}>
+        <View style={canUpgrade && styles.restore}>
           <RestoreButton variant="tonal" />
         </View>
       </View>
