@@ -1,4 +1,4 @@
-import fc from "fast-check"
+import * as fc from "fast-check"
 import { evaluateSchedules } from "../scheduleRule"
 
 const RUN_OPTIONS = { seed: 20260329, numRuns: 200 }
