@@ -9,7 +9,8 @@ from sqlalchemy.exc import ArgumentError, DBAPIError
 
 from dev.app import DEMO_PLANS, DevSettings, create_dev_app
 from dev.database import prepare_database
-from sunpatch.server import configure_logging, create_server
+from sunpatch.logs import configure_logging
+from sunpatch.server import create_server
 from sunpatch.settings import load_settings
 
 DATABASE_HELP = """\
@@ -44,7 +45,7 @@ def main() -> None:
     except ArgumentError:
         raise SystemExit(DATABASE_HELP.format(reason="DATABASE_URL is not a URL")) from None
 
-    configure_logging()
+    configure_logging(logging.Formatter("%(asctime)s %(levelname)s %(name)s %(message)s"))
     logging.getLogger("dev").info("Demo accounts: %s", ", ".join(DEMO_PLANS))
     app = create_dev_app(settings, arguments.web_root, arguments.test_controls)
     with suppress(KeyboardInterrupt):

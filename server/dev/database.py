@@ -1,12 +1,8 @@
-from pathlib import Path
-
-from alembic import command
-from alembic.config import Config
 from sqlalchemy import Connection, NullPool, create_engine, text
 
 from sunpatch.database import CONNECT_TIMEOUT_SEC, parse_database_url
+from sunpatch.migrate import migrate_database
 
-ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
 DEFAULT_DATABASE_URL = "postgresql:///sunpatch_dev"
 
 
@@ -29,10 +25,6 @@ def create_database_if_missing(database_url: str) -> None:
             connection.exec_driver_sql(f"CREATE DATABASE {quoted_name}")
 
 
-def create_alembic_config(database_url: str) -> Config:
-    return Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})
-
-
 def prepare_database(database_url: str) -> None:
     create_database_if_missing(database_url)
-    command.upgrade(create_alembic_config(database_url), "head")
+    migrate_database(database_url)

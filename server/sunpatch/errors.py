@@ -1,5 +1,6 @@
 """Error codes, and the handlers that give every non-2xx response the same body."""
 
+import logging
 from collections.abc import Mapping, Sequence
 from enum import StrEnum
 from typing import Any
@@ -7,9 +8,13 @@ from typing import Any
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from sunpatch.schemas import ApiModel
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorCode(StrEnum):
@@ -45,6 +50,7 @@ class ErrorCode(StrEnum):
     QUOTA_EXCEEDED = "quota_exceeded"
     SERVER_STORAGE_FULL = "server_storage_full"
     RECORDING_UNAVAILABLE = "recording_unavailable"
+    DATABASE_UNAVAILABLE = "database_unavailable"
     INTERNAL_ERROR = "internal_error"
 
 
@@ -65,6 +71,7 @@ HTTP_STATUS_BY_CODE = {
     ErrorCode.PAYLOAD_TOO_LARGE: 413,
     ErrorCode.RATE_LIMITED: 429,
     ErrorCode.INTERNAL_ERROR: 500,
+    ErrorCode.DATABASE_UNAVAILABLE: 503,
     ErrorCode.MAIL_UNAVAILABLE: 503,
     ErrorCode.FORECAST_UNAVAILABLE: 503,
     ErrorCode.STORE_UNAVAILABLE: 503,
@@ -125,6 +132,14 @@ def add_error_handlers(app: FastAPI) -> None:
         response.status_code = error.status_code
         response.headers.update(error.headers or {})
         return response
+
+    @app.exception_handler(OperationalError)
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
+        logger.error("The database is unavailable: %s", error)
+        return create_error_response(
+            ApiError(ErrorCode.DATABASE_UNAVAILABLE, "The database is unavailable")
+        )
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:

@@ -1,7 +1,9 @@
 from typing import Literal
 
 from fastapi import APIRouter
+from sqlalchemy import select
 
+from sunpatch.dependencies import AppContext
 from sunpatch.schemas import ApiModel
 
 router = APIRouter(tags=["health"])
@@ -13,4 +15,13 @@ class Health(ApiModel):
 
 @router.get("/health")
 async def get_health() -> Health:
+    """Answers while the process runs."""
+    return Health(status="ok")
+
+
+@router.get("/ready")
+async def get_readiness(context: AppContext) -> Health:
+    """Answers 503 while the database is unreachable."""
+    async with context.database() as database:
+        await database.execute(select(1))
     return Health(status="ok")

@@ -3,9 +3,10 @@
 from sunpatch.alerts.gateway import create_push_sender
 from sunpatch.app import create_app
 from sunpatch.context import Context
+from sunpatch.logs import configure_logging
 from sunpatch.mail.smtp import SmtpMailSender
 from sunpatch.outdoor.sources import create_forecast_source
-from sunpatch.server import configure_logging, create_server
+from sunpatch.server import create_server
 from sunpatch.settings import ProductionSettings, load_settings
 
 

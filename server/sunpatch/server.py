@@ -1,6 +1,4 @@
-"""The uvicorn and logging configuration that every entry point uses."""
-
-import logging
+"""The uvicorn configuration that every entry point uses."""
 
 import uvicorn
 from fastapi import FastAPI
@@ -24,11 +22,3 @@ def create_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
         ws_per_message_deflate=False,
     )
     return uvicorn.Server(config)
-
-
-def configure_logging() -> None:
-    """Log at INFO. At DEBUG, uvicorn prints handshake headers, which contain tokens."""
-    logging.basicConfig(level=logging.INFO, format="%(asctime)s %(levelname)s %(name)s %(message)s")
-    logging.getLogger("apscheduler").setLevel(logging.WARNING)
-    # At INFO, httpx prints each URL, which may contain a location or an API key.
-    logging.getLogger("httpx").setLevel(logging.WARNING)

@@ -15,6 +15,7 @@ PUBLIC_ROUTES = {
     ("POST", "/auth/verify"),
     ("POST", "/pairing-codes/redeem"),
     ("GET", "/health"),
+    ("GET", "/ready"),
 }
 # These take a playback token in place of a bearer token; test_playback.py covers them.
 SIGNED_ROUTES = {

@@ -7,8 +7,9 @@ import pytest
 from alembic import command
 
 from dev.controls import set_founders_sold
-from dev.database import create_alembic_config, create_database_if_missing, prepare_database
+from dev.database import create_database_if_missing, prepare_database
 from sunpatch.context import Context
+from sunpatch.migrate import create_alembic_config
 from sunpatch.plans.billing import NoStoreBilling
 from sunpatch.plans.schemas import MAX_RECEIPT_LENGTH
 from sunpatch.rate_limits import RateLimits

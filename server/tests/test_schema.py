@@ -5,12 +5,13 @@ from uuid import uuid4
 import psycopg
 from alembic import command
 
-from dev.database import create_alembic_config, create_database_if_missing, prepare_database
+from dev.database import create_database_if_missing, prepare_database
 from sunpatch.accounts.service import get_account
 from sunpatch.context import Context
 from sunpatch.database import parse_database_url
 from sunpatch.export_openapi import OPENAPI_PATH, create_openapi_document
 from sunpatch.i18n import Locale
+from sunpatch.migrate import create_alembic_config
 from tests.support.server import RecordingMailSender
 
 SCHEMAS = create_openapi_document()["components"]["schemas"]
