@@ -6,6 +6,9 @@ import { translateToEnglish } from "./translator"
 export const OWNER_EMAIL = "owner@example.com"
 export const STATION_NAME = "Hallway"
 
+/** What the flows need of a test server or a deployment. */
+type AppServer = Pick<TestServer, "url" | "readSignInCode">
+
 export function getButton(page: Page, name: string): Locator {
   return page.getByRole("button", { name, exact: true })
 }
@@ -67,7 +70,7 @@ export async function requestSignInCode(
 
 export async function signIn(
   page: Page,
-  server: TestServer,
+  server: AppServer,
   email = OWNER_EMAIL,
   t = translateToEnglish,
 ): Promise<void> {
@@ -93,7 +96,7 @@ export async function showPairingCode(
 /** Redeems `code` on `stationPage`, names the Station and enters Station mode. */
 export async function setUpStation(
   stationPage: Page,
-  server: TestServer,
+  server: AppServer,
   code: string,
   name = STATION_NAME,
   t = translateToEnglish,
@@ -108,7 +111,7 @@ export async function setUpStation(
 export async function pairStation(
   viewerPage: Page,
   stationPage: Page,
-  server: TestServer,
+  server: AppServer,
   name = STATION_NAME,
   t = translateToEnglish,
 ): Promise<void> {

@@ -27,14 +27,22 @@ export class TestDatabase {
     return `postgresql://${credentials}/${this.name}?${query}`
   }
 
-  async drop(): Promise<void> {
-    const client = new Client(createDatabaseUrl("postgres").href)
-    await client.connect()
-    try {
-      await client.query(`DROP DATABASE IF EXISTS ${this.name} WITH (FORCE)`)
-    } finally {
-      await client.end()
-    }
+  create(): Promise<void> {
+    return runStatement(`CREATE DATABASE ${this.name}`)
+  }
+
+  drop(): Promise<void> {
+    return runStatement(`DROP DATABASE IF EXISTS ${this.name} WITH (FORCE)`)
+  }
+}
+
+async function runStatement(statement: string): Promise<void> {
+  const client = new Client(createDatabaseUrl("postgres").href)
+  await client.connect()
+  try {
+    await client.query(statement)
+  } finally {
+    await client.end()
   }
 }
 
