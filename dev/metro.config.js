@@ -9,4 +9,7 @@ const config = getDefaultConfig(__dirname)
 config.watchFolders = [path.dirname(__dirname)]
 config.resolver.assetExts = productionConfig.resolver.assetExts
 
-module.exports = config
+// With the root's config, an export reuses the production export's transform cache.
+const isExport = process.env.NODE_ENV === "production"
+
+module.exports = isExport ? productionConfig : config
