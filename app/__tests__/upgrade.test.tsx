@@ -282,6 +282,13 @@ describe("an upgrade from", () => {
     expect(screen.getByLabelText(/^Pairing code/)).toBeOnTheScreen()
   })
 
+  test("the Station limit is not offered when it would add no slot", async () => {
+    await launchSignedIn(createStations(3))
+    await pressButton("Add a Station")
+    expect(getHeading("You’ve reached your Station limit")).toBeOnTheScreen()
+    expect(screen.queryByRole("button", { name: "Upgrade" })).toBeNull()
+  })
+
   test("Live is offered only when the talk time is used up", async () => {
     await openLive()
     expect(screen.queryByRole("button", { name: "Upgrade" })).toBeNull()

@@ -11,13 +11,15 @@ export function StationLimitNotice(): ReactElement {
   const { t } = useTranslation()
   const isFreePlan = !useAccount().data?.premium
   const stations = useStations().data ?? []
+  // After a downgrade, a locked Station already fills the slot that Premium adds.
+  const canUpgradeAddSlot = isFreePlan && !stations.some(({ locked }) => locked)
   return (
     <Notice
       icon="sparkles"
       title={t("pair.limitTitle")}
       description={isFreePlan ? t("pair.limitFree") : t("pair.limitPremium")}
     >
-      {isFreePlan && <UpgradeButton />}
+      {canUpgradeAddSlot && <UpgradeButton />}
       <Section>
         {stations.map((station) => (
           <RemovableStationRow key={station.id} station={station} />

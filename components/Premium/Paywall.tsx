@@ -1,6 +1,5 @@
 import { useUpgrades } from "@/api/plans"
 import type { Account } from "@/api/schema"
-import { Hero } from "@/components/Illustrations/Hero"
 import { StackHeader } from "@/components/Ui/Header"
 import { ScreenFrame, useScreenContentStyle } from "@/components/Ui/Screen"
 import type { ProductId } from "@/services/billing"
@@ -70,7 +69,6 @@ export function Paywall({
     >
       <ScrollView contentContainerStyle={[contentStyle, isWide && styles.wide]}>
         <View style={[styles.column, isWide && styles.wideColumn]}>
-          {isWide && <Hero />}
           {account.premium ?
             <SunCard {...planSummary} />
           : <SunCard
