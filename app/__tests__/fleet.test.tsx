@@ -71,7 +71,8 @@ test.each([
 
 test.each([
   ["viewer_limit_reached", "Three devices are watching"],
-  ["station_locked", "Locked"],
+  // Premium locks no Station, so this refusal predates an upgrade.
+  ["station_locked", "Continue watching"],
 ])("explains %s on that tile only", async (refusalCode, title) => {
   await openFleet({ refusedStationId: "station-2", refusalCode })
   expect(getTile("Hallway").getByText(title)).toBeOnTheScreen()

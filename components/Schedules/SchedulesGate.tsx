@@ -2,14 +2,11 @@ import { useAccount } from "@/api/account"
 import type { Station } from "@/api/schema"
 import { useStations } from "@/api/stations"
 import { PremiumNotice } from "@/components/Premium/PremiumNotice"
+import { StationsFallback } from "@/components/Station/StationsFallback"
 import { Button } from "@/components/Ui/Button"
-import { ErrorNotice } from "@/components/Ui/ErrorNotice"
 import { Notice } from "@/components/Ui/Notice"
-import { Skeleton } from "@/components/Ui/Skeleton"
-import { RADIUS } from "@/utils/theme"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { StyleSheet } from "react-native"
 
 interface SchedulesGateProps {
   onUpgrade(): void
@@ -25,19 +22,10 @@ export function SchedulesGate({
   children,
 }: SchedulesGateProps): ReactElement {
   const { t } = useTranslation()
-  const { data: stations, isPending, error, refetch } = useStations()
+  const stations = useStations().data
   const account = useAccount().data
 
-  if (isPending) return <Skeleton style={styles.skeleton} />
-  if (!stations) {
-    return (
-      <ErrorNotice
-        title={t("home.errorTitle")}
-        error={error}
-        onRetry={refetch}
-      />
-    )
-  }
+  if (!stations) return <StationsFallback />
   if (stations.some(({ premium, schedules }) => premium || schedules.length)) {
     return children(stations)
   }
@@ -61,7 +49,3 @@ export function SchedulesGate({
     />
   )
 }
-
-const styles = StyleSheet.create({
-  skeleton: { height: 320, borderRadius: RADIUS.card },
-})
