@@ -2,7 +2,7 @@ import { registerDeviceToken, removeDeviceToken } from "@/api/alerts"
 import { useSocketStatus } from "@/components/Viewer/viewerContext"
 import { dismissNotifications } from "@/services/notifications"
 import { pushService } from "@/services/push"
-import { setPushActive } from "@/stores/push"
+import { clearPushState, setPushActive } from "@/stores/push"
 import { getToken } from "@/stores/tokens"
 import { useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -14,7 +14,7 @@ const ignoreFailure = (): void => undefined
 /** A sign-out without a connection leaves the token on the server, so it is also revoked here. */
 function stopAlertsIfSignedOut(): void {
   if (getToken("owner") !== null) return
-  setPushActive(false)
+  clearPushState()
   dismissNotifications().catch(ignoreFailure)
   pushService?.unregister().catch(ignoreFailure)
 }
