@@ -115,7 +115,7 @@ const config: ExpoConfig = {
     [
       "expo-notifications",
       {
-        icon: getImagePath("monochrome-icon.png"),
+        icon: getImagePath("notification-icon.png"),
         color: PRIMARY_COLOR,
         defaultChannel: "alerts",
       },

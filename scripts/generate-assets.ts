@@ -38,6 +38,13 @@ const IMAGES: ImageSpecification[] = [
     pawScale: 0.62,
     tileRadius: 0.28,
   },
+  // Android's status bar uses only its alpha channel.
+  {
+    fileName: "notification-icon.png",
+    sizePx: 96,
+    pawScale: 0.92,
+    tileRadius: null,
+  },
   { fileName: "favicon.png", sizePx: 96, pawScale: 0.72, tileRadius: 0.24 },
 ]
 
