@@ -111,7 +111,7 @@ export async function setUpStation(
 export async function pairStation(
   viewerPage: Page,
   stationPage: Page,
-  server: AppServer,
+  server: TestServer,
   name = STATION_NAME,
   t = translateToEnglish,
 ): Promise<void> {
