@@ -21,6 +21,9 @@ const EVENT_AGES_MIN = { motion: 72, crash: 44, bark: 38, meow: 17 } as const
 // The seeded two hours then lie within one day.
 test.use({ timezoneId: new Date().getUTCHours() < 3 ? "Asia/Tokyo" : "UTC" })
 
+// Encoding blocks the process for longer than the server keeps a connection open.
+test.beforeAll(() => void prepareSegmentFile())
+
 test("empty recordings", async ({
   tour: { t, capture },
   viewerPage,
