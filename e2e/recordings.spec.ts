@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test"
-import { readdirSync } from "node:fs"
+import { openAsBlob, readdirSync } from "node:fs"
 import type { Clip } from "../api/schema"
 import { createLaunchOptions } from "./support/chromium"
 import { getEventRows } from "./support/eventFlows"
@@ -10,9 +10,11 @@ import {
   getSlider,
   listSegments,
   openRecordings,
+  uploadSegment,
 } from "./support/recordingFlows"
 import {
   compareWithFootage,
+  FOOTAGE_PATH,
   getFrameDistance,
   prepareNumberedVideo,
   probeVideo,
@@ -28,7 +30,7 @@ const TAIL_DURATION_MS = 8000
 const MAX_FRAME_DISTANCE = FRAME_RATE
 
 test.use({
-  // An hour at which no recording can cross midnight.
+  // A time zone in which the recording cannot cross midnight.
   timezoneId: new Date().getUTCHours() % 23 === 0 ? "Asia/Tokyo" : "UTC",
   launchOptions: ({}, provide) =>
     provide(
@@ -171,5 +173,61 @@ test("records footage, opens it from an Event, scrubs, and saves a clip across s
       2,
     )
     expect(server.output).not.toContain("token=")
+  })
+})
+
+test.describe("the timeline in Berlin", () => {
+  test.use({ timezoneId: "Europe/Berlin", locale: "en-GB", hasTouch: true })
+
+  test("follows 23 and 25 hour days, and zooms by pinch and wheel", async ({
+    viewerPage: page,
+    server,
+    email,
+  }) => {
+    await server.setPlan(email, "premium")
+    const api = await OwnerApi.create(server, page)
+    const pairing = await api.addStation("Kitchen")
+    await uploadSegment(
+      server,
+      pairing,
+      await openAsBlob(FOOTAGE_PATH),
+      Date.now() - 10_000,
+    )
+    const timeline = getSlider(page, "Timeline")
+    const openTime = (time: string): Promise<unknown> =>
+      page.goto(
+        `/library?section=recordings&stationId=${pairing.station.id}&eventTimeMs=${Date.parse(time)}`,
+      )
+
+    await openTime("2025-03-30T01:00:00Z")
+    await expect(timeline).toHaveAttribute("aria-valuemax", String(23 * 3600))
+    await expect(timeline).toContainText(/1:580?3:00/)
+    await openTime("2025-10-26T01:00:00Z")
+    await expect(timeline).toHaveAttribute("aria-valuemax", String(25 * 3600))
+    await expect(timeline).toContainText(/2:580?2:00/)
+
+    const { x, y, width, height } = (await timeline.boundingBox())!
+    const session = await page.context().newCDPSession(page)
+    for (let distance = 20; distance <= 120; distance += 10) {
+      await session.send("Input.dispatchTouchEvent", {
+        type: distance === 20 ? "touchStart" : "touchMove",
+        touchPoints: [-1, 1].map((side, id) => ({
+          id,
+          x: x + width / 2 + side * distance,
+          y: y + height / 2,
+        })),
+      })
+    }
+    await session.send("Input.dispatchTouchEvent", {
+      type: "touchEnd",
+      touchPoints: [],
+    })
+    await expect(timeline).toContainText(/\d:\d\d:30/)
+
+    await timeline.hover()
+    await page.mouse.wheel(0, 5000)
+    await expect(timeline).toContainText("12:00")
+    await timeline.press("Home")
+    await expect(timeline).toHaveAttribute("aria-valuetext", /^0?0:00:00$/)
   })
 })

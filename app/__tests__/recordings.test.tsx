@@ -1,7 +1,24 @@
 import { getDayRange } from "@/components/Recordings/days"
-import { advanceTime, getButton, getHeading, launchSignedIn, pressButton, pressControl, pressSheetButton, runAndSettle, server, testOnAndroid } from "@/test/app"
+import {
+  advanceTime,
+  getButton,
+  getHeading,
+  launchSignedIn,
+  pressButton,
+  pressControl,
+  pressSheetButton,
+  runAndSettle,
+  server,
+  testOnAndroid,
+} from "@/test/app"
 import { changeAppState } from "@/test/fakes/appState"
-import { createAccount, createEvent, createStation, NOW_MS, SERVER_URL } from "@/test/fixtures"
+import {
+  createAccount,
+  createEvent,
+  createStation,
+  NOW_MS,
+  SERVER_URL,
+} from "@/test/fixtures"
 import { videoState } from "@/test/mocks/video"
 import { createSegments } from "@/test/recordings"
 import { fireEvent, screen } from "@testing-library/react-native"
@@ -27,7 +44,8 @@ let segments, clips, events
 const getPlayingPlayer = () => videoState.players.find(({ playing }) => playing)
 const getSlider = (name) => screen.getByRole("adjustable", { name })
 const getPlayheadMs = () =>
-  getDayRange(NOW_MS).startMs + getSlider("Timeline").props["aria-valuenow"] * 1000
+  getDayRange(NOW_MS).startMs +
+  getSlider("Timeline").props["aria-valuenow"] * 1000
 
 async function runAndLoad(action) {
   await action()
@@ -35,7 +53,11 @@ async function runAndLoad(action) {
 }
 
 const adjustSlider = (name, actionName) =>
-  runAndLoad(() => fireEvent(getSlider(name), "accessibilityAction", { nativeEvent: { actionName } }))
+  runAndLoad(() =>
+    fireEvent(getSlider(name), "accessibilityAction", {
+      nativeEvent: { actionName },
+    }),
+  )
 
 async function openRecordings(stations = [station]) {
   await launchSignedIn(stations)
@@ -54,14 +76,23 @@ async function openEvent(timeMs, eventStation = station) {
 beforeEach(() => {
   videoState.isLoadFailing = false
   // Three minutes, a gap of two, and one more.
-  segments = [...createSegments(START_MS, 3), ...createSegments(START_MS + 5 * MINUTE_MS, 1, 4)]
-  events = [30_000, 90_000].map((offsetMs) => ({ id: `event-${offsetMs}`, type: "bark", timeMs: START_MS + offsetMs }))
+  segments = [
+    ...createSegments(START_MS, 3),
+    ...createSegments(START_MS + 5 * MINUTE_MS, 1, 4),
+  ]
+  events = [30_000, 90_000].map((offsetMs) => ({
+    id: `event-${offsetMs}`,
+    type: "bark",
+    timeMs: START_MS + offsetMs,
+  }))
   clips = []
   server.account = createAccount({ plan: "premium", premium: true })
   const createToken = () => ({ token: "signed", expiresInSec: 600 })
   Object.assign(server.routes, {
     [TIMELINE_ROUTE]: ({ params }) => ({
-      segments: segments.filter(({ startMs }) => startMs >= params.startMs && startMs < params.endMs),
+      segments: segments.filter(
+        ({ startMs }) => startMs >= params.startMs && startMs < params.endMs,
+      ),
       events,
       latestEndMs: segments.at(-1)?.endMs ?? null,
     }),
@@ -92,7 +123,9 @@ describe("without recordings", () => {
     expect(getHeading("No recordings yet")).toBeOnTheScreen()
     await pressControl("switch", "Cloud recording")
     expect(getHeading("Waiting for the recording")).toBeOnTheScreen()
-    await runAndLoad(() => server.sendMessage({ type: "segment", stationId: station.id, segment }))
+    await runAndLoad(() =>
+      server.sendMessage({ type: "segment", stationId: station.id, segment }),
+    )
     expect(screen.getByText(/^Recorded /)).toBeOnTheScreen()
   })
 
@@ -110,7 +143,11 @@ describe("the timeline", () => {
   test("opens paused at the newest segment, labelled as recorded", async () => {
     await openRecordings()
     expect(getPlayheadMs()).toBe(segments.at(-1).startMs)
-    expect(screen.getByText(`Recorded ${getSlider("Timeline").props["aria-valuetext"]}`)).toBeOnTheScreen()
+    expect(
+      screen.getByText(
+        `Recorded ${getSlider("Timeline").props["aria-valuetext"]}`,
+      ),
+    ).toBeOnTheScreen()
     expect(getPlayingPlayer()).toBeUndefined()
   })
 
@@ -124,10 +161,19 @@ describe("the timeline", () => {
     expect(getPlayheadMs()).toBe(START_MS + 85_000)
   })
 
+  test("names the Event at the playhead", async () => {
+    await openRecordings()
+    expect(screen.queryByText("Barking")).toBeNull()
+    await runAndLoad(() => pressButton("Previous event"))
+    expect(screen.getByText("Barking")).toBeOnTheScreen()
+  })
+
   test("gains an Event that arrives while it is open", async () => {
     await openRecordings()
     const occurredAt = new Date(segments.at(-1).startMs + 30_000).toISOString()
-    await runAndSettle(() => server.sendMessage({ type: "event", event: createEvent({ occurredAt }) }))
+    await runAndSettle(() =>
+      server.sendMessage({ type: "event", event: createEvent({ occurredAt }) }),
+    )
     expect(getButton("Next event")).toBeEnabled()
   })
 
@@ -150,7 +196,10 @@ describe("the timeline", () => {
   })
 
   test("shows the chosen Station", async () => {
-    await openRecordings([station, { ...station, id: "station-2", name: "Hallway" }])
+    await openRecordings([
+      station,
+      { ...station, id: "station-2", name: "Hallway" },
+    ])
     await pressButton("Station, Kitchen")
     await pressControl("radio", "Hallway")
     expect(server.getRequests(TIMELINE_ROUTE).at(-1).id).toBe("station-2")
@@ -227,7 +276,9 @@ describe("an Event", () => {
   test("plays when its segment arrives", async () => {
     await openEvent(NOW_MS - 1000)
     const [segment] = createSegments(NOW_MS - 31_000, 1, 5)
-    await runAndLoad(() => server.sendMessage({ type: "segment", stationId: station.id, segment }))
+    await runAndLoad(() =>
+      server.sendMessage({ type: "segment", stationId: station.id, segment }),
+    )
     expect(getPlayingPlayer().currentTime).toBeCloseTo(25, 0)
   })
 })
@@ -275,7 +326,9 @@ describe("a saved clip after a downgrade", () => {
   })
 
   test("plays, labelled as recorded", () => {
-    expect(getPlayingPlayer().source).toContain("/clips/clip/video.mp4?token=signed")
+    expect(getPlayingPlayer().source).toContain(
+      "/clips/clip/video.mp4?token=signed",
+    )
     expect(screen.getByText(/^Recorded /)).toBeOnTheScreen()
   })
 

@@ -34,7 +34,9 @@ const listQueue = () => fileStore.listFiles(STATION_SEGMENT_DIRECTORY)
 test("says that it is recording until the owner switches it off", async () => {
   await launchStationMode()
   expect(screen.getByText("Recording video and sound")).toBeOnTheScreen()
-  await runAndSettle(() => server.publishStation({ ...station, recording: false }))
+  await runAndSettle(() =>
+    server.publishStation({ ...station, recording: false }),
+  )
   expect(screen.queryByText("Recording video and sound")).toBeNull()
 })
 
@@ -49,8 +51,13 @@ test("uploads a segment's file with its age", async () => {
   const [[url, options]] = upload.mock.calls
   const { searchParams } = new URL(url)
   expect(url).toContain(`${SERVER_URL}/stations/station-1/recordings/`)
-  expect(searchParams.get("sentAtMs") - searchParams.get("startedAtMs")).toBeCloseTo(60_000, -3)
-  expect(options).toMatchObject({ httpMethod: "PUT", headers: { Authorization: `Bearer ${STATION_TOKEN}` } })
+  expect(
+    searchParams.get("sentAtMs") - searchParams.get("startedAtMs"),
+  ).toBeCloseTo(60_000, -3)
+  expect(options).toMatchObject({
+    httpMethod: "PUT",
+    headers: { Authorization: `Bearer ${STATION_TOKEN}` },
+  })
   expect(await listQueue()).toEqual([])
 })
 
@@ -60,12 +67,15 @@ test.each([
   [507, '{"code":"server_storage_full"}', 1],
   [502, "Bad Gateway", 1],
   [200, "<html>Captive portal</html>", 1],
-])("after %d %s, %d segments stay queued", async (status, body, expectedCount) => {
-  await launchStationMode()
-  await recordSegment(status, body)
-  await advanceTime(1000)
-  expect(await listQueue()).toHaveLength(expectedCount)
-})
+])(
+  "after %d %s, %d segments stay queued",
+  async (status, body, expectedCount) => {
+    await launchStationMode()
+    await recordSegment(status, body)
+    await advanceTime(1000)
+    expect(await listQueue()).toHaveLength(expectedCount)
+  },
+)
 
 test("erases its pairing and its queue when its token is refused", async () => {
   await launchStationMode()

@@ -23,6 +23,8 @@ const MAX_WINDOW_HEIGHT_RATIO = 0.45
 const SPINNER_DELAY_MS = 400
 
 interface PlaybackStageProps extends MountedPlayback {
+  /** Shown over the bottom of the picture. */
+  caption?: ReactNode
   /** Shown where there is no recording. */
   children?: ReactNode
 }
@@ -48,6 +50,7 @@ function DelayedSpinner(): ReactElement | null {
 export function PlaybackStage({
   playback,
   views,
+  caption,
   children,
 }: PlaybackStageProps): ReactElement {
   const { t } = useTranslation()
@@ -109,6 +112,7 @@ export function PlaybackStage({
             />
           </View>
         )}
+        <View style={styles.caption}>{caption}</View>
       </View>
     </DarkTheme>
   )
@@ -125,6 +129,7 @@ const styles = StyleSheet.create({
     ...StyleSheet.absoluteFill,
     backgroundColor: MEDIA_COLORS.backdrop,
   },
+  caption: { position: "absolute", bottom: SPACING.md, start: SPACING.md },
   hidden: { opacity: 0 },
   overlay: {
     position: "absolute",

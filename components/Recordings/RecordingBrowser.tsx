@@ -14,9 +14,11 @@ import { ClipEditor } from "./ClipEditor"
 import type { ClipDraft } from "./clipRange"
 import { getDayRange } from "./days"
 import { DaySwitcher } from "./DaySwitcher"
+import { EventChip } from "./EventChip"
 import { GapMessage } from "./GapMessage"
 import { NoRecordingsNotice } from "./NoRecordingsNotice"
 import { PlaybackStage } from "./PlaybackStage"
+import { RecordingLayout } from "./RecordingLayout"
 import { RecordingSwitchRow } from "./RecordingSwitchRow"
 import { SaveClipButton } from "./SaveClipButton"
 import { TIMELINE_HEIGHT, TimelineView } from "./TimelineView"
@@ -86,7 +88,6 @@ export function RecordingBrowser({
         <>
           <TimelineView {...dayProps} day={day} bounds={bounds} zoom={zoom} />
           <TransportControls {...dayProps} zoom={zoom} />
-          <SaveClipButton {...dayProps} onStart={setDraft} />
         </>
       )
     }
@@ -100,10 +101,42 @@ export function RecordingBrowser({
     )
   }
 
+  const events = timeline?.events ?? []
+  const sidebar =
+    draft ?
+      <ClipEditor
+        playback={playback}
+        stationId={station.id}
+        initialDraft={draft}
+        events={events}
+        onCancel={() => setDraft(null)}
+        onSaved={(clip) => {
+          setDraft(null)
+          onClipSaved(clip)
+        }}
+      />
+    : <>
+        {timeline && (
+          <SaveClipButton
+            playback={playback}
+            timeline={timeline}
+            onStart={setDraft}
+          />
+        )}
+        {footer}
+        <Section>
+          <RecordingSwitchRow station={station} />
+        </Section>
+      </>
+
   return (
-    <>
+    <RecordingLayout sidebar={sidebar}>
       {(timeline || !error) && (
-        <PlaybackStage playback={playback} views={views}>
+        <PlaybackStage
+          playback={playback}
+          views={views}
+          caption={<EventChip playback={playback} events={events} />}
+        >
           {timeline && (
             <GapMessage
               playback={playback}
@@ -115,31 +148,16 @@ export function RecordingBrowser({
           )}
         </PlaybackStage>
       )}
-      {draft ?
-        <ClipEditor
-          playback={playback}
-          stationId={station.id}
-          initialDraft={draft}
-          events={timeline?.events ?? []}
-          onCancel={() => setDraft(null)}
-          onSaved={(clip) => {
-            setDraft(null)
-            onClipSaved(clip)
-          }}
-        />
-      : <>
+      {!draft && (
+        <>
           <View style={styles.pickers}>
             {stationPicker}
             <DaySwitcher day={day} nowMs={nowMs} onShowDay={showDay} />
           </View>
           {renderDay()}
-          {footer}
-          <Section>
-            <RecordingSwitchRow station={station} />
-          </Section>
         </>
-      }
-    </>
+      )}
+    </RecordingLayout>
   )
 }
 

@@ -66,7 +66,10 @@ export function RecordingsSection({
     stations.data?.find(({ recording }) => recording)?.id,
   )
   const stationId = target.stationId ?? defaultStationId
-  const clipCount = useSavedClips().data?.length ?? 0
+  // Removing a Station deletes its clips.
+  const clipCount = (useSavedClips().data ?? []).filter((clip) =>
+    stations.data?.some(({ id }) => id === clip.stationId),
+  ).length
 
   const clipsRow = clipCount > 0 && (
     <Section>

@@ -114,6 +114,12 @@ export function TimelineView({
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <View collapsable={false}>
             <View ref={viewRef} aria-hidden style={styles.track}>
+              <View
+                style={[
+                  styles.baseline,
+                  { backgroundColor: theme.outlineVariant },
+                ]}
+              />
               {layout.spans.map((span) => (
                 <CoverageSpan
                   key={span.startMs}
@@ -169,6 +175,12 @@ export function TimelineView({
 const styles = StyleSheet.create({
   slider: { borderRadius: RADIUS.card },
   track: { height: TIMELINE_HEIGHT, alignItems: "center", cursor: "pointer" },
+  baseline: {
+    position: "absolute",
+    top: BAND_TOP + BAND_HEIGHT / 2,
+    width: "100%",
+    height: 1,
+  },
   marker: { top: 20 },
   tick: { top: BAND_TOP + BAND_HEIGHT + 4, gap: 2 },
   tickMark: { width: 1, height: 4 },

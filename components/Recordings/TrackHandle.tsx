@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { Gesture, GestureDetector } from "react-native-gesture-handler"
 import { useSharedValue } from "react-native-reanimated"
+import { scheduleOnRN } from "react-native-worklets"
 import { TimeSlider } from "./TimeSlider"
 
 const STEP_MS = 1000
@@ -47,14 +48,13 @@ export function TrackHandle({
   const dragStartMs = useSharedValue(timeMs)
   const msPerPx = (bounds.endMs - bounds.startMs) / Math.max(width, 1)
   const pan = Gesture.Pan()
-    .runOnJS(true)
     .minDistance(1)
     .onStart(() => dragStartMs.set(timeMs))
     .onUpdate(({ translationX }) => {
       const targetMs = Math.round(dragStartMs.get() + translationX * msPerPx)
-      onMove(clampTime(targetMs, bounds))
+      scheduleOnRN(onMove, clampTime(targetMs, bounds))
     })
-    .onEnd(onRelease)
+    .onEnd(() => scheduleOnRN(onRelease))
   const translateX = getTrackOffset(track, timeMs) + shift
 
   return (

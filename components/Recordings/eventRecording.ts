@@ -1,4 +1,4 @@
-import type { Station, Timeline } from "@/api/schema"
+import type { Station, Timeline, TimelineEvent } from "@/api/schema"
 import {
   containsTime,
   joinRanges,
@@ -29,6 +29,16 @@ export function getEventStartMs(
 export function listEventStarts({ segments, events }: Timeline): number[] {
   const spans = joinRanges(segments)
   return events.flatMap(({ timeMs }) => getLeadTimeMs(spans, timeMs) ?? [])
+}
+
+/** Returns the latest Event within the lead time of `timeMs`, before or after it. */
+export function findNearbyEvent(
+  events: TimelineEvent[],
+  timeMs: number,
+): TimelineEvent | undefined {
+  return events.findLast(
+    (event) => Math.abs(event.timeMs - timeMs) <= EVENT_LEAD_MS,
+  )
 }
 
 export function findNextStart(

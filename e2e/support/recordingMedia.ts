@@ -3,7 +3,7 @@ import { readFileSync } from "node:fs"
 import path from "node:path"
 import { FIXTURE_DIRECTORY, runCachedFfmpeg } from "./fakeMedia"
 
-const FOOTAGE_PATH = path.join(FIXTURE_DIRECTORY, "dog_hallway_loop.mp4")
+export const FOOTAGE_PATH = path.join(FIXTURE_DIRECTORY, "dog_hallway_loop.mp4")
 const FRAME_COUNT = 100
 /** A digit is a grey patch with this many levels per unit, far more than compression changes. */
 const LEVEL_STEP = 20
@@ -25,7 +25,7 @@ export function prepareNumberedVideo(
   const digit = "if(lt(X,W/2),floor(N/10),mod(N,10))"
   const filter = [
     `[0]scale=-2:${height},fps=${frameRate}[footage]`,
-    `color=s=${(height * 4) / 9}x${height / 4}:r=${frameRate},geq=lum='${BLACK_LEVEL}+${LEVEL_STEP}*${digit}':cb=128:cr=128[index]`,
+    `color=s=${(height * 4) / 9}x${height / 4}:r=${frameRate},format=yuv420p,geq=lum='${BLACK_LEVEL}+${LEVEL_STEP}*${digit}':cb=128:cr=128[index]`,
     "[footage][index]overlay,format=yuv420p",
   ].join(";")
   return convertFootage(
@@ -61,7 +61,8 @@ function decodeVideo(filePath: string, filter: string): Buffer {
 
 /** Decodes a recording of `prepareNumberedVideo`, and returns the camera's index of each frame. */
 export function readFrameIndices(filePath: string): number[] {
-  const filter = "crop=iw/4:ih/8:0:ih/16,scale=16:2:flags=area,extractplanes=y"
+  const filter =
+    "crop=iw/4:ih/8:0:ih/16,scale=16:2:flags=area,format=yuv420p,extractplanes=y"
   const pixels = decodeVideo(filePath, filter)
   const readDigit = (offset: number): number =>
     Math.round((pixels[offset]! - BLACK_LEVEL) / LEVEL_STEP)
@@ -79,7 +80,8 @@ export function getFrameDistance(from: number, to: number): number {
 
 /** Returns the mean difference, 0 to 255, between the right halves of a video and of the footage. */
 export function compareWithFootage(filePath: string): number {
-  const filter = "trim=end_frame=1,crop=iw/2:ih:iw/2:0,scale=16:16,format=rgb24"
+  const filter =
+    "trim=end_frame=1,crop=iw/2:ih:iw/2:0,scale=4:4:flags=area,format=rgb24"
   const actual = decodeVideo(filePath, filter)
   const expected = decodeVideo(FOOTAGE_PATH, filter)
   const differences = [...expected].map((level, index) =>

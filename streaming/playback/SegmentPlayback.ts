@@ -94,7 +94,10 @@ export class SegmentPlayback {
   play(): void {
     const { playbackRange: range, segments } = this
     let { timeMs } = this.store.getState()
-    if (range && !containsTime(range, timeMs)) timeMs = range.startMs
+    if (range) {
+      const endMs = range.endMs - PROGRESS_INTERVAL_MS
+      if (!containsTime({ ...range, endMs }, timeMs)) timeMs = range.startMs
+    }
     if (!findPlayableSegment(segments, timeMs))
       timeMs = segments.at(-1)?.startMs ?? timeMs
     this.update({ timeMs, isPlaying: true, isScrubbing: false })

@@ -5,7 +5,12 @@ const draft = createClipDraft(SPAN, 100_000)
 
 test.each([
   ["starts at the playhead", SPAN, 100_000, [100_000, 120_000]],
-  ["starts earlier near the end of the recording", SPAN, 595_000, [580_000, 600_000]],
+  [
+    "starts earlier near the end of the recording",
+    SPAN,
+    595_000,
+    [580_000, 600_000],
+  ],
   ["covers a short recording", { startMs: 0, endMs: 4300 }, 1000, [0, 4000]],
 ])("a new clip %s", (_, span, timeMs, [startMs, endMs]) => {
   expect(createClipDraft(span, timeMs).range).toEqual({ startMs, endMs })
@@ -26,5 +31,8 @@ test.each([
 
 test("the other handle follows past 60 s", () => {
   const longDraft = { ...draft, range: { startMs: 100_000, endMs: 160_000 } }
-  expect(moveClipEdge(longDraft, "startMs", 90_000)).toEqual({ startMs: 90_000, endMs: 150_000 })
+  expect(moveClipEdge(longDraft, "startMs", 90_000)).toEqual({
+    startMs: 90_000,
+    endMs: 150_000,
+  })
 })

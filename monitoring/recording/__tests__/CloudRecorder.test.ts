@@ -24,7 +24,11 @@ function createCloudRecorder() {
 }
 
 async function update(stationOverrides = {}, inputs = {}) {
-  const station = createStation({ premium: true, recording: true, ...stationOverrides })
+  const station = createStation({
+    premium: true,
+    recording: true,
+    ...stationOverrides,
+  })
   cloudRecorder.update({ station, capture, isWatched: false, ...inputs })
   await advanceTime()
 }
@@ -34,12 +38,15 @@ async function emitSegment(startedAtMs, byteLength) {
   await advanceTime()
 }
 
-const getUploadedTimes = () => uploadSegment.mock.calls.map(([{ startedAtMs }]) => startedAtMs)
-const getQueuedTimes = async () => (await queue.listSegments()).map(({ startedAtMs }) => startedAtMs)
+const getUploadedTimes = () =>
+  uploadSegment.mock.calls.map(([{ startedAtMs }]) => startedAtMs)
+const getQueuedTimes = async () =>
+  (await queue.listSegments()).map(({ startedAtMs }) => startedAtMs)
 
 function stallNextUpload() {
   uploadSegment.mockImplementationOnce(
-    (_, signal) => new Promise((_, reject) => signal.addEventListener("abort", reject)),
+    (_, signal) =>
+      new Promise((_, reject) => signal.addEventListener("abort", reject)),
   )
 }
 
@@ -65,15 +72,17 @@ describe("recording", () => {
     expect(cloudRecorder.store.getState().isRecording).toBe(true)
   })
 
-  test.each([{ premium: false }, { recording: false }, { monitoring: false }, { locked: true }])(
-    "stops when %o",
-    async (overrides) => {
-      await update()
-      await update(overrides)
-      expect(recorders[0].stop).toHaveBeenCalled()
-      expect(cloudRecorder.store.getState().isRecording).toBe(false)
-    },
-  )
+  test.each([
+    { premium: false },
+    { recording: false },
+    { monitoring: false },
+    { locked: true },
+  ])("stops when %o", async (overrides) => {
+    await update()
+    await update(overrides)
+    expect(recorders[0].stop).toHaveBeenCalled()
+    expect(cloudRecorder.store.getState().isRecording).toBe(false)
+  })
 
   test("keeps its recorder when a Viewer joins", async () => {
     await update()
@@ -92,10 +101,16 @@ describe("recording", () => {
     jest.spyOn(console, "warn").mockImplementation()
     await update()
     recorders[0].onError(new Error("codec"))
-    expect(cloudRecorder.store.getState()).toEqual({ isRecording: false, failure: "recorder" })
+    expect(cloudRecorder.store.getState()).toEqual({
+      isRecording: false,
+      failure: "recorder",
+    })
     await advanceTime(1000)
     await emitSegment(1)
-    expect(cloudRecorder.store.getState()).toEqual({ isRecording: true, failure: null })
+    expect(cloudRecorder.store.getState()).toEqual({
+      isRecording: true,
+      failure: null,
+    })
   })
 })
 
@@ -106,7 +121,8 @@ describe("the queue", () => {
   })
 
   test("evicts the oldest segment at its limit", async () => {
-    for (const startedAtMs of [1, 2, 3]) await emitSegment(startedAtMs, MAX_QUEUE_BYTES / 2)
+    for (const startedAtMs of [1, 2, 3])
+      await emitSegment(startedAtMs, MAX_QUEUE_BYTES / 2)
     expect(await getQueuedTimes()).toEqual([2, 3])
   })
 
@@ -149,10 +165,16 @@ describe("uploading", () => {
   beforeEach(() => update())
 
   test("retries under the same id until it succeeds", async () => {
-    uploadSegment.mockRejectedValueOnce(new Error()).mockRejectedValueOnce(new Error())
+    uploadSegment
+      .mockRejectedValueOnce(new Error())
+      .mockRejectedValueOnce(new Error())
     await emitSegment(1)
     await advanceTime(60_000)
-    expect(uploadSegment.mock.calls.map(([{ id }]) => id)).toEqual(["id-1", "id-1", "id-1"])
+    expect(uploadSegment.mock.calls.map(([{ id }]) => id)).toEqual([
+      "id-1",
+      "id-1",
+      "id-1",
+    ])
     expect(await getQueuedTimes()).toEqual([])
   })
 
@@ -172,14 +194,17 @@ describe("uploading", () => {
     await emitSegment(1)
     await update({}, { isWatched: true })
     await advanceTime(60_000)
-    expect(uploadSegment.mock.calls.map(([, signal]) => signal.aborted)).toEqual([true])
+    expect(
+      uploadSegment.mock.calls.map(([, signal]) => signal.aborted),
+    ).toEqual([true])
     await update()
     expect(await getQueuedTimes()).toEqual([])
   })
 
   test("continues during a long Session, so that nothing is evicted", async () => {
     await update({}, { isWatched: true })
-    for (let index = 0; index <= MAX_DEFERRED_SEGMENT_COUNT; index++) await emitSegment(index)
+    for (let index = 0; index <= MAX_DEFERRED_SEGMENT_COUNT; index++)
+      await emitSegment(index)
     expect(getUploadedTimes()).toEqual([0])
   })
 

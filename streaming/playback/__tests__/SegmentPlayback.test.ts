@@ -4,7 +4,8 @@ import mitt from "mitt"
 import { SegmentPlayback } from "../SegmentPlayback"
 
 const LATENCY_MS = 50
-const waitForLatency = () => new Promise((resolve) => setTimeout(resolve, LATENCY_MS))
+const waitForLatency = () =>
+  new Promise((resolve) => setTimeout(resolve, LATENCY_MS))
 
 function createPlayer() {
   const player = {
@@ -50,7 +51,9 @@ beforeEach(() => {
   jest.useFakeTimers()
   failingUris = []
   players = [createPlayer(), createPlayer()]
-  playback = new SegmentPlayback(players, async (id, isRenewed) => (isRenewed ? `${id}?renewed` : id))
+  playback = new SegmentPlayback(players, async (id, isRenewed) =>
+    isRenewed ? `${id}?renewed` : id,
+  )
   playback.start()
   playback.setSegments(SEGMENTS)
   return advanceTime(1000)
@@ -61,7 +64,11 @@ afterEach(() => playback.stop())
 test("a seek shows that frame and stays paused", async () => {
   playback.seek(75_000)
   await advanceTime(1000)
-  expect(getVisiblePlayer()).toMatchObject({ uri: "segment-2", positionMs: 15_000, isPlaying: false })
+  expect(getVisiblePlayer()).toMatchObject({
+    uri: "segment-2",
+    positionMs: 15_000,
+    isPlaying: false,
+  })
   expect(getState()).toMatchObject({ status: "ready", frameTimeMs: 75_000 })
 })
 
@@ -86,7 +93,10 @@ test("a drag suspends playback until it ends", async () => {
   expect(getVisiblePlayer().isPlaying).toBe(false)
   playback.endScrub()
   await advanceTime()
-  expect(getVisiblePlayer()).toMatchObject({ positionMs: 5000, isPlaying: true })
+  expect(getVisiblePlayer()).toMatchObject({
+    positionMs: 5000,
+    isPlaying: true,
+  })
 })
 
 test("the playhead follows the player", async () => {
@@ -99,7 +109,9 @@ test("the playhead follows the player", async () => {
 test("the next segment starts with no load or seek", async () => {
   await playFrom(50_000)
   await endSegment()
-  expect(players.filter(({ isPlaying }) => isPlaying)).toEqual([getVisiblePlayer()])
+  expect(players.filter(({ isPlaying }) => isPlaying)).toEqual([
+    getVisiblePlayer(),
+  ])
   expect(getVisiblePlayer().uri).toBe("segment-2")
 })
 
@@ -107,7 +119,11 @@ test("an overlap is not played twice", async () => {
   playback.setSegments([SEGMENTS[0], ...createSegments(59_600, 1, 2)])
   await playFrom(50_000)
   await endSegment()
-  expect(getVisiblePlayer()).toMatchObject({ uri: "segment-2", positionMs: 400, isPlaying: true })
+  expect(getVisiblePlayer()).toMatchObject({
+    uri: "segment-2",
+    positionMs: 400,
+    isPlaying: true,
+  })
 })
 
 test("playback skips a gap", async () => {
@@ -125,7 +141,11 @@ test("a paused playhead in a gap shows no frame", async () => {
 test("playback stops on the last frame, and plays the last segment again", async () => {
   await playFrom(650_000)
   await endSegment()
-  expect(getState()).toMatchObject({ status: "ready", isPlaying: false, timeMs: 660_000 })
+  expect(getState()).toMatchObject({
+    status: "ready",
+    isPlaying: false,
+    timeMs: 660_000,
+  })
   playback.play()
   await advanceTime(1000)
   expect(getState()).toMatchObject({ isPlaying: true, timeMs: 600_000 })
@@ -136,7 +156,10 @@ test("playback continues into a segment that arrives meanwhile", async () => {
   playback.setSegments([...SEGMENTS, ...createSegments(660_000, 1, 5)])
   await advanceTime(1000)
   await endSegment()
-  expect(getVisiblePlayer()).toMatchObject({ uri: "segment-5", isPlaying: true })
+  expect(getVisiblePlayer()).toMatchObject({
+    uri: "segment-5",
+    isPlaying: true,
+  })
 })
 
 test("playback stays within a range", async () => {
@@ -151,7 +174,10 @@ test("playback stays within a range", async () => {
 test("a failed load is repeated with a new URL", async () => {
   failingUris = ["segment-3"]
   await playFrom(130_000)
-  expect(getVisiblePlayer()).toMatchObject({ uri: "segment-3?renewed", isPlaying: true })
+  expect(getVisiblePlayer()).toMatchObject({
+    uri: "segment-3?renewed",
+    isPlaying: true,
+  })
 })
 
 test("a second failure is an error, from which play recovers", async () => {
@@ -174,13 +200,18 @@ test("an error during playback reloads the segment once", async () => {
   await playFrom(30_000)
   getVisiblePlayer().events.emit("error")
   await advanceTime(1000)
-  expect(getVisiblePlayer()).toMatchObject({ uri: "segment-1", positionMs: 30_000, isPlaying: true })
+  expect(getVisiblePlayer()).toMatchObject({
+    uri: "segment-1",
+    positionMs: 30_000,
+    isPlaying: true,
+  })
   getVisiblePlayer().events.emit("error")
   expect(getState().status).toBe("error")
 })
 
 test("a refusal to autoplay leaves the frame paused", async () => {
-  for (const { play } of players) play.mockRejectedValue(new Error("NotAllowedError"))
+  for (const { play } of players)
+    play.mockRejectedValue(new Error("NotAllowedError"))
   await playFrom(0)
   expect(getState()).toMatchObject({ status: "ready", isPlaying: false })
 })
