@@ -20,7 +20,10 @@ export function DeleteStationSheet({
         if (deleteStation.isError) deleteStation.reset()
       }}
       title={t("station.removeTitle", { name: station.name })}
-      description={t("station.removeDescription")}
+      description={[
+        t("station.removeDescription"),
+        t("recordings.removeWarning"),
+      ].join("\n\n")}
       confirmLabel={t("station.remove")}
       isPending={deleteStation.isPending}
       error={deleteStation.error}
