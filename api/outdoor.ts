@@ -27,7 +27,7 @@ interface TimedSafety {
 export type SafetyState =
   | { status: "loading" }
   | { status: "unavailable"; retry(): void }
-  | { status: "current"; hours: SafetyHour[] }
+  | { status: "current"; currentHour: SafetyHour; hours: SafetyHour[] }
 
 /** The expiry counts from the request, so neither latency nor a wrong device clock extends it. */
 async function fetchSafety(petId: string): Promise<TimedSafety> {
@@ -67,9 +67,9 @@ export function useOutdoorSafety(pet: Pet, location: Location): SafetyState {
 
   if (isError && !isFetching)
     return { status: "unavailable", retry: () => void refetch() }
-  return data && isCurrent && !isError ?
-      { status: "current", hours: data.hours }
-    : { status: "loading" }
+  const currentHour = data?.hours[0]
+  if (!currentHour || !isCurrent || isError) return { status: "loading" }
+  return { status: "current", currentHour, hours: data.hours }
 }
 
 /** Null removes the location. */

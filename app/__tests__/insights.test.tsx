@@ -148,7 +148,7 @@ describe("the wellness report", () => {
     await pressControl("radio", name)
     await pressSheetButton("Create PDF")
     expect(readReport()).toContain(
-      "<bdi>&lt;img src=x&gt;&amp;$t(pets.add)</bdi>",
+      "<bdi>&#60;img src=x&#62;&#38;$t(pets.add)</bdi>",
     )
     expect(composeAsync.mock.calls[0][0].subject).toBe(
       `Wellness report: ${name}`,

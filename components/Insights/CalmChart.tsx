@@ -12,13 +12,19 @@ import { AXIS_WIDTH, layoutCalmChart } from "./calmChartLayout"
 import { useInsightsFormatters } from "./useInsightsFormatters"
 
 const SIZE = { width: 320, height: 140 }
+/** Some locales, such as Arabic, have no abbreviation that fits a column. */
+const MAX_WEEKDAY_LENGTH = 4
 
 /** The drawing is decorative: the row below it gives each day's score as text. */
 export function CalmChart({ days }: { days: InsightsDay[] }): ReactElement {
   const { t } = useTranslation()
   const theme = useTheme()
   const locale = useLocale()
-  const { formatValue, formatWeekday, formatDay } = useInsightsFormatters()
+  const { formatValue, formatWeekday, formatWeekdayInitial, formatDay } =
+    useInsightsFormatters()
+  const needsInitials = days.some(
+    ({ date }) => formatWeekday(date).length > MAX_WEEKDAY_LENGTH,
+  )
   const layout = layoutCalmChart(
     days.map(({ calmScore }) => calmScore),
     SIZE,
@@ -85,7 +91,7 @@ export function CalmChart({ days }: { days: InsightsDay[] }): ReactElement {
               isCentered
               maxFontSizeMultiplier={1.1}
             >
-              {formatWeekday(date)}
+              {needsInitials ? formatWeekdayInitial(date) : formatWeekday(date)}
             </Text>
           </View>
         ))}

@@ -27,7 +27,7 @@ export interface CalmChartLayout {
 function splitIntoRuns(points: (Point | null)[]): Point[][] {
   const runs: Point[][] = [[]]
   for (const point of points) {
-    if (point) runs[runs.length - 1].push(point)
+    if (point) runs.at(-1)?.push(point)
     else runs.push([])
   }
   return runs.filter((run) => run.length > 1)
@@ -37,8 +37,8 @@ function splitIntoRuns(points: (Point | null)[]): Point[][] {
 function createCurve(run: Point[]): string {
   return run
     .map(({ x, y }, index) => {
-      if (index === 0) return `M${x},${y}`
       const previous = run[index - 1]
+      if (!previous) return `M${x},${y}`
       const middleX = (previous.x + x) / 2
       return `C${middleX},${previous.y} ${middleX},${y} ${x},${y}`
     })
@@ -66,11 +66,10 @@ export function layoutCalmChart(
     bottom -
     ((score - axisMin) / (MAX_SCORE - axisMin)) * (bottom - VERTICAL_PADDING)
 
-  const columnXs = scores.map((_, index) =>
-    getX(AXIS_WIDTH + (index + 0.5) * columnWidth),
-  )
+  const getColumnX = (index: number): number =>
+    getX(AXIS_WIDTH + (index + 0.5) * columnWidth)
   const points = scores.map((score, index) =>
-    score === null ? null : { x: columnXs[index], y: getY(score) },
+    score === null ? null : { x: getColumnX(index), y: getY(score) },
   )
   const runs = splitIntoRuns(points)
   return {
@@ -80,11 +79,11 @@ export function layoutCalmChart(
       y: getY(score),
       path: `M${getX(AXIS_WIDTH)},${getY(score)}H${getX(width)}`,
     })),
-    columnXs,
+    columnXs: scores.map((_, index) => getColumnX(index)),
     points: points.filter((point) => point !== null),
     linePath: runs.map(createCurve).join(""),
     areaPath: runs
-      .map((run) => `${createCurve(run)}V${bottom}H${run[0].x}Z`)
+      .map((run) => `${createCurve(run)}V${bottom}H${run[0]?.x}Z`)
       .join(""),
   }
 }

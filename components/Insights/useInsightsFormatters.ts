@@ -15,6 +15,7 @@ export interface InsightsFormatters {
   formatValue(value: number | null): string
   formatDuration(durationSec: number): string
   formatWeekday(date: string): string
+  formatWeekdayInitial(date: string): string
   /** The weekday, month and day. */
   formatDay(date: string): string
   formatPeriod(week: Week): string
@@ -42,6 +43,7 @@ export function useInsightsFormatters(): InsightsFormatters {
   const timeZone = "UTC"
   const dateOptions = { month: "short", day: "numeric", timeZone } as const
   const weekdayFormat = useDateTimeFormat({ weekday: "short", timeZone })
+  const initialFormat = useDateTimeFormat({ weekday: "narrow", timeZone })
   const dayFormat = useDateTimeFormat({ ...dateOptions, weekday: "short" })
   const dateFormat = useDateTimeFormat(dateOptions)
   const yearFormat = useDateTimeFormat({ ...dateOptions, year: "numeric" })
@@ -64,6 +66,7 @@ export function useInsightsFormatters(): InsightsFormatters {
     formatDuration,
     formatValue: (value) => (value === null ? NO_VALUE : formatNumber(value)),
     formatWeekday: (date) => weekdayFormat.format(Date.parse(date)),
+    formatWeekdayInitial: (date) => initialFormat.format(Date.parse(date)),
     formatDay: (date) => dayFormat.format(Date.parse(date)),
     formatPeriod: (week) => formatWeek(week, dateFormat),
     formatPeriodWithYear: (week) => formatWeek(week, yearFormat),

@@ -5,11 +5,13 @@ import { useHourFormat } from "@/utils/i18n/useHourFormat"
 import { SPACING, TONES, useTheme } from "@/utils/theme"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet, useWindowDimensions, View } from "react-native"
 import { useTemperatureFormatters } from "./useTemperatureFormatters"
 import { VERDICTS } from "./verdicts"
 
-const SHOWN_HOUR_COUNT = 7
+const MAX_HOUR_COUNT = 7
+/** A narrower window shows one hour less, so that "20:00" fits its column. */
+const MIN_FULL_WINDOW_WIDTH = 360
 const MIN_BAR_HEIGHT = 26
 const MAX_BAR_HEIGHT = 72
 /** A smaller range of temperatures is not stretched to the full height. */
@@ -28,7 +30,8 @@ export function HourlyChart({
   const theme = useTheme()
   const { formatDegrees, formatTemperature } = useTemperatureFormatters()
   const formatHour = useHourFormat(timeZone)
-  const shownHours = hours.slice(0, SHOWN_HOUR_COUNT)
+  const isNarrow = useWindowDimensions().width < MIN_FULL_WINDOW_WIDTH
+  const shownHours = hours.slice(0, MAX_HOUR_COUNT - (isNarrow ? 1 : 0))
   const temperatures = shownHours.map((hour) => hour.pavementTemperatureC)
   const minC = Math.min(...temperatures)
   const rangeC = Math.max(Math.max(...temperatures) - minC, MIN_RANGE_C)

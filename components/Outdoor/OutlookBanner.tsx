@@ -5,14 +5,18 @@ import { useFormatters } from "@/utils/i18n/useFormatters"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
-/** Says when it next becomes safe, or until when it stays safe, in the Station's `timeZone`. */
-export function OutlookBanner({
-  hours,
-  timeZone,
-}: {
+interface OutlookBannerProps {
+  currentHour: SafetyHour
   hours: SafetyHour[]
   timeZone: string
-}): ReactElement {
+}
+
+/** Says when it next becomes safe, or until when it stays safe, in the Station's `timeZone`. */
+export function OutlookBanner({
+  currentHour,
+  hours,
+  timeZone,
+}: OutlookBannerProps): ReactElement {
   const { t } = useTranslation()
   const { formatTime: formatDeviceTime } = useFormatters()
   const timeFormat = useDateTimeFormat({
@@ -21,8 +25,8 @@ export function OutlookBanner({
     timeZone,
   })
   const dayFormat = useDateTimeFormat({ day: "numeric", timeZone })
-  const isSafeNow = hours[0].verdict === "safe"
-  const currentHourMs = Date.parse(hours[0].startsAt)
+  const isSafeNow = currentHour.verdict === "safe"
+  const currentHourMs = Date.parse(currentHour.startsAt)
   const changeHour = hours.find(
     ({ verdict }) => (verdict === "safe") !== isSafeNow,
   )

@@ -36,7 +36,7 @@ export function PetForecast({
   const safety = useOutdoorSafety(pet, location)
   if (safety.status === "current" && !isExpanded) {
     return (
-      <ForecastSummary pet={pet} hour={safety.hours[0]} onPress={onExpand} />
+      <ForecastSummary pet={pet} hour={safety.currentHour} onPress={onExpand} />
     )
   }
   return (
@@ -59,9 +59,13 @@ export function PetForecast({
       )}
       {safety.status === "current" && (
         <>
-          <VerdictPanel pet={pet} hour={safety.hours[0]} />
+          <VerdictPanel pet={pet} hour={safety.currentHour} />
           <HourlyChart hours={safety.hours} timeZone={timeZone} />
-          <OutlookBanner hours={safety.hours} timeZone={timeZone} />
+          <OutlookBanner
+            currentHour={safety.currentHour}
+            hours={safety.hours}
+            timeZone={timeZone}
+          />
         </>
       )}
     </PetPanel>

@@ -83,7 +83,12 @@ function Reading({
 
 const styles = StyleSheet.create({
   panel: { gap: SPACING.xs, padding: SPACING.lg, borderRadius: RADIUS.field },
-  verdict: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  verdict: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.sm,
+  },
   readings: { flexDirection: "row", gap: SPACING.sm },
   reading: { flex: 1, justifyContent: "flex-end" },
 })

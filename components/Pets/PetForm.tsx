@@ -65,7 +65,7 @@ export function PetForm({
   const getErrorMessage = useErrorMessage()
   const savePet = useSavePet(pet?.id)
   const [isDeleted, setDeleted] = useState(false)
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit } = useForm<PetFormValues>({
     resolver: yupResolver(petFormSchema),
     defaultValues: createDefaultValues(pet, stations, t),
   })

@@ -21,7 +21,7 @@ export function PetsGate({
     return <>{children(pets.data, stations.data)}</>
 
   const failedQueries = [pets, stations].filter((query) => query.isLoadingError)
-  if (failedQueries.length === 0) return <Skeleton style={styles.skeleton} />
+  if (!failedQueries[0]) return <Skeleton style={styles.skeleton} />
   return (
     <ErrorNotice
       title={t("pets.errorTitle")}

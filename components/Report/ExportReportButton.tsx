@@ -1,4 +1,5 @@
 import { PetsGate } from "@/components/Pets/PetsGate"
+import { findPetStation } from "@/components/Pets/petStations"
 import { Banner } from "@/components/Ui/Banner"
 import { Button } from "@/components/Ui/Button"
 import { Sheet, useSheet } from "@/components/Ui/Sheet"
@@ -35,22 +36,29 @@ export function ExportReportButton({
         onDismissed={handleDismissed}
       >
         <PetsGate>
-          {(pets) =>
-            pets.length > 0 ?
-              <ReportForm {...data} pets={pets} onSent={sheet.onClose} />
-            : <>
-                <Banner
-                  tone="info"
-                  icon="paw-print"
-                  title={t("report.needsPet")}
+          {(pets) => {
+            const defaultPet =
+              pets.find((pet) => findPetStation(pet, data.stations)) ?? pets[0]
+            return defaultPet ?
+                <ReportForm
+                  {...data}
+                  pets={pets}
+                  defaultPet={defaultPet}
+                  onSent={sheet.onClose}
                 />
-                <Button
-                  icon="plus"
-                  label={t("pets.add")}
-                  onPress={closeAndAddPet}
-                />
-              </>
-          }
+              : <>
+                  <Banner
+                    tone="info"
+                    icon="paw-print"
+                    title={t("report.needsPet")}
+                  />
+                  <Button
+                    icon="plus"
+                    label={t("pets.add")}
+                    onPress={closeAndAddPet}
+                  />
+                </>
+          }}
         </PetsGate>
       </Sheet>
     </>

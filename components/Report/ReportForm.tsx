@@ -1,6 +1,5 @@
 import type { Pet } from "@/api/schema"
 import { useInsightsFormatters } from "@/components/Insights/useInsightsFormatters"
-import { findPetStation } from "@/components/Pets/petStations"
 import { Banner } from "@/components/Ui/Banner"
 import { Button } from "@/components/Ui/Button"
 import { FieldError } from "@/components/Ui/FieldError"
@@ -16,13 +15,14 @@ import type { Report } from "./reportTemplate"
 export type ReportData = Pick<Report, "insights" | "week" | "stations">
 
 interface ReportFormProps extends ReportData {
-  /** Not empty. */
   pets: Pet[]
+  defaultPet: Pet
   onSent(): void
 }
 
 export function ReportForm({
   pets,
+  defaultPet,
   onSent,
   ...data
 }: ReportFormProps): ReactElement {
@@ -30,10 +30,7 @@ export function ReportForm({
   const locale = useLocale()
   const formatters = useInsightsFormatters()
   const [chosenPetId, setChosenPetId] = useState<string>()
-  const pet =
-    pets.find(({ id }) => id === chosenPetId) ??
-    pets.find((other) => findPetStation(other, data.stations)) ??
-    pets[0]
+  const pet = pets.find(({ id }) => id === chosenPetId) ?? defaultPet
   const {
     mutate,
     data: delivery,

@@ -1,23 +1,18 @@
-const ENTITIES: Record<string, string> = {
-  "&": "&amp;",
-  "<": "&lt;",
-  ">": "&gt;",
-  '"': "&quot;",
-  "'": "&#39;",
-}
-
 /** Markup whose interpolated text has been escaped. */
 export interface Html {
   readonly markup: string
 }
 
-type HtmlValue = string | number | Html | Html[] | null
+type HtmlValue = string | number | Html | Html[] | undefined
 
 function renderValue(value: HtmlValue): string {
-  if (value === null) return ""
+  if (value === undefined) return ""
   if (Array.isArray(value)) return value.map(renderValue).join("")
   if (typeof value === "object") return value.markup
-  return String(value).replace(/[&<>"']/g, (character) => ENTITIES[character])
+  return String(value).replace(
+    /[&<>"']/g,
+    (character) => `&#${character.charCodeAt(0)};`,
+  )
 }
 
 /** A template tag that escapes every value except the result of another `html` template. */

@@ -14,7 +14,8 @@ export async function addStationAt(
   location: Location | null,
 ): Promise<string> {
   await api.addStation(name)
-  const [{ id }] = (await api.listStations()).slice(-1)
+  const id = (await api.listStations()).at(-1)?.id
+  if (id === undefined) throw new Error(`Station ${name} is not listed`)
   if (location)
     await api.sendRequest("PUT", `/api/stations/${id}/location`, location)
   return id
@@ -59,7 +60,7 @@ export async function openFromPetsTab(
 export async function exportReport(
   page: Page,
   t = translateToEnglish,
-): Promise<{ download: Download; draftUrl: string }> {
+): Promise<{ download: Download; draftUrl?: string }> {
   const draftUrls = await page.evaluateHandle(() => {
     const urls: string[] = []
     window.open = (url) => {

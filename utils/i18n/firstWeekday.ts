@@ -1,5 +1,3 @@
-import { getPreferredTags } from "./device"
-
 const MONDAY = 1
 
 /** Older browsers have the property, newer ones the method, and some neither. */
@@ -10,7 +8,7 @@ type LocaleWithWeekInfo = Intl.Locale & {
 
 /** Returns the first day of the device's week, where 0 is Sunday. expo-localization reports null in a browser. */
 export function getFirstWeekday(): number {
-  const locale: LocaleWithWeekInfo = new Intl.Locale(getPreferredTags()[0])
+  const locale: LocaleWithWeekInfo = new Intl.Locale(navigator.language)
   const weekInfo = locale.getWeekInfo?.() ?? locale.weekInfo
   return (weekInfo?.firstDay ?? MONDAY) % 7
 }
