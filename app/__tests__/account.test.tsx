@@ -90,6 +90,7 @@ describe("signed-in devices", () => {
     server.isReachable = false
     await signOutTablet()
     expect(getSheet().getByText(/^Can’t reach Sunpatch/)).toBeOnTheScreen()
+    await pressSheetButton("Cancel")
     expect(screen.getByText("iPad")).toBeOnTheScreen()
   })
 
