@@ -33,7 +33,7 @@ export function StoredImage({
   return (
     <Image
       source={{ uri: loaded.uri }}
-      alt=""
+      accessibilityLabel=""
       contentFit={fit}
       cachePolicy="none"
       style={StyleSheet.absoluteFill}

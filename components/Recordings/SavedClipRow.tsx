@@ -37,7 +37,7 @@ export function SavedClipRow({
         style={styles.row}
       >
         <Image
-          alt=""
+          accessibilityLabel=""
           source={clip.thumbnailUri}
           cachePolicy="memory"
           style={styles.thumbnail}

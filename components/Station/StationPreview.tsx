@@ -30,7 +30,7 @@ export function StationPreview({
       {picture ?
         <Image
           source={{ uri: picture.uri }}
-          alt=""
+          accessibilityLabel=""
           cachePolicy="none"
           transition={200}
           style={StyleSheet.absoluteFill}

@@ -1,6 +1,7 @@
 import { playPressHaptic } from "@/utils/haptics"
-import type { ReactElement } from "react"
+import type { KeyboardEvent, ReactElement } from "react"
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -23,10 +24,20 @@ export function Touchable({
   pressedStyle = styles.pressed,
   ...props
 }: TouchableProps): ReactElement {
+  // react-native-web answers the space bar only on buttons, not on switches, options or tabs.
+  const keyProps = {
+    onKeyDown(event: KeyboardEvent): void {
+      const isButton = (props.role ?? "button") === "button"
+      if (event.key !== " " || isButton || props.disabled) return
+      event.preventDefault()
+      if (!event.repeat) onPress()
+    },
+  }
   return (
     <Pressable
       role="button"
       aria-label={label}
+      {...(Platform.OS === "web" && keyProps)}
       {...props}
       onPress={() => {
         onPress()
