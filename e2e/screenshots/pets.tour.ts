@@ -32,6 +32,7 @@ test("pets and Outdoor Safety", async ({
   await getField(page, t("pets.name")).fill("Mochi")
   await getField(page, t("pets.breed")).fill("sp")
   await capture(page, "pet-form-breeds")
+  await getField(page, t("pets.breed")).fill("japanese sp")
   await getOption(page, t("breeds.japaneseSpitz")).click()
   await getButton(page, t("common.save")).click()
   await expect(
