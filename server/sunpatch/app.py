@@ -1,32 +1,30 @@
 import logging
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 
-from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from fastapi import APIRouter, FastAPI
+from redis.exceptions import RedisError
+from sqlalchemy.exc import OperationalError
 
 from sunpatch import health
 from sunpatch.accounts.router import router as accounts_router
 from sunpatch.alerts.router import router as alerts_router
-from sunpatch.alerts.station_health import postpone_offline_alerts
 from sunpatch.auth.router import router as auth_router
 from sunpatch.body_limit import BodyLimitMiddleware
 from sunpatch.context import Context
 from sunpatch.errors import ErrorResponse, add_error_handlers
 from sunpatch.events.router import router as events_router
 from sunpatch.insights.router import router as insights_router
+from sunpatch.jobs import run_jobs
 from sunpatch.outdoor.router import router as outdoor_router
 from sunpatch.pairing.router import router as pairing_router
 from sunpatch.pets.router import router as pets_router
-from sunpatch.plans.checks import JOB_INTERVAL_SEC, check_due_entitlements
 from sunpatch.plans.router import router as plans_router
-from sunpatch.realtime.lifecycle import reset_presence
+from sunpatch.realtime.lost_sockets import reset_presence
 from sunpatch.realtime.router import router as realtime_router
-from sunpatch.recordings.cleanup import CLEANUP_INTERVAL_SEC, run_cleanup
 from sunpatch.recordings.router import router as recordings_router
 from sunpatch.schedules.router import router as schedules_router
 from sunpatch.stations.router import router as stations_router
-from sunpatch.sweep import SWEEP_INTERVAL_SEC, run_sweep
 
 logger = logging.getLogger(__name__)
 
@@ -62,27 +60,14 @@ async def run_services(context: Context) -> AsyncIterator[None]:
     context.blob_store.prepare()
     if context.push.sender is None:
         logger.warning("PUSH_GATEWAY_URL is unset: push is off, and alerts reach only open apps")
-    await reset_presence(context)
-    await postpone_offline_alerts(context)
-    scheduler = AsyncIOScheduler(timezone="UTC")
-    scheduler.add_job(
-        run_sweep, "interval", [context], seconds=SWEEP_INTERVAL_SEC, misfire_grace_time=None
-    )
-    scheduler.add_job(
-        check_due_entitlements,
-        "interval",
-        [context],
-        seconds=JOB_INTERVAL_SEC,
-        misfire_grace_time=None,
-    )
-    scheduler.add_job(
-        run_cleanup, "interval", [context], seconds=CLEANUP_INTERVAL_SEC, misfire_grace_time=None
-    )
-    scheduler.start()
     try:
-        yield
+        async with context.bus.connect(context.hub):
+            async with run_jobs(context):
+                yield
+            # Records the sockets that the shutdown closed. After a failure, the next leader does.
+            with suppress(OperationalError, RedisError):
+                await reset_presence(context)
     finally:
-        scheduler.shutdown(wait=False)
         await context.push.drain()
         await context.engine.dispose()
 

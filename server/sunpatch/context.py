@@ -1,12 +1,13 @@
-from asyncio import Lock
 from dataclasses import dataclass, field
-from uuid import UUID
-from weakref import WeakValueDictionary
 
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from sunpatch.alerts.push import PushDispatcher
 from sunpatch.clock import Clock
+from sunpatch.cluster.bus import InProcessBus, MessageBus
+from sunpatch.cluster.locks import Locks, RedisLocks
+from sunpatch.cluster.redis_bus import RedisBus
+from sunpatch.cluster.redis_client import create_redis_client
 from sunpatch.database import create_database_engine
 from sunpatch.mail.sender import MailSender
 from sunpatch.outdoor.forecast import ForecastSource
@@ -32,9 +33,11 @@ class Context:
     def __post_init__(self) -> None:
         self.engine = create_database_engine(self.settings.database_url)
         self.database = async_sessionmaker(self.engine, expire_on_commit=False)
-        self.rate_limiter = RateLimiter()
+        redis_url = self.settings.redis_url
+        redis = create_redis_client(str(redis_url)) if redis_url else None
+        self.bus: MessageBus = RedisBus(redis) if redis else InProcessBus()
+        self.locks = RedisLocks(redis) if redis else Locks()
+        self.rate_limiter = RateLimiter(redis)
         self.blob_store: BlobStore = DiskBlobStore(self.settings.storage_directory)
         self.hub = Hub()
         self.push = PushDispatcher()
-        self.account_locks = WeakValueDictionary[UUID, Lock]()
-        self.mailbox_locks = WeakValueDictionary[str, Lock]()

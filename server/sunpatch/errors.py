@@ -8,6 +8,7 @@ from typing import Any
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from redis.exceptions import RedisError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
@@ -135,8 +136,9 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)
+    @app.exception_handler(RedisError)
     async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
-        logger.error("The database is unavailable: %s", error)
+        logger.error("The database is unavailable: %s: %s", type(error).__module__, error)
         return create_error_response(
             ApiError(ErrorCode.DATABASE_UNAVAILABLE, "The database is unavailable")
         )

@@ -21,7 +21,8 @@ async def get_health() -> Health:
 
 @router.get("/ready")
 async def get_readiness(context: AppContext) -> Health:
-    """Answers 503 while the database is unreachable."""
+    """Answers 503 while PostgreSQL or a configured Redis is unreachable."""
     async with context.database() as database:
         await database.execute(select(1))
+    await context.bus.check_connection()
     return Health(status="ok")

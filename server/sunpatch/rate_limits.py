@@ -4,8 +4,9 @@ from dataclasses import dataclass
 from ipaddress import IPv6Address, IPv6Network, ip_address
 
 from limits import RateLimitItem, parse_many
-from limits.aio.storage import MemoryStorage
+from limits.aio.storage import MemoryStorage, RedisStorage
 from limits.aio.strategies import MovingWindowRateLimiter
+from redis.asyncio import Redis
 
 from sunpatch.errors import ApiError, ErrorCode
 
@@ -27,9 +28,22 @@ class RateLimits:
     receipts_per_account: str = "60/hour"
 
 
+def create_redis_storage(redis: Redis) -> RedisStorage:
+    return RedisStorage(
+        "async+redis://",
+        implementation="redispy",
+        key_prefix="sunpatch:limits",
+        # Documented, though missing from the annotation of **options.
+        connection_pool=redis.connection_pool,  # type: ignore[arg-type]
+    )
+
+
 class RateLimiter:
-    def __init__(self) -> None:
-        self._strategy = MovingWindowRateLimiter(MemoryStorage())
+    """Counts in `redis`, and so for all processes, or without it in memory."""
+
+    def __init__(self, redis: Redis | None) -> None:
+        storage = create_redis_storage(redis) if redis else MemoryStorage()
+        self._strategy = MovingWindowRateLimiter(storage)
 
     async def consume(self, limit: str, *keys: str) -> None:
         """Count one request for `keys`, or raise rate_limited."""

@@ -9,6 +9,7 @@ from pydantic import (
     Field,
     HttpUrl,
     NameEmail,
+    RedisDsn,
     SecretStr,
     StringConstraints,
     ValidationError,
@@ -53,6 +54,8 @@ class DatabaseSettings(EnvironmentSettings):
 class Settings(DatabaseSettings):
     token_secret: StrongSecret
     storage_directory: Path
+    # Required to run several processes.
+    redis_url: RedisDsn | None = None
     # Per account: 14 days of three Stations that record all day, and room for clips.
     storage_quota_gb: float = Field(default=320, gt=0)
     stun_urls: Annotated[list[StunUrl], NoDecode, BeforeValidator(split_commas)] = []

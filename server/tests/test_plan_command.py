@@ -3,8 +3,8 @@ import asyncio
 import pytest
 
 from tests.support.plans import DAY_SEC, advance_and_check, get_plan
+from tests.support.processes import PROCESS_TIMEOUT_SEC, start_process
 from tests.support.server import EMAIL
-from tests.test_entry_points import PROCESS_TIMEOUT_SEC, start_process
 
 
 @pytest.fixture

@@ -25,9 +25,9 @@ from tests.support.plans import (
     get_plan,
     redeem_receipt,
 )
+from tests.support.processes import PRODUCTION_ENVIRONMENT, run_process
 from tests.support.server import RecordingMailSender, find_free_port, get_error, run_server
 from tests.support.socket import get_types
-from tests.test_entry_points import PRODUCTION_ENVIRONMENT, run_process
 
 MONTH_SEC = 30 * DAY_SEC
 BUYER_COUNT = 50

@@ -1,13 +1,13 @@
 """The unit of work for every change to an account's devices, Stations and Sessions."""
 
-from asyncio import Lock
+import logging
 from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from datetime import datetime
-from functools import partial
-from uuid import UUID
+from uuid import UUID, uuid4
 
+from redis.exceptions import RedisError
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
@@ -15,12 +15,24 @@ from sqlalchemy.orm import contains_eager, joinedload
 from sunpatch.accounts.models import UserRow
 from sunpatch.auth.identity import Role
 from sunpatch.auth.models import DeviceRow
+from sunpatch.cluster.bus import BROADCAST_CHANNEL, MessageBus
 from sunpatch.context import Context
 from sunpatch.errors import ApiError, ErrorCode
-from sunpatch.realtime.connection import CloseCode
-from sunpatch.realtime.hub import Hub
+from sunpatch.realtime.channels import get_account_channel
+from sunpatch.realtime.commands import (
+    Broadcast,
+    Command,
+    CommandBatch,
+    CommitNotice,
+    RegisterCommand,
+    RevokeCommand,
+    SendCommand,
+    SetLockedCommand,
+)
 from sunpatch.realtime.schemas import AnyServerMessage
 from sunpatch.stations.models import StationRow
+
+logger = logging.getLogger(__name__)
 
 
 @dataclass
@@ -28,12 +40,13 @@ class AccountTransaction:
     """An account's locked rows. Socket effects are deferred until the commit succeeds."""
 
     database: AsyncSession
-    hub: Hub
     now: datetime
     user: UserRow
     # Oldest first.
     stations: list[StationRow]
     commit_callbacks: list[Callable[[], None]] = field(default_factory=list)
+    commands: list[Command] = field(default_factory=list)
+    broadcasts: list[Broadcast] = field(default_factory=list)
 
     def get_station(self, station_id: UUID) -> StationRow:
         for station in self.stations:
@@ -48,33 +61,38 @@ class AccountTransaction:
         self.commit_callbacks.append(callback)
 
     def send_to_device(self, device_id: UUID, message: AnyServerMessage) -> None:
-        self.call_after_commit(partial(self.hub.send_to_device, self.user.id, device_id, message))
+        self.commands.append(SendCommand(message.model_dump_json(), device_id=device_id))
 
     def send_to_role(self, role: Role, message: AnyServerMessage) -> None:
-        self.call_after_commit(partial(self.hub.send_to_role, self.user.id, role, message))
+        self.commands.append(SendCommand(message.model_dump_json(), role=role))
 
     def send_to_account(self, message: AnyServerMessage, excluded_device_id: UUID | None) -> None:
-        self.call_after_commit(
-            partial(self.hub.send_to_account, self.user.id, message, excluded_device_id)
+        self.commands.append(
+            SendCommand(message.model_dump_json(), excluded_device_id=excluded_device_id)
         )
+
+    def broadcast(self, role: Role, message: AnyServerMessage) -> None:
+        """Send `message`, which must hold no account's data, to `role` in every account."""
+        self.broadcasts.append(Broadcast(SendCommand(message.model_dump_json(), role=role)))
+
+    def register_socket(self, device_id: UUID, connection_id: UUID) -> None:
+        self.commands.append(RegisterCommand(device_id, connection_id))
 
     def set_socket_locked(self, station_id: UUID, locked: bool) -> None:
-        self.call_after_commit(partial(self.hub.set_locked, self.user.id, station_id, locked))
+        self.commands.append(SetLockedCommand(station_id, locked))
 
     def close_revoked_socket(self, device_id: UUID) -> None:
-        self.call_after_commit(
-            partial(self.hub.close_connection, self.user.id, device_id, CloseCode.UNAUTHORIZED)
-        )
+        self.commands.append(RevokeCommand(device_id))
 
 
 @asynccontextmanager
 async def lock_account(context: Context, user_id: UUID) -> AsyncIterator[AccountTransaction]:
     """Run one transaction with exclusive access to an account. It is not reentrant.
 
-    The row lock enforces the limits. The process lock also covers the commit callbacks, so
-    devices receive messages in commit order, and a waiting caller holds no pool connection.
+    The row lock enforces the limits. The named lock also covers the publishing, so devices
+    receive messages in commit order, and a waiting caller holds no pool connection.
     """
-    async with context.account_locks.setdefault(user_id, Lock()), context.database() as database:
+    async with context.locks.hold(f"account:{user_id}"), context.database() as database:
         user = await database.get(UserRow, user_id, with_for_update=True)
         if user is None:
             raise ApiError(ErrorCode.UNAUTHORIZED, "The account does not exist")
@@ -88,9 +106,26 @@ async def lock_account(context: Context, user_id: UUID) -> AsyncIterator[Account
             .with_for_update(of=StationRow)
         )
         transaction = AccountTransaction(
-            database, context.hub, context.clock.now(), user, list(stations.unique())
+            database, context.clock.now(), user, list(stations.unique())
         )
         yield transaction
-        await database.commit()
-        for callback in transaction.commit_callbacks:
-            callback()
+        await commit_transaction(context.bus, transaction)
+
+
+async def commit_transaction(bus: MessageBus, transaction: AccountTransaction) -> None:
+    user_id, transaction_id = transaction.user.id, uuid4()
+    channel = get_account_channel(user_id)
+    await transaction.database.flush()
+    if transaction.commands:
+        await bus.publish(channel, CommitNotice(user_id, transaction_id))
+    await transaction.database.commit()
+    for callback in transaction.commit_callbacks:
+        callback()
+    try:
+        if transaction.commands:
+            await bus.publish(channel, CommandBatch(user_id, transaction.commands, transaction_id))
+        for broadcast in transaction.broadcasts:
+            await bus.publish(BROADCAST_CHANNEL, broadcast)
+    except RedisError as error:
+        # The change is stored, and the unanswered CommitNotice makes the devices reconnect.
+        logger.error("Publishing the changes of account %s failed: %s", user_id, error)

@@ -3,7 +3,6 @@
 import hmac
 import logging
 import math
-from asyncio import Lock
 from datetime import timedelta
 
 from sqlalchemy import update
@@ -39,7 +38,7 @@ async def send_code(context: Context, email: str, locale: Locale, address: str) 
         (context.rate_limits.code_mails_per_mailbox, "code-mailbox", mailbox),
     ]
     # Without the lock, concurrent requests would all pass `check` before the first `consume`.
-    async with context.mailbox_locks.setdefault(mailbox, Lock()):
+    async with context.locks.hold(f"mailbox:{mailbox}"):
         for limit in limits:
             await context.rate_limiter.check(*limit)
         await deliver_code(context, email, locale)

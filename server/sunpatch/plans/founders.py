@@ -1,7 +1,5 @@
 """The limit on Founders sales, and the catalog that depends on it."""
 
-from functools import partial
-
 from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 
@@ -55,4 +53,4 @@ async def count_founders_sale(transaction: AccountTransaction, purchase_hash: st
         raise ApiError(ErrorCode.FOUNDERS_SOLD_OUT, "The Founders counter has reached its cap")
     if counter.sold == counter.cap:
         message = CatalogMessage(catalog=serialize_catalog(counter, has_store=True))
-        transaction.call_after_commit(partial(transaction.hub.broadcast, Role.VIEWER, message))
+        transaction.broadcast(Role.VIEWER, message)

@@ -2,6 +2,7 @@ import asyncio
 import time
 from contextlib import suppress
 from enum import IntEnum
+from uuid import UUID, uuid4
 
 from fastapi import WebSocket, WebSocketDisconnect
 
@@ -16,6 +17,7 @@ MESSAGE_WINDOW_SEC = 10
 class CloseCode(IntEnum):
     NORMAL = 1000
     INTERNAL_ERROR = 1011
+    SERVICE_RESTART = 1012
     QUEUE_OVERFLOW = 1013
     UNAUTHORIZED = 4401
     REPLACED = 4409
@@ -25,19 +27,34 @@ class Connection:
     """One device's socket. `send` and `close` only enqueue, so no caller waits for the device."""
 
     def __init__(self, identity: Identity) -> None:
+        self.id = uuid4()
         self.identity = identity
-        # Mirrors Station.locked, so that relaying needs no query.
-        self.locked = False
+        # Mirrors Station.locked for the account, so that relaying needs no query.
+        self.locked_station_ids: set[UUID] = set()
         self.closed = asyncio.Event()
+        self.close_code: CloseCode | None = None
         self._queue = asyncio.Queue[bytes | CloseCode]()
         self._queued_bytes = 0
         self._window_end = 0.0
         self._window_message_count = 0
 
+    @property
+    def locked(self) -> bool:
+        return self.identity.device_id in self.locked_station_ids
+
+    def set_station_locked(self, station_id: UUID, locked: bool) -> None:
+        if locked:
+            self.locked_station_ids.add(station_id)
+        else:
+            self.locked_station_ids.discard(station_id)
+
     def send(self, message: AnyServerMessage) -> None:
+        self.send_payload(message.model_dump_json())
+
+    def send_payload(self, text: str) -> None:
         if self.closed.is_set():
             return
-        payload = message.model_dump_json().encode()
+        payload = text.encode()
         if self._queued_bytes + len(payload) > MAX_QUEUED_BYTES:
             self.close(CloseCode.QUEUE_OVERFLOW)
             return
@@ -47,6 +64,7 @@ class Connection:
     def close(self, code: CloseCode) -> None:
         if not self.closed.is_set():
             self.closed.set()
+            self.close_code = code
             self._queue.put_nowait(code)
 
     def count_received_message(self) -> bool:

@@ -119,7 +119,7 @@ async def dispatch_message(
     identity = connection.identity
     match message:
         case OfferMessage() | AnswerMessage() | IceMessage():
-            relay_message(context.hub, connection, message)
+            await relay_message(context.bus, connection, message)
         case PingMessage():
             connection.send(PongMessage())
         case IceServersRequestMessage():

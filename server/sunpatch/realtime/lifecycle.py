@@ -1,15 +1,12 @@
 """What happens when a device connects, says hello and disconnects."""
 
-from functools import partial
-
-from sqlalchemy import update
-
 from sunpatch.accounts.transaction import AccountTransaction, lock_account
 from sunpatch.auth.identity import Identity, Role
 from sunpatch.auth.models import DeviceRow
 from sunpatch.auth.tokens import authenticate_device
 from sunpatch.context import Context
-from sunpatch.realtime.connection import Connection
+from sunpatch.realtime.channels import get_device_channel, list_socket_channels
+from sunpatch.realtime.connection import CloseCode, Connection
 from sunpatch.realtime.ice_servers import create_ice_servers_message
 from sunpatch.realtime.schemas import HelloMessage, PeerHelloMessage, StationStatusMessage
 from sunpatch.sessions.access import send_access
@@ -19,30 +16,45 @@ from sunpatch.stations import presence
 from sunpatch.stations.changes import serialize_station
 from sunpatch.talkback.service import create_allowance_message
 
+# A restart closes every socket at once, so `reset_presence` records those in bulk.
+UNRECORDED_CLOSE_CODES = (CloseCode.REPLACED, CloseCode.UNAUTHORIZED, CloseCode.SERVICE_RESTART)
+
 
 async def register_connection(context: Context, connection: Connection) -> None:
-    """Authenticate the device and add it to the hub.
+    """Authenticate the device, and make `connection` its socket on every process."""
+    context.hub.add_pending_connection(connection)
+    try:
+        await context.bus.subscribe(list_socket_channels(connection.identity))
+        async with lock_account(context, connection.identity.user_id) as transaction:
+            await record_connect(context, transaction, connection)
+    except BaseException:
+        await detach_connection(context, connection)
+        raise
+    if context.hub.is_pending(connection):
+        # The bus lost the transaction's commands.
+        connection.close(CloseCode.SERVICE_RESTART)
 
-    Commit callbacks run without yielding, so no relayed message precedes the first messages.
-    """
+
+async def record_connect(
+    context: Context, transaction: AccountTransaction, connection: Connection
+) -> None:
+    """The commands form one batch, so no relayed message precedes the first messages."""
     identity = connection.identity
-    async with lock_account(context, identity.user_id) as transaction:
-        device = await authenticate_device(transaction.database, identity, transaction.now)
-        device.disconnected_at = None
-        if identity.role is Role.STATION:
-            await presence.mark_connected(transaction, transaction.get_station(device.id))
-        transaction.call_after_commit(partial(context.hub.add_connection, connection))
+    device = await authenticate_device(transaction.database, identity, transaction.now)
+    device.disconnected_at = None
+    if identity.role is Role.STATION:
+        await presence.mark_connected(transaction, transaction.get_station(device.id))
+    transaction.register_socket(device.id, connection.id)
+    transaction.send_to_device(device.id, create_ice_servers_message(context.settings, device.id))
+    for locked_station in filter(transaction.is_locked, transaction.stations):
+        transaction.set_socket_locked(locked_station.id, True)
+    if identity.role is Role.STATION:
+        station = transaction.get_station(device.id)
+        await send_access(transaction, [station])
         transaction.send_to_device(
-            device.id, create_ice_servers_message(context.settings, device.id)
+            station.id, StationStatusMessage(station=serialize_station(transaction, station))
         )
-        if identity.role is Role.STATION:
-            station = transaction.get_station(device.id)
-            transaction.set_socket_locked(station.id, transaction.is_locked(station))
-            await send_access(transaction, [station])
-            transaction.send_to_device(
-                station.id, StationStatusMessage(station=serialize_station(transaction, station))
-            )
-            transaction.send_to_device(station.id, create_allowance_message(transaction))
+        transaction.send_to_device(station.id, create_allowance_message(transaction))
 
 
 async def handle_hello(
@@ -62,24 +74,22 @@ async def handle_hello(
 
 
 async def unregister_connection(context: Context, connection: Connection) -> None:
-    identity = connection.identity
-    if not context.hub.remove_connection(connection):
-        return
+    await detach_connection(context, connection)
+    if connection.close_code not in UNRECORDED_CLOSE_CODES:
+        await record_disconnect(context, connection.identity)
+
+
+async def detach_connection(context: Context, connection: Connection) -> None:
+    context.hub.remove_connection(connection)
+    await context.bus.unsubscribe(list_socket_channels(connection.identity))
+
+
+async def record_disconnect(context: Context, identity: Identity) -> None:
     async with lock_account(context, identity.user_id) as transaction:
         # The device can reconnect or be revoked while this call waits for the lock.
         device = await transaction.database.get(DeviceRow, identity.device_id)
-        if device is None or context.hub.get_connection(identity.user_id, device.id):
+        if device is None or await context.bus.find_subscribed([get_device_channel(identity)]):
             return
-        device.disconnected_at = transaction.now
+        device.disconnected_at = device.disconnected_at or transaction.now
         if identity.role is Role.STATION:
             await presence.mark_disconnected(transaction, transaction.get_station(device.id))
-
-
-async def reset_presence(context: Context) -> None:
-    """Record at start-up that no device has a socket, which a crashed process could not."""
-    now = context.clock.now()
-    async with context.database.begin() as database:
-        await database.execute(
-            update(DeviceRow).where(DeviceRow.disconnected_at.is_(None)).values(disconnected_at=now)
-        )
-        await presence.reset_statuses(database, now)

@@ -1,14 +1,20 @@
+from sunpatch.auth.identity import Identity, Role
+from sunpatch.cluster.bus import MessageBus
 from sunpatch.errors import ApiError, ErrorCode
+from sunpatch.realtime.channels import get_device_channel
+from sunpatch.realtime.commands import CommandBatch, SendCommand
 from sunpatch.realtime.connection import Connection
-from sunpatch.realtime.hub import Hub
 from sunpatch.realtime.schemas import SignallingMessage
 
 
-def relay_message(hub: Hub, sender: Connection, message: SignallingMessage) -> None:
+async def relay_message(bus: MessageBus, sender: Connection, message: SignallingMessage) -> None:
     """Forward `message` between a Viewer and a Station of one account, without a query."""
-    peer = hub.get_connection(sender.identity.user_id, message.peer_id)
-    if sender.locked or (peer and peer.locked):
+    if sender.locked or message.peer_id in sender.locked_station_ids:
         raise ApiError(ErrorCode.STATION_LOCKED, "The Station is beyond the plan's limit")
-    if peer is None or peer.identity.role is sender.identity.role:
+    identity = sender.identity
+    peer_role = Role.STATION if identity.role is Role.VIEWER else Role.VIEWER
+    peer = Identity(identity.user_id, message.peer_id, peer_role)
+    payload = message.model_copy(update={"peer_id": identity.device_id}).model_dump_json()
+    batch = CommandBatch(peer.user_id, [SendCommand(payload, device_id=peer.device_id)])
+    if not await bus.publish(get_device_channel(peer), batch):
         raise ApiError(ErrorCode.PEER_UNAVAILABLE, f"Peer {message.peer_id} has no socket")
-    peer.send(message.model_copy(update={"peer_id": sender.identity.device_id}))

@@ -72,6 +72,8 @@ async def read_messages(context: Context, connection: Connection, websocket: Web
     try:
         while True:
             event = await websocket.receive()
+            if event.get("code") == CloseCode.SERVICE_RESTART:
+                connection.close(CloseCode.SERVICE_RESTART)
             if event["type"] == "websocket.disconnect" or connection.closed.is_set():
                 return
             await handle_frame(context, connection, event.get("text"))

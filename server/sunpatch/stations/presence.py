@@ -85,13 +85,15 @@ def is_silent(now: datetime) -> ColumnElement[bool]:
     )
 
 
-async def reset_statuses(database: AsyncSession, now: datetime) -> None:
-    """Correct the statuses that an earlier process stored, for a process with no sockets."""
+async def reset_statuses(
+    database: AsyncSession, now: datetime, has_no_socket: ColumnElement[bool]
+) -> None:
+    """Correct the statuses of the Stations that `has_no_socket` matches, and notify no device."""
     await database.execute(
-        update(StationRow).where(is_silent(now)).values(status=StationStatus.OFFLINE)
+        update(StationRow).where(has_no_socket, is_silent(now)).values(status=StationStatus.OFFLINE)
     )
     await database.execute(
         update(StationRow)
-        .where(StationRow.status.in_(CONNECTED_STATUSES))
+        .where(has_no_socket, StationRow.status.in_(CONNECTED_STATUSES))
         .values(status=StationStatus.RECONNECTING)
     )

@@ -108,7 +108,7 @@ class ServerClient:
         await device_socket.websocket.close()
         ids = UUID(device.user_id), UUID(device.id)
         await wait_until(lambda: self.context.hub.get_connection(*ids) is None)
-        async with self.context.account_locks.get(ids[0], asyncio.Lock()):
+        async with self.context.locks.hold(f"account:{device.user_id}"):
             return
 
     def _parse_device(self, response):
