@@ -8,8 +8,8 @@ import { useTranslation } from "react-i18next"
 import { StyleSheet, useWindowDimensions, View } from "react-native"
 
 const COLUMN_WIDTH = 80
-/** In a narrower window, the icons would leave too little room for the names. */
-const MIN_WIDTH_FOR_ICONS = 360
+/** Below this window width, divided by the font scale, a long word would not fit beside the columns. */
+const MIN_TABLE_WIDTH = 375
 
 /** An amount, or whether the plan includes the feature. */
 type Allowance = string | boolean
@@ -54,25 +54,30 @@ function useFeatures(): Feature[] {
   ]
 }
 
-function AllowanceCell({
-  allowance,
-  color,
-}: {
-  allowance: Allowance
-  color: ColorRole
-}): ReactElement {
-  return (
-    <View style={styles.cell}>
+interface AllowanceCellsProps extends Pick<Feature, "free" | "premium"> {
+  isStacked: boolean
+}
+
+function AllowanceCells({
+  free,
+  premium,
+  isStacked,
+}: AllowanceCellsProps): ReactElement {
+  const renderCell = (allowance: Allowance, color: ColorRole): ReactElement => (
+    <View style={[styles.cell, isStacked && styles.stackedCell]}>
       {typeof allowance === "string" ?
-        <Text
-          variant="caption"
-          color={color}
-          isCentered
-          maxFontSizeMultiplier={1.2}
-        >
+        <Text variant="caption" color={color} isCentered>
           {allowance}
         </Text>
       : <Icon name={allowance ? "check" : "minus"} size={18} color={color} />}
+    </View>
+  )
+  const freeCell = renderCell(free, "onSurfaceVariant")
+  const premiumCell = renderCell(premium, "onPrimaryContainer")
+  return (
+    <View style={styles.cells}>
+      {freeCell}
+      {premiumCell}
     </View>
   )
 }
@@ -81,7 +86,12 @@ export function PlanComparison(): ReactElement {
   const { t } = useTranslation()
   const theme = useTheme()
   const features = useFeatures()
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS
+  const { width, fontScale } = useWindowDimensions()
+  const isStacked = width / fontScale < MIN_TABLE_WIDTH
+  const stackedRowStyle = [
+    styles.stackedRow,
+    { borderColor: theme.outlineVariant },
+  ]
 
   function describeAllowance(allowance: Allowance): string {
     if (typeof allowance === "string") return allowance
@@ -90,14 +100,19 @@ export function PlanComparison(): ReactElement {
 
   return (
     <Card style={styles.card}>
-      <View
-        style={[styles.highlight, { backgroundColor: theme.primaryContainer }]}
-      />
-      <View aria-hidden style={[styles.row, styles.header]}>
-        <AllowanceCell allowance={t("compare.free")} color="onSurfaceVariant" />
-        <AllowanceCell
-          allowance={t("compare.premium")}
-          color="onPrimaryContainer"
+      {!isStacked && (
+        <View
+          style={[
+            styles.highlight,
+            { backgroundColor: theme.primaryContainer },
+          ]}
+        />
+      )}
+      <View aria-hidden style={styles.header}>
+        <AllowanceCells
+          free={t("compare.free")}
+          premium={t("compare.premium")}
+          isStacked={isStacked}
         />
       </View>
       {features.map(({ icon, name, free, premium }) => (
@@ -110,16 +125,13 @@ export function PlanComparison(): ReactElement {
             free: describeAllowance(free),
             premium: describeAllowance(premium),
           })}
-          style={styles.row}
+          style={isStacked ? stackedRowStyle : styles.row}
         >
           <View style={styles.feature}>
-            {hasIcons && (
-              <Icon name={icon} size={18} color="onSurfaceVariant" />
-            )}
+            <Icon name={icon} size={18} color="onSurfaceVariant" />
             <Text variant="caption">{name}</Text>
           </View>
-          <AllowanceCell allowance={free} color="onSurfaceVariant" />
-          <AllowanceCell allowance={premium} color="onPrimaryContainer" />
+          <AllowanceCells free={free} premium={premium} isStacked={isStacked} />
         </View>
       ))}
     </Card>
@@ -136,22 +148,30 @@ const styles = StyleSheet.create({
     width: COLUMN_WIDTH,
     borderRadius: RADIUS.field,
   },
+  header: { paddingVertical: SPACING.md },
   row: {
     minHeight: 40,
     flexDirection: "row",
     alignItems: "center",
+    justifyContent: "space-between",
     paddingVertical: SPACING.xs,
   },
-  header: { justifyContent: "flex-end" },
+  stackedRow: {
+    gap: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+  },
   feature: {
-    flex: 1,
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.sm,
   },
-  cell: {
-    width: COLUMN_WIDTH,
+  cells: {
+    flexDirection: "row",
     alignItems: "center",
-    paddingHorizontal: 2,
+    justifyContent: "flex-end",
   },
+  cell: { width: COLUMN_WIDTH, alignItems: "center", paddingHorizontal: 2 },
+  stackedCell: { width: "50%" },
 })
