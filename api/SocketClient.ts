@@ -14,6 +14,8 @@ const PONG_TIMEOUT_MS = 3000
 const PROBE_INTERVAL_MS = 2000
 /** Every fifth probe gets CONNECT_TIMEOUT_MS, so that a slow link can finish its handshake. */
 const PROBE_CYCLE_LENGTH = 5
+/** A retry is early by up to this fraction, so that devices do not return from a restart at once. */
+const MAX_RETRY_JITTER = 0.25
 
 export type SocketStatus =
   | "connecting"
@@ -174,7 +176,8 @@ export class SocketClient implements Signalling {
     const delayMs =
       this.isSessionActive ?
         Math.max(0, PROBE_INTERVAL_MS - elapsedMs)
-      : getRetryDelayMs(this.failureCount)
+      : getRetryDelayMs(this.failureCount) *
+        (1 - MAX_RETRY_JITTER * Math.random())
     this.failureCount += 1
     this.setTimer(() => this.connect(), delayMs)
   }

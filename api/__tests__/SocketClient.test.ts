@@ -5,6 +5,7 @@ const URL = "wss://sunpatch.example.com/api/socket"
 
 let client
 let onUnauthorized
+let random
 
 const getSocket = () => FakeWebSocket.getLatest()
 const getSocketCount = () => FakeWebSocket.instances.length
@@ -27,13 +28,17 @@ function measureRetryDelayMs() {
 
 beforeEach(() => {
   jest.useFakeTimers()
+  random = jest.spyOn(Math, "random").mockReturnValue(0)
   FakeWebSocket.install()
   onUnauthorized = jest.fn()
   client = new SocketClient({ url: URL, token: "secret", onUnauthorized })
   client.start()
 })
 
-afterEach(() => client.stop())
+afterEach(() => {
+  client.stop()
+  random.mockRestore()
+})
 
 describe("connecting", () => {
   test("sends the token as a subprotocol and not in the URL", () => {
@@ -64,6 +69,13 @@ describe("connecting", () => {
   test("backs off to 15 s and continues", () => {
     expect(Array.from({ length: 6 }, measureRetryDelayMs)).toEqual([
       1000, 2000, 4000, 8000, 15_000, 15_000,
+    ])
+  })
+
+  test("retries up to a quarter earlier at random", () => {
+    random.mockReturnValue(1)
+    expect(Array.from({ length: 5 }, measureRetryDelayMs)).toEqual([
+      750, 1500, 3000, 6000, 11_250,
     ])
   })
 
