@@ -84,9 +84,10 @@ const styles = StyleSheet.create({
   bar: { flexDirection: "row", borderTopWidth: 1 },
   rail: { width: 104, gap: SPACING.sm, borderEndWidth: 1 },
   tab: { alignItems: "center", gap: SPACING.xs, paddingVertical: SPACING.sm },
-  barTab: { flex: 1 },
+  // A long label takes width from the short ones.
+  barTab: { flexGrow: 1, flexShrink: 1 },
   indicator: {
-    width: 58,
+    width: 54,
     height: 30,
     alignItems: "center",
     justifyContent: "center",

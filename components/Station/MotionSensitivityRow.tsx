@@ -5,8 +5,6 @@ import { useErrorToast } from "@/components/Ui/Toast"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
-const SENSITIVITIES: MotionSensitivity[] = ["low", "medium", "high"]
-
 /** Sets the sensitivity of all `stations`, and shows no value while theirs differ. */
 export function MotionSensitivityRow({
   stations,
@@ -23,11 +21,23 @@ export function MotionSensitivityRow({
       title={t("sensitivity.title")}
       description={t("sensitivity.description")}
       isDisabled={stations.length === 0}
-      options={SENSITIVITIES.map((value) => ({
-        value,
-        title: t(`sensitivity.${value}`),
-        description: t(`sensitivity.${value}Description`),
-      }))}
+      options={[
+        {
+          value: "low",
+          title: t("sensitivity.low"),
+          description: t("sensitivity.lowDescription"),
+        },
+        {
+          value: "medium",
+          title: t("sensitivity.medium"),
+          description: t("sensitivity.mediumDescription"),
+        },
+        {
+          value: "high",
+          title: t("sensitivity.high"),
+          description: t("sensitivity.highDescription"),
+        },
+      ]}
       value={values.size === 1 ? stations[0]!.motionSensitivity : null}
       onChange={(motionSensitivity) =>
         updateStations.mutate(
