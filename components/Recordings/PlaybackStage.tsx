@@ -18,7 +18,7 @@ import type { MountedPlayback } from "./usePlayback"
 
 const ASPECT_RATIO = 16 / 9
 /** Leaves room for the timeline below. */
-const MAX_WINDOW_HEIGHT_RATIO = 0.45
+const MAX_WINDOW_HEIGHT_RATIO = 0.48
 /** A shorter wait, as at each seek, shows no spinner. */
 const SPINNER_DELAY_MS = 400
 

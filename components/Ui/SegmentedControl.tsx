@@ -52,8 +52,10 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: "row", padding: 3, borderRadius: RADIUS.full },
+  // Sized from its label, so that a long word takes room from a short one before it breaks.
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: "center",
     paddingHorizontal: SPACING.sm,
