@@ -51,6 +51,8 @@ export class ReportQueue {
 
   /** Replaces the queued report with the same id. A full queue drops its oldest Event. */
   putReport(report: Report): void {
+    // An interval moves to the end: sent before its Events, it would count their time as quiet.
+    if (report.type === "monitoring_interval") this.reports.delete(report.id)
     this.reports.set(report.id, report)
     this.sentAtMsById.delete(report.id)
     if (this.reports.size > MAX_REPORT_COUNT) {

@@ -99,6 +99,17 @@ test("sends an age of 0 after the clock was set back", () => {
   expect(signalling.sentMessages).toMatchObject([{ ageSec: 0 }])
 })
 
+test("sends an interval after the Events that occurred in it", () => {
+  queue.putReport(createIntervalReport())
+  queue.putReport(createEventReport())
+  queue.putReport({ ...createIntervalReport(), durationSec: 60 })
+  signalling.open()
+  expect(signalling.sentMessages).toMatchObject([
+    { id: "event-1" },
+    { id: "interval-1" },
+  ])
+})
+
 test("paces a backlog below the socket's rate limit", () => {
   for (let index = 0; index < 100; index++) {
     queue.putReport(createEventReport({ id: `event-${index}` }))
