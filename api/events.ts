@@ -87,16 +87,22 @@ export function cacheEvent(queryClient: QueryClient, event: Event): void {
   const queries = queryClient
     .getQueryCache()
     .findAll({ queryKey: [EVENTS_KEY] })
-  for (const { queryKey, state, promise } of queries) {
+  for (const query of queries) {
+    const { queryKey, state, promise } = query
     const { stationId, type } = queryKey[1] as EventFilter
     if ((stationId ?? event.stationId) !== event.stationId) continue
     if ((type ?? event.type) !== event.type) continue
 
-    const updateList = (): void =>
-      void queryClient.setQueryData<EventPages>(
+    const updateList = (): void => {
+      // A stale list can lack other Events, so it must stay stale.
+      const { dataUpdatedAt, isInvalidated } = query.state
+      queryClient.setQueryData<EventPages>(
         queryKey,
         (data) => data && { ...data, pages: upsertEvent(data.pages, event) },
+        { updatedAt: dataUpdatedAt },
       )
+      if (isInvalidated) query.invalidate()
+    }
     updateList()
     // A response that is in flight may predate the Event and would overwrite it.
     if (state.fetchStatus === "fetching") promise?.then(updateList, updateList)

@@ -118,6 +118,22 @@ describe("the list", () => {
     expect(queryRow("Motion")).toBeOnTheScreen()
   })
 
+  test("loads the next page after a refetch during which its end was reached", async () => {
+    const firstPage = { events: [bark], nextCursor: "cursor-a" }
+    const refetchResponse = createDeferred()
+    server.routes["GET /events"] = () => firstPage
+    await openEvents()
+    server.routes["GET /events"] = ({ params }) =>
+      params.cursor ?
+        { events: [motion], nextCursor: null }
+      : refetchResponse.promise
+    const list = screen.UNSAFE_getByType(FlatList)
+    await runAndSettle(list.props.refreshControl.props.onRefresh)
+    await runAndSettle(() => fireEvent(list, "endReached"))
+    await runAndSettle(() => refetchResponse.resolve(firstPage))
+    expect(queryRow("Motion")).toBeOnTheScreen()
+  })
+
   test("shows the stored Events without a connection", async () => {
     serveEvents([bark])
     await openEvents()
@@ -164,6 +180,16 @@ describe("a socket message", () => {
     expect(queryRow("Barking")).toBeNull()
   })
 
+  test("does not hide the Events that arrived while the app was closed", async () => {
+    await openEvents()
+    await advanceTime(2000)
+    await relaunchApp()
+    serveEvents([bark, motion])
+    await publishEvent(bark)
+    await pressControl("tab", "Events")
+    expect(queryRow("Motion")).toBeOnTheScreen()
+  })
+
   test("is not overwritten by an older response", async () => {
     const response = createDeferred()
     server.routes["GET /events"] = () => response.promise
@@ -177,7 +203,8 @@ describe("a socket message", () => {
 describe("the summary", () => {
   test.each([
     ["Settled after 6 min", {}],
-    ["Calm from the start", { outcome: "calm_from_start" }],
+    ["Calm from the start", { outcome: "calm_from_start", quietSec: 6720 }],
+    ["Quiet 9% of the time", { outcome: "calm_from_start", quietSec: 660 }],
     ["Not settled yet", { outcome: "not_settled" }],
     ["Didn’t settle", { outcome: "not_settled", ongoing: false }],
     ["Quiet 93% of the time", { outcome: "unknown" }],

@@ -34,8 +34,11 @@ export function EventList({
   const query = useEvents(filter)
   const refreshControl = useRefreshControl(query.refetch)
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage()
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage) return
+    // The list reports its end once, so a refetch in flight delays the request instead of dropping it.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false })
+    await query.fetchNextPage({ cancelRefetch: false })
   }
 
   function renderRow({ item: row }: { item: EventListRow }): ReactElement {

@@ -22,9 +22,15 @@ function useHeadline(): (summary: MonitoringSummary) => string {
   const formatDuration = useFormatDuration()
   const { formatPercent } = useFormatters()
   return ({ outcome, ongoing, settledAfterSec, quietSec, monitoredSec }) => {
+    const quietShare = t("summary.quietShare", {
+      percent: formatPercent(Math.floor((100 * quietSec) / monitoredSec)),
+    })
     switch (outcome) {
       case "calm_from_start":
-        return t("summary.calmFromStart")
+        // The outcome covers only the first minutes, and the text reads as the whole period.
+        return quietSec === monitoredSec ?
+            t("summary.calmFromStart")
+          : quietShare
       case "settled":
         return t("summary.settled", {
           duration: formatDuration(settledAfterSec ?? 0),
@@ -32,9 +38,7 @@ function useHeadline(): (summary: MonitoringSummary) => string {
       case "not_settled":
         return ongoing ? t("summary.notSettledYet") : t("summary.notSettled")
       case "unknown":
-        return t("summary.quietShare", {
-          percent: formatPercent(Math.floor((100 * quietSec) / monitoredSec)),
-        })
+        return quietShare
     }
   }
 }
