@@ -1,11 +1,13 @@
 import {
+  advanceTime,
   launchSignedIn,
   pressButton,
   pressControl,
+  relaunchApp,
   runAndSettle,
   server,
 } from "@/test/app"
-import { createStation } from "@/test/fixtures"
+import { createSchedule, createStation } from "@/test/fixtures"
 import { screen } from "@testing-library/react-native"
 
 const kitchen = createStation({
@@ -13,6 +15,11 @@ const kitchen = createStation({
   quietSince: "2026-03-14T08:48:00Z",
 })
 const hallway = { ...kitchen, id: "station-2", name: "Hallway" }
+
+const recentBark = {
+  lastEvent: { type: "bark", occurredAt: "2026-03-14T09:29:08Z" },
+  quietSince: "2026-03-14T09:30:08Z",
+}
 
 const queryQuietBanner = () => screen.queryByText(/quiet/)
 
@@ -30,7 +37,7 @@ test.each([
   ["Kitchen can’t hear. Check its microphone.", { microphoneAvailable: false }],
   ["Kitchen isn’t monitoring", { monitoring: false }],
   ["Kitchen is unplugged and running on battery", { charging: false }],
-  ["Kitchen heard something just now", { quietSince: "2026-03-14T09:30:50Z" }],
+  ["Kitchen heard something just now", recentBark],
   ["Getting ready to listen…", { quietSince: null }],
 ])("says %s instead of claiming quiet", async (text, update) => {
   await launchSignedIn([{ ...kitchen, ...update }, hallway])
@@ -48,6 +55,49 @@ test("claims no quiet without a connection", async () => {
   server.isReachable = false
   await runAndSettle(() => server.socket.closeFromServer())
   expect(queryQuietBanner()).toBeNull()
+})
+
+test("claims no quiet from the stored Stations while they are fetched", async () => {
+  await launchSignedIn([kitchen])
+  await advanceTime(2000)
+  server.routes["GET /stations"] = () => new Promise(() => undefined)
+  await relaunchApp()
+  expect(queryQuietBanner()).toBeNull()
+})
+
+test("claims no quiet from the stored Stations after their request fails", async () => {
+  await launchSignedIn([kitchen])
+  await advanceTime(2000)
+  server.refuseRoute("GET /stations", 500, "internal_error")
+  await relaunchApp()
+  expect(queryQuietBanner()).toBeNull()
+})
+
+test("does not report the start of listening as a sound", async () => {
+  await launchSignedIn([{ ...kitchen, quietSince: null }])
+  await advanceTime(3000)
+  const occurredAt = new Date().toISOString()
+  const lastEvent = { type: "motion", occurredAt }
+  const station = { ...kitchen, lastEvent, quietSince: occurredAt }
+  await runAndSettle(() =>
+    server.sendMessage({ type: "station_status", station }),
+  )
+  expect(screen.getByText("Listening, and all is quiet")).toBeOnTheScreen()
+})
+
+test("reports no sound because this device's clock is behind", async () => {
+  await launchSignedIn([{ ...kitchen, quietSince: "2026-03-14T09:35:00Z" }])
+  expect(screen.getByText("Listening, and all is quiet")).toBeOnTheScreen()
+})
+
+test("says when a schedule turns monitoring on again", async () => {
+  const schedules = [createSchedule()]
+  await launchSignedIn([
+    { ...kitchen, premium: true, monitoring: false, schedules },
+  ])
+  expect(
+    screen.getByText(/^Turns on today at (22:00|10:00\sPM)$/),
+  ).toBeOnTheScreen()
 })
 
 test("switches monitoring on from the banner", async () => {

@@ -71,7 +71,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
         />
       )}
       {stations && <ConnectionBanner />}
-      {stations && <HomeStatusBanners stations={stations} />}
+      {stations && <HomeStatusBanners />}
       {!!stations?.length && <AlertPermissionBanner />}
       {stations?.length === 0 && <EmptyHome onAddStation={addStation} />}
       {!!stations?.length && (

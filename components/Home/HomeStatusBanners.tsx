@@ -1,5 +1,6 @@
 import type { Station } from "@/api/schema"
-import { useUpdateStation } from "@/api/stations"
+import { useStations, useUpdateStation } from "@/api/stations"
+import { useNextChangeText } from "@/components/Schedules/useNextChangeText"
 import { Banner, type BannerProps } from "@/components/Ui/Banner"
 import { useErrorToast } from "@/components/Ui/Toast"
 import { useSocketStatus } from "@/components/Viewer/viewerContext"
@@ -8,7 +9,12 @@ import { useNow } from "@/utils/useNow"
 import type { ParseKeys } from "i18next"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { findLeastQuiet, findProblem, type StationProblem } from "./homeStatus"
+import {
+  findProblem,
+  getQuietSinceMs,
+  hasRecentSound,
+  type StationProblem,
+} from "./homeStatus"
 
 const PROBLEM_BANNERS = {
   offline: { tone: "error", icon: "cloud-off", titleKey: "live.unreachable" },
@@ -22,11 +28,6 @@ const PROBLEM_BANNERS = {
     icon: "video-off",
     titleKey: "homeStatus.cannotSee",
   },
-  monitoringOff: {
-    tone: "info",
-    icon: "ear-off",
-    titleKey: "homeStatus.monitoringOff",
-  },
   cannotHear: {
     tone: "warning",
     icon: "mic-off",
@@ -38,49 +39,69 @@ const PROBLEM_BANNERS = {
     titleKey: "homeStatus.unplugged",
   },
 } as const satisfies Record<
-  StationProblem,
+  Exclude<StationProblem, "monitoringOff">,
   Pick<BannerProps, "tone" | "icon"> & { titleKey: ParseKeys }
 >
 
-const QUIET_REFRESH_INTERVAL_MS = 5000
-/** Exceeds the refresh interval, so that the start of listening never reads as a recent sound. */
-const CLOCK_TOLERANCE_SEC = 10
+const REFRESH_INTERVAL_MS = 5000
 
-function ProblemBanner({ station }: { station: Station }): ReactElement | null {
+function MonitoringOffBanner({ station }: { station: Station }): ReactElement {
   const { t } = useTranslation()
   const showErrorToast = useErrorToast()
   const updateStation = useUpdateStation(station.id)
-  const problem = findProblem(station)
-  if (!problem) return null
-
-  const { titleKey, ...banner } = PROBLEM_BANNERS[problem]
-  const enableMonitoring = {
-    label: t("homeStatus.turnOn"),
-    onPress: () =>
-      updateStation.mutate({ monitoring: true }, { onError: showErrorToast }),
-  }
+  const nextChangeText = useNextChangeText(station, useNow(REFRESH_INTERVAL_MS))
   return (
     <Banner
-      {...banner}
-      title={t(titleKey, { name: station.name })}
-      action={problem === "monitoringOff" ? enableMonitoring : undefined}
+      tone="info"
+      icon="ear-off"
+      title={t("homeStatus.monitoringOff", { name: station.name })}
+      description={nextChangeText}
+      action={{
+        label: t("homeStatus.turnOn"),
+        onPress: () =>
+          updateStation.mutate(
+            { monitoring: true },
+            { onError: showErrorToast },
+          ),
+      }}
     />
   )
 }
 
-function QuietBanner({ stations }: { stations: Station[] }): ReactElement {
+function ProblemBanner({ station }: { station: Station }): ReactElement | null {
+  const { t } = useTranslation()
+  const problem = findProblem(station)
+  if (!problem) return null
+  if (problem === "monitoringOff")
+    return <MonitoringOffBanner station={station} />
+
+  const { titleKey, ...banner } = PROBLEM_BANNERS[problem]
+  return <Banner {...banner} title={t(titleKey, { name: station.name })} />
+}
+
+function QuietBanner({
+  stations,
+  updatedAtMs,
+}: {
+  stations: Station[]
+  updatedAtMs: number
+}): ReactElement {
   const { t } = useTranslation()
   const formatDuration = useFormatDuration()
-  const nowMs = useNow(QUIET_REFRESH_INTERVAL_MS)
-  const leastQuiet = findLeastQuiet(stations)
-  if (!leastQuiet)
+  // A time from before the update would put the start of listening in the future.
+  const nowMs = Math.max(useNow(REFRESH_INTERVAL_MS), updatedAtMs)
+  const quietSinceMs = getQuietSinceMs(stations)
+  if (quietSinceMs === null)
     return <Banner tone="neutral" icon="ear" title={t("homeStatus.starting")} />
 
-  const quietSec = (nowMs - leastQuiet.quietSinceMs) / 1000
-  if (quietSec < -CLOCK_TOLERANCE_SEC) {
-    const title = t("homeStatus.recentSound", { name: leastQuiet.name })
+  const noisyStation = stations.find((station) =>
+    hasRecentSound(station, nowMs),
+  )
+  if (noisyStation) {
+    const title = t("homeStatus.recentSound", { name: noisyStation.name })
     return <Banner tone="primary" icon="audio-lines" title={title} />
   }
+  const quietSec = (nowMs - quietSinceMs) / 1000
   const title =
     quietSec < 60 ?
       t("homeStatus.quietNow")
@@ -88,22 +109,30 @@ function QuietBanner({ stations }: { stations: Station[] }): ReactElement {
   return <Banner tone="success" icon="leaf" title={title} />
 }
 
-/** Answers "can I leave?": what needs attention, or else how long all has been quiet. */
-export function HomeStatusBanners({
-  stations,
-}: {
-  stations: Station[]
-}): ReactElement | null {
-  const isCurrent = useSocketStatus() === "open"
-  const activeStations = stations.filter(({ locked }) => !locked)
-  if (!isCurrent || activeStations.length === 0) return null
-  if (!activeStations.some(findProblem))
-    return <QuietBanner stations={activeStations} />
+/** Mounts with each new socket, which refetches the Stations. The cached ones can be hours old. */
+function ConnectedBanners(): ReactElement | null {
+  const {
+    data = [],
+    dataUpdatedAt,
+    isError,
+    isFetching,
+    isFetchedAfterMount,
+  } = useStations()
+  const isCurrent = !isError && (isFetchedAfterMount || !isFetching)
+  const stations = data.filter(({ locked }) => !locked)
+  if (!isCurrent || stations.length === 0) return null
+  if (!stations.some(findProblem))
+    return <QuietBanner stations={stations} updatedAtMs={dataUpdatedAt} />
   return (
     <>
-      {activeStations.map((station) => (
+      {stations.map((station) => (
         <ProblemBanner key={station.id} station={station} />
       ))}
     </>
   )
+}
+
+/** Answers "can I leave?": what needs attention, or else how long all has been quiet. */
+export function HomeStatusBanners(): ReactElement | null {
+  return useSocketStatus() === "open" ? <ConnectedBanners /> : null
 }

@@ -1,4 +1,5 @@
 import type { Station } from "@/api/schema"
+import { EVENT_WINDOW_SEC } from "@/monitoring/events/EventDebouncer"
 
 export type StationProblem =
   | "offline"
@@ -19,17 +20,23 @@ export function findProblem(station: Station): StationProblem | null {
   return null
 }
 
-/** Returns the Station whose quiet began last, or null unless every one is listening. */
-export function findLeastQuiet(
-  stations: Station[],
-): { name: string; quietSinceMs: number } | null {
-  let leastQuiet = null
-  for (const { name, quietSince } of stations) {
+/** Returns when the last of `stations` became quiet, or null unless every one is listening. */
+export function getQuietSinceMs(stations: Station[]): number | null {
+  let latestMs = 0
+  for (const { quietSince } of stations) {
     if (quietSince === null) return null
-    const quietSinceMs = Date.parse(quietSince)
-    if (!leastQuiet || quietSinceMs > leastQuiet.quietSinceMs) {
-      leastQuiet = { name, quietSinceMs }
-    }
+    latestMs = Math.max(latestMs, Date.parse(quietSince))
   }
-  return leastQuiet
+  return latestMs
+}
+
+/** A sound sets `quietSince` to the end of its Event's window. A clock that is behind is no sound. */
+export function hasRecentSound(
+  { quietSince, lastEvent }: Station,
+  nowMs: number,
+): boolean {
+  if (quietSince === null || lastEvent === null) return false
+  const quietSinceMs = Date.parse(quietSince)
+  const windowEndMs = Date.parse(lastEvent.occurredAt) + EVENT_WINDOW_SEC * 1000
+  return nowMs < quietSinceMs && quietSinceMs <= windowEndMs
 }

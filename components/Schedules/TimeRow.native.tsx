@@ -4,9 +4,10 @@ import { useTheme } from "@/utils/theme"
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker"
+import dayjs from "dayjs"
 import type { ReactElement } from "react"
 import { Platform } from "react-native"
-import { convertDateToTime, convertTimeToDate } from "./timeOfDay"
+import { convertTimeToDate } from "./timeOfDay"
 import type { TimeRowProps } from "./timeRowProps"
 import { useScheduleFormatters } from "./useScheduleFormatters"
 
@@ -22,7 +23,7 @@ export function TimeRow({
     mode: "time",
     value: convertTimeToDate(time),
     onValueChange: (_: unknown, date: Date) =>
-      onChange(convertDateToTime(date)),
+      onChange(dayjs(date).format("HH:mm")),
   } as const
 
   if (Platform.OS === "android") {
