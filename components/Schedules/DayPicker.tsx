@@ -1,14 +1,14 @@
 import { FieldError } from "@/components/Ui/FieldError"
 import { Text } from "@/components/Ui/Text"
 import { Touchable } from "@/components/Ui/Touchable"
-import { RADIUS, SPACING, useTheme } from "@/utils/theme"
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme } from "@/utils/theme"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet, useWindowDimensions, View } from "react-native"
 import { useScheduleFormatters } from "./useScheduleFormatters"
 
-/** Seven fill the width of a common phone. */
-const DAY_SIZE = 46
+/** A narrower window has no room for seven touch targets, and shows rows of four and three. */
+const MIN_SINGLE_ROW_WIDTH = 7 * MIN_TOUCH_SIZE + 2 * SPACING.screen
 
 interface DayPickerProps {
   days: number[]
@@ -24,6 +24,7 @@ export function DayPicker({
   const { t } = useTranslation()
   const theme = useTheme()
   const { weekdays } = useScheduleFormatters()
+  const isSingleRow = useWindowDimensions().width >= MIN_SINGLE_ROW_WIDTH
   return (
     <View role="group" aria-label={t("schedules.days")} style={styles.field}>
       <Text variant="caption" color="onSurfaceVariant" style={styles.label}>
@@ -42,14 +43,19 @@ export function DayPicker({
               aria-checked={isSelected}
               label={name}
               onPress={() => onChange(isSelected ? otherDays : [...days, day])}
-              style={[styles.day, { backgroundColor }]}
+              style={[
+                styles.cell,
+                { minWidth: isSingleRow ? "14.28%" : "25%" },
+              ]}
             >
-              <Text
-                variant="caption"
-                color={isSelected ? "background" : "onSurface"}
-              >
-                {shortName}
-              </Text>
+              <View style={[styles.day, { backgroundColor }]}>
+                <Text
+                  variant="caption"
+                  color={isSelected ? "background" : "onSurface"}
+                >
+                  {shortName}
+                </Text>
+              </View>
             </Touchable>
           )
         })}
@@ -62,13 +68,14 @@ export function DayPicker({
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
   label: { paddingHorizontal: SPACING.lg },
-  days: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs },
+  days: { flexDirection: "row", flexWrap: "wrap" },
+  // Padding instead of a gap keeps the space between two days pressable.
+  cell: { padding: 2 },
   day: {
-    minWidth: DAY_SIZE,
-    minHeight: DAY_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 2,
     borderRadius: RADIUS.full,
   },
 })

@@ -2,6 +2,7 @@ import { createLaunchOptions, LANDSCAPE_VIEWPORT } from "../support/chromium"
 import { prepareSmallFakeVideo } from "../support/fakeMedia"
 import { getTileBadge, openFleet, pairRooms } from "../support/fleetFlows"
 import { getButton } from "../support/flows"
+import { OwnerApi } from "../support/ownerApi"
 import { expect, test } from "./test"
 
 // Three cameras with full-size footage would saturate the machine.
@@ -31,6 +32,9 @@ test("fleet", async ({
   await viewerPage.setViewportSize(LANDSCAPE_VIEWPORT)
   await capture(viewerPage, "fleet-landscape")
 
+  // Advancing the clock makes the Stations silent, and the toast would cover the header.
+  const ownerApi = await OwnerApi.create(server, viewerPage)
+  await ownerApi.disableAlerts(["offline"])
   await server.advanceClock(4 * 3600)
   await expect(getButton(viewerPage, t("live.continue"))).toHaveCount(3)
   await capture(viewerPage, "fleet-ended")
