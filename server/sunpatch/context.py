@@ -3,6 +3,7 @@ from dataclasses import dataclass, field
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from sunpatch.alerts.push import PushDispatcher
+from sunpatch.batcher import Batcher
 from sunpatch.clock import Clock
 from sunpatch.cluster.bus import InProcessBus, MessageBus
 from sunpatch.cluster.locks import Locks, RedisLocks
@@ -40,4 +41,5 @@ class Context:
         self.rate_limiter = RateLimiter(redis)
         self.blob_store: BlobStore = DiskBlobStore(self.settings.storage_directory)
         self.hub = Hub()
+        self.batcher = Batcher[Context](self)
         self.push = PushDispatcher()

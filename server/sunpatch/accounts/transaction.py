@@ -5,10 +5,10 @@ from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from datetime import datetime
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from redis.exceptions import RedisError
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
@@ -31,6 +31,16 @@ from sunpatch.realtime.commands import (
 )
 from sunpatch.realtime.schemas import AnyServerMessage
 from sunpatch.stations.models import StationRow
+
+# An unchanged heartbeat updates its Station outside the account's lock, so lock those rows too.
+LOCK_STATIONS = (
+    select(StationRow)
+    .join(StationRow.device)
+    .options(contains_eager(StationRow.device), joinedload(StationRow.schedules))
+    .where(DeviceRow.user_id.in_(bindparam("user_ids")))
+    .order_by(DeviceRow.created_at, DeviceRow.id)
+    .with_for_update(of=StationRow)
+)
 
 logger = logging.getLogger(__name__)
 
@@ -92,40 +102,55 @@ async def lock_account(context: Context, user_id: UUID) -> AsyncIterator[Account
     The row lock enforces the limits. The named lock also covers the publishing, so devices
     receive messages in commit order, and a waiting caller holds no pool connection.
     """
-    async with context.locks.hold(f"account:{user_id}"), context.database() as database:
-        user = await database.get(UserRow, user_id, with_for_update=True)
-        if user is None:
+    async with context.locks.hold(get_lock_name(user_id)), context.database() as database:
+        transactions = await load_accounts(context, database, [user_id], skip_locked=False)
+        if not transactions:
             raise ApiError(ErrorCode.UNAUTHORIZED, "The account does not exist")
-        # An unchanged heartbeat updates its Station outside this lock, so lock those rows too.
-        stations = await database.scalars(
-            select(StationRow)
-            .join(StationRow.device)
-            .options(contains_eager(StationRow.device), joinedload(StationRow.schedules))
-            .where(DeviceRow.user_id == user_id)
-            .order_by(DeviceRow.created_at, DeviceRow.id)
-            .with_for_update(of=StationRow)
-        )
-        transaction = AccountTransaction(
-            database, context.clock.now(), user, list(stations.unique())
-        )
-        yield transaction
-        await commit_transaction(context.bus, transaction)
+        yield transactions[user_id]
+        await commit_transactions(context.bus, database, [transactions[user_id]])
 
 
-async def commit_transaction(bus: MessageBus, transaction: AccountTransaction) -> None:
-    user_id, transaction_id = transaction.user.id, uuid4()
-    channel = get_account_channel(user_id)
-    await transaction.database.flush()
-    if transaction.commands:
-        await bus.publish(channel, CommitNotice(user_id, transaction_id))
-    await transaction.database.commit()
-    for callback in transaction.commit_callbacks:
-        callback()
+def get_lock_name(user_id: UUID) -> str:
+    return f"account:{user_id}"
+
+
+async def load_accounts(
+    context: Context, database: AsyncSession, user_ids: list[UUID], skip_locked: bool
+) -> dict[UUID, AccountTransaction]:
+    """Lock the rows of the accounts that exist. The caller must hold their named locks."""
+    users = await database.scalars(
+        select(UserRow).where(UserRow.id.in_(user_ids)).with_for_update(skip_locked=skip_locked)
+    )
+    now = context.clock.now()
+    transactions = {user.id: AccountTransaction(database, now, user, []) for user in users}
+    stations = await database.scalars(LOCK_STATIONS, {"user_ids": list(transactions)})
+    for station in stations.unique():
+        transactions[station.device.user_id].stations.append(station)
+    return transactions
+
+
+async def commit_transactions(
+    bus: MessageBus, database: AsyncSession, transactions: list[AccountTransaction]
+) -> None:
+    batches = [
+        CommandBatch(transaction.user.id, transaction.commands)
+        for transaction in transactions
+        if transaction.commands
+    ]
+    await database.flush()
+    for batch in batches:
+        notice = CommitNotice(batch.user_id, batch.id)
+        await bus.publish(get_account_channel(batch.user_id), notice)
+    await database.commit()
+    for transaction in transactions:
+        for callback in transaction.commit_callbacks:
+            callback()
     try:
-        if transaction.commands:
-            await bus.publish(channel, CommandBatch(user_id, transaction.commands, transaction_id))
-        for broadcast in transaction.broadcasts:
-            await bus.publish(BROADCAST_CHANNEL, broadcast)
+        for batch in batches:
+            await bus.publish(get_account_channel(batch.user_id), batch)
+        for transaction in transactions:
+            for broadcast in transaction.broadcasts:
+                await bus.publish(BROADCAST_CHANNEL, broadcast)
     except RedisError as error:
         # The change is stored, and the unanswered CommitNotice makes the devices reconnect.
-        logger.error("Publishing the changes of account %s failed: %s", user_id, error)
+        logger.error("Publishing committed changes failed: %s", error)

@@ -1,10 +1,14 @@
 """Storing the periods in which a Station was listening."""
 
+from collections.abc import Sequence
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Double, extract, func, literal, select, tuple_, update
+from sqlalchemy import func, select, text, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
 
+from sunpatch.accounts.group_commit import apply_change
 from sunpatch.accounts.transaction import AccountTransaction
 from sunpatch.context import Context
 from sunpatch.events.models import MonitoringIntervalRow
@@ -14,55 +18,120 @@ from sunpatch.realtime.schemas import IntervalReportMessage
 from sunpatch.stations.changes import publish_station_changes
 from sunpatch.stations.models import StationRow
 
+# Skipping a locked row prevents a deadlock with a transaction that locks several.
+EXTEND_OPEN_INTERVALS = text("""
+    WITH extensions AS (
+        SELECT intervals.station_id, intervals.id, started_at + interval '1 second'
+            * least(duration_sec, extract(epoch FROM :now - started_at)) AS reported_end
+        FROM unnest(
+            CAST(:station_ids AS uuid[]), CAST(:ids AS uuid[]), CAST(:durations_sec AS float8[])
+        ) AS report(station_id, id, duration_sec)
+        JOIN monitoring_intervals AS intervals USING (station_id, id)
+        JOIN stations ON stations.id = intervals.station_id AND listening_since = started_at
+        FOR NO KEY UPDATE OF intervals SKIP LOCKED
+    )
+    UPDATE monitoring_intervals AS intervals SET ended_at = greatest(ended_at, reported_end)
+    FROM extensions
+    WHERE (intervals.station_id, intervals.id) = (extensions.station_id, extensions.id)
+    RETURNING intervals.station_id, intervals.id
+""")
 
-async def extend_open_interval(
-    context: Context, connection: Connection, report: IntervalReportMessage
-) -> bool:
-    """Handle the common report with one statement and no account lock.
+OTHER_INTERVAL = MonitoringIntervalRow.__table__.alias("other_interval").c
+# The start of the interval that follows the selected one, or null if that is the latest.
+NEXT_START = (
+    select(func.min(OTHER_INTERVAL.started_at))
+    .where(
+        OTHER_INTERVAL.station_id == MonitoringIntervalRow.station_id,
+        OTHER_INTERVAL.ended_at >= MonitoringIntervalRow.ended_at,
+        tuple_(OTHER_INTERVAL.started_at, OTHER_INTERVAL.ended_at)
+        > tuple_(MonitoringIntervalRow.started_at, MonitoringIntervalRow.ended_at),
+    )
+    .scalar_subquery()
+)
 
-    Return False, with nothing changed, for one that needs `record_interval_report`.
-    """
-    if not report.ongoing or connection.locked:
-        return False
-    started_at = MonitoringIntervalRow.started_at
-    elapsed_sec = extract("epoch", context.clock.now() - started_at)
-    duration_sec = func.least(report.duration_sec, elapsed_sec, type_=Double)
-    reported_end = started_at + literal(timedelta(seconds=1)).op("*")(duration_sec)
-    async with context.database.begin() as database:
-        interval_id = await database.scalar(
-            update(MonitoringIntervalRow)
-            .where(
-                MonitoringIntervalRow.station_id == connection.identity.device_id,
-                MonitoringIntervalRow.id == report.id,
-                StationRow.id == MonitoringIntervalRow.station_id,
-                StationRow.listening_since == started_at,
-            )
-            .values(ended_at=func.greatest(MonitoringIntervalRow.ended_at, reported_end))
-            .returning(MonitoringIntervalRow.id)
-            .execution_options(synchronize_session=False)
-        )
-    if interval_id:
-        connection.send(create_ack(report))
-    return interval_id is not None
+
+@dataclass(frozen=True)
+class Report:
+    connection: Connection
+    message: IntervalReportMessage
+
+    @property
+    def station_id(self) -> UUID:
+        return self.connection.identity.device_id
+
+    @property
+    def key(self) -> tuple[UUID, UUID]:
+        return self.station_id, self.message.id
 
 
 async def record_interval_report(
-    transaction: AccountTransaction, station_id: UUID, report: IntervalReportMessage
+    context: Context, connection: Connection, message: IntervalReportMessage
 ) -> None:
-    station = transaction.get_station(station_id)
-    acknowledge_report(transaction, station_id, report)
-    # A locked Station's Events are discarded, so its time must not count as quiet.
-    if transaction.is_locked(station):
-        await set_listening_since(transaction, station, None)
-        return
+    report = Report(connection, message)
+    may_be_open = message.ongoing and not connection.locked
+    if may_be_open and await context.batcher.submit(extend_open_intervals, report):
+        connection.send(create_ack(message))
+    else:
+        await apply_change(context, connection.identity.user_id, apply_reports, report)
 
-    interval = await transaction.database.get(MonitoringIntervalRow, (station_id, report.id))
-    interval = interval or await add_interval(transaction, station, report)
-    next_start = await find_next_start(transaction, interval)
+
+async def extend_open_intervals(context: Context, reports: Sequence[Report]) -> list[bool]:
+    """Most reports extend the open interval, and share one statement and no account lock."""
+    parameters = {
+        "station_ids": [report.station_id for report in reports],
+        "ids": [report.message.id for report in reports],
+        "durations_sec": [report.message.duration_sec for report in reports],
+        "now": context.clock.now(),
+    }
+    async with context.database.begin() as database:
+        extended_keys = set(map(tuple, await database.execute(EXTEND_OPEN_INTERVALS, parameters)))
+    return [report.key in extended_keys for report in reports]
+
+
+async def apply_reports(_: Context, entries: Sequence[tuple[AccountTransaction, Report]]) -> None:
+    database = entries[0][0].database
+    intervals = await load_intervals(database, [report for _, report in entries])
+    for transaction, report in entries:
+        # The socket can be revoked or replaced while the report waits for the lock.
+        if report.connection.closed.is_set():
+            continue
+        station = transaction.get_station(report.station_id)
+        acknowledge_report(transaction, station.id, report.message)
+        # A locked Station's Events are discarded, so its time must not count as quiet.
+        if transaction.is_locked(station):
+            await set_listening_since(transaction, station, None)
+            continue
+        if report.key not in intervals:
+            await add_interval(transaction, station, report.message)
+            intervals |= await load_intervals(database, [report])
+        await extend_interval(transaction, report.message, *intervals[report.key])
+
+
+async def load_intervals(
+    database: AsyncSession, reports: list[Report]
+) -> dict[tuple[UUID, UUID], tuple[MonitoringIntervalRow, datetime | None]]:
+    """Return each stored interval with its NEXT_START, by `Report.key`."""
+    rows = await database.execute(
+        select(MonitoringIntervalRow, NEXT_START).where(
+            tuple_(MonitoringIntervalRow.station_id, MonitoringIntervalRow.id).in_(
+                [report.key for report in reports]
+            )
+        )
+    )
+    return {(row.station_id, row.id): (row, next_start) for row, next_start in rows}
+
+
+async def extend_interval(
+    transaction: AccountTransaction,
+    report: IntervalReportMessage,
+    interval: MonitoringIntervalRow,
+    next_start: datetime | None,
+) -> None:
     max_duration_sec = ((next_start or transaction.now) - interval.started_at).total_seconds()
     duration = timedelta(seconds=min(report.duration_sec, max_duration_sec))
     interval.ended_at = max(interval.ended_at, interval.started_at + duration)
     if next_start is None:
+        station = transaction.get_station(interval.station_id)
         listening_since = interval.started_at if report.ongoing else None
         await set_listening_since(transaction, station, listening_since)
 
@@ -76,7 +145,7 @@ async def set_listening_since(
 
 async def add_interval(
     transaction: AccountTransaction, station: StationRow, report: IntervalReportMessage
-) -> MonitoringIntervalRow:
+) -> None:
     """Start it after every interval that began earlier. An ongoing one is the latest of all."""
     reported_start = resolve_age(station, transaction.now, report.age_sec)
     previous_end = await transaction.database.scalar(
@@ -92,18 +161,3 @@ async def add_interval(
         station_id=station.id, id=report.id, started_at=started_at, ended_at=started_at
     )
     transaction.database.add(interval)
-    return interval
-
-
-async def find_next_start(
-    transaction: AccountTransaction, interval: MonitoringIntervalRow
-) -> datetime | None:
-    """Return the start of the interval that follows `interval`, or None if it is the latest."""
-    return await transaction.database.scalar(
-        select(func.min(MonitoringIntervalRow.started_at)).where(
-            MonitoringIntervalRow.station_id == interval.station_id,
-            MonitoringIntervalRow.ended_at >= interval.ended_at,
-            tuple_(MonitoringIntervalRow.started_at, MonitoringIntervalRow.ended_at)
-            > (interval.started_at, interval.ended_at),
-        )
-    )

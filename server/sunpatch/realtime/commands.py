@@ -1,8 +1,8 @@
 """What one process asks of the sockets of every process, over the MessageBus."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from typing import Annotated, Literal
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
@@ -51,7 +51,7 @@ class CommandBatch:
 
     user_id: UUID
     commands: list[Annotated[Command, Field(discriminator="type")]]
-    transaction_id: UUID | None = None
+    id: UUID = field(default_factory=uuid4)
     type: Literal["batch"] = "batch"
 
 
@@ -60,7 +60,7 @@ class CommitNotice:
     """Precedes a commit, so that the loss of the transaction's CommandBatch can be detected."""
 
     user_id: UUID
-    transaction_id: UUID
+    batch_id: UUID
     type: Literal["commit_notice"] = "commit_notice"
 
 

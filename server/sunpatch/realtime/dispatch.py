@@ -10,11 +10,11 @@ from sunpatch.alerts.detections import alert_on_detection
 from sunpatch.auth.identity import Role
 from sunpatch.context import Context
 from sunpatch.errors import ApiError, ErrorCode, describe_validation_errors
-from sunpatch.events.intervals import extend_open_interval, record_interval_report
+from sunpatch.events.intervals import record_interval_report
 from sunpatch.events.service import record_event_report
 from sunpatch.realtime.connection import Connection
 from sunpatch.realtime.ice_servers import create_ice_servers_message
-from sunpatch.realtime.lifecycle import handle_hello
+from sunpatch.realtime.lifecycle import handle_station_hello, handle_viewer_hello
 from sunpatch.realtime.relay import relay_message
 from sunpatch.realtime.schemas import (
     AnswerMessage,
@@ -64,7 +64,6 @@ AccountMessage = (
     | SessionStateMessage
     | TalkbackUsageMessage
     | EventReportMessage
-    | IntervalReportMessage
     | MonitoringChangeMessage
 )
 
@@ -127,8 +126,9 @@ async def dispatch_message(
         case HeartbeatMessage():
             await presence.record_heartbeat(context, identity, message)
         case IntervalReportMessage():
-            if not await extend_open_interval(context, connection, message):
-                await dispatch_account_message(context, connection, message)
+            await record_interval_report(context, connection, message)
+        case HelloMessage() if identity.role is Role.STATION:
+            await handle_station_hello(context, identity)
         case _:
             await dispatch_account_message(context, connection, message)
 
@@ -144,7 +144,7 @@ async def dispatch_account_message(
             return
         match message:
             case HelloMessage():
-                await handle_hello(transaction, identity, message)
+                await handle_viewer_hello(transaction, identity, message)
             case StationStopMessage():
                 await presence.mark_stopped(transaction, transaction.get_station(device_id))
             case SessionStartMessage():
@@ -156,8 +156,6 @@ async def dispatch_account_message(
             case EventReportMessage():
                 if event := await record_event_report(transaction, device_id, message):
                     await alert_on_detection(context, transaction, event)
-            case IntervalReportMessage():
-                await record_interval_report(transaction, device_id, message)
             case MonitoringChangeMessage():
                 await record_monitoring_change(transaction, device_id, message)
             case _:

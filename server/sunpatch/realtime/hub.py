@@ -31,7 +31,8 @@ class Hub:
         self._connections: dict[UUID, dict[UUID, Connection]] = {}
         # By connection id. They receive nothing before their RegisterCommand.
         self._pending_connections: dict[UUID, Connection] = {}
-        self._commit_timers: dict[UUID | None, asyncio.TimerHandle] = {}
+        # By batch id.
+        self._commit_timers: dict[UUID, asyncio.TimerHandle] = {}
 
     def get_connection(self, user_id: UUID, device_id: UUID) -> Connection | None:
         return self._connections.get(user_id, {}).get(device_id)
@@ -54,12 +55,12 @@ class Hub:
     def handle_message(self, message: BusMessage) -> None:
         match message:
             case CommandBatch():
-                if timer := self._commit_timers.pop(message.transaction_id, None):
+                if timer := self._commit_timers.pop(message.id, None):
                     timer.cancel()
                 for command in message.commands:
                     self._apply_command(message.user_id, command)
             case CommitNotice():
-                self._commit_timers[message.transaction_id] = asyncio.get_running_loop().call_later(
+                self._commit_timers[message.batch_id] = asyncio.get_running_loop().call_later(
                     COMMIT_TIMEOUT_SEC, self._handle_lost_batch, message
                 )
             case Broadcast():
@@ -75,7 +76,7 @@ class Hub:
             self._close_account(user_id)
 
     def _handle_lost_batch(self, notice: CommitNotice) -> None:
-        del self._commit_timers[notice.transaction_id]
+        del self._commit_timers[notice.batch_id]
         self._close_account(notice.user_id)
 
     def _apply_command(self, user_id: UUID, command: Command) -> None:

@@ -1,16 +1,22 @@
 """What happens when a device connects, says hello and disconnects."""
 
-from sunpatch.accounts.transaction import AccountTransaction, lock_account
+from collections.abc import Sequence
+from uuid import UUID
+
+from sunpatch.accounts.group_commit import apply_change
+from sunpatch.accounts.transaction import AccountTransaction
 from sunpatch.auth.identity import Identity, Role
 from sunpatch.auth.models import DeviceRow
 from sunpatch.auth.tokens import authenticate_device
 from sunpatch.context import Context
-from sunpatch.realtime.channels import get_device_channel, list_socket_channels
+from sunpatch.realtime.channels import get_account_channel, get_device_channel, list_socket_channels
+from sunpatch.realtime.commands import CommandBatch, SendCommand
 from sunpatch.realtime.connection import CloseCode, Connection
 from sunpatch.realtime.ice_servers import create_ice_servers_message
 from sunpatch.realtime.schemas import HelloMessage, PeerHelloMessage, StationStatusMessage
-from sunpatch.sessions.access import send_access
+from sunpatch.sessions.access import list_authorized_viewers, send_access, send_viewers
 from sunpatch.sessions.models import SessionRow
+from sunpatch.sessions.schemas import AuthorizedViewer
 from sunpatch.sessions.service import end_open_sessions
 from sunpatch.stations import presence
 from sunpatch.stations.changes import serialize_station
@@ -25,8 +31,7 @@ async def register_connection(context: Context, connection: Connection) -> None:
     context.hub.add_pending_connection(connection)
     try:
         await context.bus.subscribe(list_socket_channels(connection.identity))
-        async with lock_account(context, connection.identity.user_id) as transaction:
-            await record_connect(context, transaction, connection)
+        await apply_change(context, connection.identity.user_id, record_connects, connection)
     except BaseException:
         await detach_connection(context, connection)
         raise
@@ -35,8 +40,28 @@ async def register_connection(context: Context, connection: Connection) -> None:
         connection.close(CloseCode.SERVICE_RESTART)
 
 
+async def record_connects(
+    context: Context, entries: Sequence[tuple[AccountTransaction, Connection]]
+) -> None:
+    first_transaction, _ = entries[0]
+    stations = [
+        station
+        for transaction, connection in entries
+        for station in transaction.stations
+        if station.id == connection.identity.device_id
+    ]
+    viewers_by_station = await list_authorized_viewers(
+        first_transaction.database, stations, first_transaction.now
+    )
+    for transaction, connection in entries:
+        await record_connect(context, transaction, connection, viewers_by_station)
+
+
 async def record_connect(
-    context: Context, transaction: AccountTransaction, connection: Connection
+    context: Context,
+    transaction: AccountTransaction,
+    connection: Connection,
+    viewers_by_station: dict[UUID, list[AuthorizedViewer]],
 ) -> None:
     """The commands form one batch, so no relayed message precedes the first messages."""
     identity = connection.identity
@@ -50,27 +75,29 @@ async def record_connect(
         transaction.set_socket_locked(locked_station.id, True)
     if identity.role is Role.STATION:
         station = transaction.get_station(device.id)
-        await send_access(transaction, [station])
+        send_viewers(transaction, station, viewers_by_station[station.id])
         transaction.send_to_device(
             station.id, StationStatusMessage(station=serialize_station(transaction, station))
         )
         transaction.send_to_device(station.id, create_allowance_message(transaction))
 
 
-async def handle_hello(
+async def handle_station_hello(context: Context, identity: Identity) -> None:
+    payload = PeerHelloMessage(peer_id=identity.device_id).model_dump_json()
+    batch = CommandBatch(identity.user_id, [SendCommand(payload, role=Role.VIEWER)])
+    await context.bus.publish(get_account_channel(identity.user_id), batch)
+
+
+async def handle_viewer_hello(
     transaction: AccountTransaction, identity: Identity, hello: HelloMessage
 ) -> None:
-    peer_hello = PeerHelloMessage(peer_id=identity.device_id)
-    if identity.role is Role.STATION:
-        transaction.send_to_role(Role.VIEWER, peer_hello)
-        return
     await end_open_sessions(
         transaction,
         SessionRow.viewer_device_id == identity.device_id,
         SessionRow.id.not_in(hello.session_ids),
     )
     await send_access(transaction, transaction.stations)
-    transaction.send_to_role(Role.STATION, peer_hello)
+    transaction.send_to_role(Role.STATION, PeerHelloMessage(peer_id=identity.device_id))
 
 
 async def unregister_connection(context: Context, connection: Connection) -> None:
@@ -85,11 +112,17 @@ async def detach_connection(context: Context, connection: Connection) -> None:
 
 
 async def record_disconnect(context: Context, identity: Identity) -> None:
-    async with lock_account(context, identity.user_id) as transaction:
-        # The device can reconnect or be revoked while this call waits for the lock.
+    await apply_change(context, identity.user_id, record_disconnects, identity)
+
+
+async def record_disconnects(
+    context: Context, entries: Sequence[tuple[AccountTransaction, Identity]]
+) -> None:
+    for transaction, identity in entries:
+        # The device can reconnect or be revoked while the change waits for the lock.
         device = await transaction.database.get(DeviceRow, identity.device_id)
         if device is None or await context.bus.find_subscribed([get_device_channel(identity)]):
-            return
+            continue
         device.disconnected_at = device.disconnected_at or transaction.now
         if identity.role is Role.STATION:
             await presence.mark_disconnected(transaction, transaction.get_station(device.id))

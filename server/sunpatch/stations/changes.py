@@ -55,7 +55,9 @@ async def publish_station_changes(transaction: AccountTransaction) -> AsyncItera
         station.id: serialize_station(transaction, station) for station in transaction.stations
     }
     yield
-    await transaction.database.flush()
+    if transaction.database.new:
+        # Applies the column defaults.
+        await transaction.database.flush()
     for station in transaction.stations:
         previous = snapshots.get(station.id)
         current = serialize_station(transaction, station)
@@ -68,8 +70,7 @@ async def publish_station_changes(transaction: AccountTransaction) -> AsyncItera
 
 
 def has_changed(previous: Station, current: Station) -> bool:
-    ignored_fields = {"last_heartbeat"}
-    return previous.model_dump(exclude=ignored_fields) != current.model_dump(exclude=ignored_fields)
+    return previous.model_copy(update={"last_heartbeat": current.last_heartbeat}) != current
 
 
 async def apply_lock(transaction: AccountTransaction, station: StationRow, locked: bool) -> None:

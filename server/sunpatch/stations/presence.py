@@ -1,11 +1,15 @@
 """The transitions of Station.status."""
 
+from collections.abc import Sequence
 from datetime import datetime
+from typing import NamedTuple
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, update
+from sqlalchemy import ColumnElement, and_, text, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sunpatch.accounts.transaction import AccountTransaction, lock_account
+from sunpatch.accounts.group_commit import apply_change
+from sunpatch.accounts.transaction import AccountTransaction
 from sunpatch.alerts.station_health import alert_on_low_battery
 from sunpatch.auth.identity import Identity
 from sunpatch.context import Context
@@ -14,33 +18,59 @@ from sunpatch.stations.changes import publish_station_changes
 from sunpatch.stations.models import CONNECTED_STATUSES, HEARTBEAT_TIMEOUT, StationRow
 from sunpatch.stations.schemas import StationStatus
 
-
-async def record_heartbeat(
-    context: Context, identity: Identity, heartbeat: HeartbeatMessage
-) -> None:
-    status = (
-        StationStatus.ONLINE if heartbeat.camera_available else StationStatus.CAMERA_UNAVAILABLE
+# Skipping a locked row prevents a deadlock with a transaction that locks several.
+RENEW_UNCHANGED_STATIONS = text("""
+    UPDATE stations SET last_heartbeat = :now
+    WHERE id IN (
+        SELECT stations.id
+        FROM unnest(
+            CAST(:id AS uuid[]), CAST(:status AS text[]), CAST(:battery_pct AS integer[]),
+            CAST(:charging AS boolean[]), CAST(:microphone_available AS boolean[])
+        ) AS heartbeat(id, status, battery_pct, charging, microphone_available)
+        JOIN stations USING (id, status, charging, microphone_available)
+        WHERE stations.battery_pct IS NOT DISTINCT FROM heartbeat.battery_pct
+        FOR NO KEY UPDATE OF stations SKIP LOCKED
     )
-    # Most heartbeats change nothing else, and take one statement and no account lock.
+    RETURNING id
+""")
+
+
+class Heartbeat(NamedTuple):
+    id: UUID
+    status: StationStatus
+    battery_pct: int | None
+    charging: bool
+    microphone_available: bool
+
+
+async def record_heartbeat(context: Context, identity: Identity, message: HeartbeatMessage) -> None:
+    heartbeat = Heartbeat(
+        identity.device_id,
+        StationStatus.ONLINE if message.camera_available else StationStatus.CAMERA_UNAVAILABLE,
+        message.battery_pct,
+        message.charging,
+        message.microphone_available,
+    )
+    if not await context.batcher.submit(renew_unchanged_stations, heartbeat):
+        await apply_change(context, identity.user_id, apply_heartbeats, heartbeat)
+
+
+async def renew_unchanged_stations(context: Context, heartbeats: Sequence[Heartbeat]) -> list[bool]:
+    """Most heartbeats change only the time, and share one statement and no account lock."""
+    columns = dict(zip(Heartbeat._fields, map(list, zip(*heartbeats, strict=True)), strict=True))
     async with context.database.begin() as database:
-        unchanged_station_id = await database.scalar(
-            update(StationRow)
-            .where(
-                StationRow.id == identity.device_id,
-                StationRow.status == status,
-                StationRow.battery_pct.is_not_distinct_from(heartbeat.battery_pct),
-                StationRow.charging == heartbeat.charging,
-                StationRow.microphone_available == heartbeat.microphone_available,
-            )
-            .values(last_heartbeat=context.clock.now())
-            .returning(StationRow.id)
-        )
-    if unchanged_station_id:
-        return
-    async with lock_account(context, identity.user_id) as transaction:
-        station = transaction.get_station(identity.device_id)
+        parameters = {**columns, "now": context.clock.now()}
+        renewed_ids = set(await database.scalars(RENEW_UNCHANGED_STATIONS, parameters))
+    return [heartbeat.id in renewed_ids for heartbeat in heartbeats]
+
+
+async def apply_heartbeats(
+    context: Context, entries: Sequence[tuple[AccountTransaction, Heartbeat]]
+) -> None:
+    for transaction, heartbeat in entries:
+        station = transaction.get_station(heartbeat.id)
         async with publish_station_changes(transaction):
-            station.status = status
+            station.status = heartbeat.status
             station.battery_pct = heartbeat.battery_pct
             station.charging = heartbeat.charging
             station.microphone_available = heartbeat.microphone_available

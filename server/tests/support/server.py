@@ -5,12 +5,15 @@ from dataclasses import dataclass
 from uuid import UUID
 
 import httpx
+from sqlalchemy import select
 from websockets.asyncio.client import connect
 
 from dev.controls import grant_plan
 from dev.mail import extract_code
 from sunpatch.accounts.schemas import Plan
+from sunpatch.accounts.transaction import lock_account
 from sunpatch.app import create_app
+from sunpatch.auth.models import DeviceRow
 from sunpatch.auth.tokens import decode_token
 from sunpatch.server import create_server
 from sunpatch.sweep import run_sweep
@@ -106,10 +109,15 @@ class ServerClient:
     async def disconnect(self, device, device_socket):
         """Close a socket and wait until the server has recorded that."""
         await device_socket.websocket.close()
-        ids = UUID(device.user_id), UUID(device.id)
-        await wait_until(lambda: self.context.hub.get_connection(*ids) is None)
-        async with self.context.locks.hold(f"account:{device.user_id}"):
-            return
+        is_connected = select(DeviceRow.disconnected_at.is_(None)).where(
+            DeviceRow.id == UUID(device.id)
+        )
+        async with asyncio.timeout(TIMEOUT_SEC):
+            while True:
+                async with lock_account(self.context, UUID(device.user_id)) as transaction:
+                    if not await transaction.database.scalar(is_connected):
+                        return
+                await asyncio.sleep(0.005)
 
     def _parse_device(self, response):
         token = response.raise_for_status().json()["token"]

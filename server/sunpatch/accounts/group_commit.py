@@ -1,0 +1,68 @@
+"""Running the frequent changes of many accounts in one database transaction."""
+
+from collections import defaultdict
+from collections.abc import Awaitable, Callable, Sequence
+from contextlib import AsyncExitStack
+from dataclasses import dataclass
+from typing import Any, TypeVar
+from uuid import UUID
+
+from sunpatch.accounts.transaction import (
+    AccountTransaction,
+    commit_transactions,
+    get_lock_name,
+    load_accounts,
+    lock_account,
+)
+from sunpatch.context import Context
+
+ItemT = TypeVar("ItemT")
+
+# The transactions share one session, so an operation can load what all items need at once.
+# It must be safe to repeat.
+Operation = Callable[[Context, Sequence[tuple[AccountTransaction, ItemT]]], Awaitable[None]]
+
+
+@dataclass
+class Change:
+    user_id: UUID
+    operation: Operation[Any]
+    item: Any
+
+
+async def apply_change(
+    context: Context, user_id: UUID, operation: Operation[ItemT], item: ItemT
+) -> None:
+    """Has the effects and errors of running `operation` for `item` within `lock_account`."""
+    if not await context.batcher.submit(try_changes, Change(user_id, operation, item)):
+        async with lock_account(context, user_id) as transaction:
+            await operation(context, [(transaction, item)])
+
+
+async def try_changes(context: Context, changes: Sequence[Change]) -> list[bool]:
+    try:
+        applied_user_ids = await apply_changes(context, changes)
+    except Exception:
+        # Each change is repeated alone, so only the one that caused the error raises it.
+        applied_user_ids = set()
+    return [change.user_id in applied_user_ids for change in changes]
+
+
+async def apply_changes(context: Context, changes: Sequence[Change]) -> set[UUID]:
+    """Skip the accounts that are locked, so that none delays the rest. Return the others' ids."""
+    async with AsyncExitStack() as exit_stack:
+        user_ids = [
+            user_id
+            for user_id in {change.user_id for change in changes}
+            if await exit_stack.enter_async_context(context.locks.try_hold(get_lock_name(user_id)))
+        ]
+        database = await exit_stack.enter_async_context(context.database())
+        transactions = await load_accounts(context, database, user_ids, skip_locked=True)
+        entries_by_operation = defaultdict(list)
+        for change in changes:
+            if transaction := transactions.get(change.user_id):
+                entries_by_operation[change.operation].append((transaction, change.item))
+        for operation, entries in entries_by_operation.items():
+            await operation(context, entries)
+        await commit_transactions(context.bus, database, list(transactions.values()))
+    return set(transactions)
