@@ -1,6 +1,7 @@
 import {
   confirmSheet,
   getButton,
+  getRowButton,
   getField,
   getHeading,
   getOption,
@@ -33,7 +34,7 @@ test("acceptance 11: a small dog at 30 °C and 800 W/m² is Too hot", async ({
   await expect(getOption(page, "Small")).toBeChecked()
   await getButton(page, "Save").click()
 
-  await getButton(page, "Outdoor Safety").click()
+  await getRowButton(page, "Outdoor Safety").click()
   await getButton(page, "Set location").click()
   await getField(page, "Or paste coordinates from a map").fill(
     "52,5200 13,4049",

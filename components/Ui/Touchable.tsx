@@ -24,8 +24,10 @@ export function Touchable({
   pressedStyle = styles.pressed,
   ...props
 }: TouchableProps): ReactElement {
-  // react-native-web answers the space bar only on buttons, not on switches, options or tabs.
-  const keyProps = {
+  const browserProps = {
+    // A browser has no hints, so the label carries the text of one.
+    "aria-label": [label, props.accessibilityHint].filter(Boolean).join(", "),
+    // react-native-web answers the space bar only on buttons, not on switches, options or tabs.
     onKeyDown(event: KeyboardEvent): void {
       const isButton = (props.role ?? "button") === "button"
       if (event.key !== " " || isButton || props.disabled) return
@@ -37,7 +39,7 @@ export function Touchable({
     <Pressable
       role="button"
       aria-label={label}
-      {...(Platform.OS === "web" && keyProps)}
+      {...(Platform.OS === "web" && browserProps)}
       {...props}
       onPress={() => {
         onPress()

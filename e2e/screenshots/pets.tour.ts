@@ -1,6 +1,7 @@
 import {
   confirmSheet,
   getButton,
+  getRowButton,
   getField,
   getHeading,
   getOption,
@@ -36,7 +37,7 @@ test("pets and Outdoor Safety", async ({
   await getOption(page, t("breeds.japaneseSpitz")).click()
   await getButton(page, t("common.save")).click()
   await expect(
-    getButton(page, t("pets.editNamed", { name: "Mochi" })),
+    getRowButton(page, t("pets.editNamed", { name: "Mochi" })),
   ).toBeVisible()
 
   await addPet(api, {
@@ -66,7 +67,7 @@ test("pets and Outdoor Safety", async ({
   await confirmSheet(page, t("common.save"))
   await expect(getHeading(page, t("outdoor.tooHot"))).toBeVisible()
   await capture(page, "outdoor-too-hot")
-  await getButton(page, `Marmalade, ${t("outdoor.safe")}`).click()
+  await getRowButton(page, `Marmalade, ${t("outdoor.safe")}`).click()
   await capture(page, "outdoor-safe")
 
   await setForecast(server, [])

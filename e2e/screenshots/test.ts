@@ -1,6 +1,7 @@
 import type { Page, ViewportSize } from "@playwright/test"
 import path from "node:path"
 import { isLocale } from "../../utils/i18n/locales"
+import { findAccessibilityViolations } from "../support/accessibility"
 import { emulateBattery } from "../support/browserState"
 import {
   createLaunchOptions,
@@ -9,7 +10,7 @@ import {
 } from "../support/chromium"
 import { pairStation, signIn, STATION_NAME } from "../support/flows"
 import { REPOSITORY_ROOT } from "../support/paths"
-import { test as base } from "../support/test"
+import { test as base, expect } from "../support/test"
 import { createTranslator } from "../support/translator"
 import { waitForStableLayout, type Tour } from "./tour"
 
@@ -52,7 +53,7 @@ async function applyVariant(
   await waitForStableLayout(page)
 }
 
-/** `tour.capture` writes screenshots/<locale>/<variant>/<name>.png for every variant. */
+/** `tour.capture` writes screenshots/<locale>/<variant>/<name>.png for every variant, and scans English for accessibility. */
 export const test = base.extend<{ tour: Tour }>({
   launchOptions: ({}, provide) => provide(createLaunchOptions()),
 
@@ -75,6 +76,10 @@ export const test = base.extend<{ tour: Tour }>({
               `${name}.png`,
             ),
           })
+          if (locale === "en" && variant.name.startsWith("phone")) {
+            const violations = await findAccessibilityViolations(page)
+            expect.soft(violations, `${name}, ${variant.name}`).toEqual([])
+          }
         }
         await applyVariant(page, VARIANTS[0])
       },

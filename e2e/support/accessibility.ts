@@ -18,8 +18,6 @@ export async function findAccessibilityViolations(
   return violations
     .filter(({ impact }) => SERIOUS_IMPACTS.includes(impact ?? ""))
     .flatMap(({ id, nodes }) =>
-      nodes.map(
-        ({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`,
-      ),
+      nodes.map(({ html, target }) => `${id}: ${target} ${html}`),
     )
 }

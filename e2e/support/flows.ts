@@ -13,7 +13,7 @@ export function getButton(page: Page, name: string): Locator {
   return page.getByRole("button", { name, exact: true })
 }
 
-/** A settings row, whose accessible name is its title followed by its value. */
+/** A settings row, whose accessible name is its title followed by its value or description. */
 export function getRowButton(page: Page, title: string): Locator {
   return page.getByRole("button", { name: `${title}, ` })
 }
@@ -29,7 +29,10 @@ export function getField(page: Page, name: string): Locator {
 }
 
 export function getOption(page: Page, name: string): Locator {
-  return page.getByRole("radio", { name, exact: true })
+  // An option's description follows its title in the accessible name.
+  return page
+    .getByRole("radio", { name, exact: true })
+    .or(page.getByRole("radio", { name: `${name}, ` }))
 }
 
 /** The connection badge of Live or of Station mode. */

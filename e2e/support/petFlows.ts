@@ -1,6 +1,6 @@
 import { expect, type Download, type Page } from "@playwright/test"
 import type { Location, PetFields } from "../../api/schema"
-import { confirmSheet, getButton, openTab } from "./flows"
+import { confirmSheet, getButton, getRowButton, openTab } from "./flows"
 import type { OwnerApi } from "./ownerApi"
 import type { TestServer } from "./testServer"
 import { translateToEnglish } from "./translator"
@@ -53,7 +53,7 @@ export async function openFromPetsTab(
   t = translateToEnglish,
 ): Promise<void> {
   await openTab(page, t("pets.title"))
-  await getButton(page, title).click()
+  await getRowButton(page, title).click()
 }
 
 /** Exports the report from Insights. The mail draft's URL is recorded, so no mail client starts. */
