@@ -6,6 +6,7 @@ import pytest
 from sunpatch.accounts.group_commit import apply_change
 from sunpatch.accounts.transaction import lock_account
 from sunpatch.batcher import MAX_BATCH_SIZE, Batcher
+from sunpatch.realtime.admission import HandshakeLimiter
 from tests.support.events import create_interval_fields
 from tests.support.socket import TIMEOUT_SEC
 
@@ -88,3 +89,12 @@ async def test_concurrent_reports_change_their_own_stations(server, owner):
         for station in await server.list_stations(owner)
     ]
     assert states == [(50, False), (70, True)]
+
+
+async def test_overloaded_server_closes_handshake_with_1013(server, context, station, monkeypatch):
+    monkeypatch.setattr("sunpatch.realtime.admission.MAX_CONCURRENT_HANDSHAKES", 1)
+    monkeypatch.setattr("sunpatch.realtime.admission.ADMISSION_TIMEOUT_SEC", 0)
+    context.hub.handshake_limiter = HandshakeLimiter()
+    async with context.hub.handshake_limiter.admit():
+        assert await (await server.open_socket(station.token)).receive_close_code() == 1013
+    assert (await (await server.open_socket(station.token)).receive())["type"] == "ice_servers"

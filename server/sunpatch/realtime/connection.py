@@ -18,7 +18,7 @@ class CloseCode(IntEnum):
     NORMAL = 1000
     INTERNAL_ERROR = 1011
     SERVICE_RESTART = 1012
-    QUEUE_OVERFLOW = 1013
+    TRY_AGAIN_LATER = 1013
     UNAUTHORIZED = 4401
     REPLACED = 4409
 
@@ -56,7 +56,7 @@ class Connection:
             return
         payload = text.encode()
         if self._queued_bytes + len(payload) > MAX_QUEUED_BYTES:
-            self.close(CloseCode.QUEUE_OVERFLOW)
+            self.close(CloseCode.TRY_AGAIN_LATER)
             return
         self._queued_bytes += len(payload)
         self._queue.put_nowait(payload)

@@ -2,6 +2,7 @@ import asyncio
 from typing import assert_never
 from uuid import UUID
 
+from sunpatch.realtime.admission import HandshakeLimiter
 from sunpatch.realtime.commands import (
     Broadcast,
     BusMessage,
@@ -27,6 +28,7 @@ class Hub:
     """
 
     def __init__(self) -> None:
+        self.handshake_limiter = HandshakeLimiter()
         # By account id, then by device id.
         self._connections: dict[UUID, dict[UUID, Connection]] = {}
         # By connection id. They receive nothing before their RegisterCommand.

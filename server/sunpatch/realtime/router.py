@@ -9,6 +9,7 @@ from sunpatch.auth.tokens import decode_token
 from sunpatch.context import Context
 from sunpatch.dependencies import AppContext
 from sunpatch.errors import ApiError, ErrorCode
+from sunpatch.realtime.admission import HandshakeRefusedError
 from sunpatch.realtime.connection import CloseCode, Connection
 from sunpatch.realtime.dispatch import handle_frame
 from sunpatch.realtime.lifecycle import register_connection, unregister_connection
@@ -27,11 +28,14 @@ async def serve_socket(websocket: WebSocket, context: AppContext) -> None:
     await websocket.accept(SUBPROTOCOL if SUBPROTOCOL in websocket.scope["subprotocols"] else None)
     try:
         connection = Connection(decode_token(context.settings, get_bearer_token(websocket)))
-        await register_connection(context, connection)
+        async with context.hub.handshake_limiter.admit():
+            await register_connection(context, connection)
     except Exception as error:
         # A Station erases its pairing on UNAUTHORIZED, so no other failure may use that code.
         if isinstance(error, ApiError) and error.code is ErrorCode.UNAUTHORIZED:
             close_code = CloseCode.UNAUTHORIZED
+        elif isinstance(error, HandshakeRefusedError):
+            close_code = CloseCode.TRY_AGAIN_LATER
         else:
             logger.exception("Registering a socket failed")
             close_code = CloseCode.INTERNAL_ERROR
