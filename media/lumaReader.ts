@@ -1,5 +1,9 @@
-import type { OpenLumaReader } from "./monitoringTypes"
+import { downscaleLumaPlane } from "./lumaPlane"
+import type { LumaFrame, OpenLumaReader } from "./monitoringTypes"
 import { createTrackVideo, getScaledSize } from "./trackVideo"
+
+/** The 8-bit formats whose first plane is the luma. */
+const YUV_FORMAT_PATTERN = /^(I4\d\dA?|NV12)$/
 
 function convertToLuma(rgba: Uint8ClampedArray): Uint8Array {
   const luma = new Uint8Array(rgba.length / 4)
@@ -13,19 +17,55 @@ function convertToLuma(rgba: Uint8ClampedArray): Uint8Array {
   return luma
 }
 
-export const openLumaReader: OpenLumaReader = (track, maxDimension) => {
-  const video = createTrackVideo(track)
+/** Resolves to null without WebCodecs, and for a frame that is not YUV. */
+function createPlaneReader(
+  maxDimension: number,
+): (video: HTMLVideoElement) => Promise<LumaFrame | null> {
+  let buffer = new Uint8Array()
+  return async (video) => {
+    if (typeof VideoFrame === "undefined") return null
+    const frame = new VideoFrame(video)
+    try {
+      if (!YUV_FORMAT_PATTERN.test(frame.format ?? "")) return null
+      const byteLength = frame.allocationSize()
+      if (buffer.length !== byteLength) buffer = new Uint8Array(byteLength)
+      const { offset, stride } = (await frame.copyTo(buffer))[0]!
+      const { width, height } = frame.visibleRect!
+      const isFullRange = frame.colorSpace.fullRange ?? false
+      return downscaleLumaPlane(
+        { bytes: buffer.subarray(offset), width, height, stride, isFullRange },
+        getScaledSize({ videoWidth: width, videoHeight: height }, maxDimension),
+      )
+    } finally {
+      frame.close()
+    }
+  }
+}
+
+function createCanvasReader(
+  maxDimension: number,
+): (video: HTMLVideoElement) => LumaFrame {
   const canvas = new OffscreenCanvas(maxDimension, maxDimension)
   const context = canvas.getContext("2d", { willReadFrequently: true })!
   // Averaging the source pixels, instead of sampling a few, removes most sensor noise.
   context.imageSmoothingQuality = "high"
+  return (video) => {
+    const { width, height } = getScaledSize(video, maxDimension)
+    context.drawImage(video, 0, 0, width, height)
+    const { data } = context.getImageData(0, 0, width, height)
+    return { width, height, data: convertToLuma(data) }
+  }
+}
+
+/** The canvas is only a fallback: Chromium caches a full-size copy of each frame drawn to one. */
+export const openLumaReader: OpenLumaReader = (track, maxDimension) => {
+  const video = createTrackVideo(track)
+  const readPlane = createPlaneReader(maxDimension)
+  const readCanvas = createCanvasReader(maxDimension)
   return {
     async readFrame() {
       await video.play()
-      const { width, height } = getScaledSize(video, maxDimension)
-      context.drawImage(video, 0, 0, width, height)
-      const { data } = context.getImageData(0, 0, width, height)
-      return { width, height, data: convertToLuma(data) }
+      return (await readPlane(video)) ?? readCanvas(video)
     },
     close() {
       video.srcObject = null

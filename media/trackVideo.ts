@@ -8,7 +8,7 @@ export function createTrackVideo(track: MediaStreamTrack): HTMLVideoElement {
 }
 
 export function getScaledSize(
-  { videoWidth, videoHeight }: HTMLVideoElement,
+  { videoWidth, videoHeight }: { videoWidth: number; videoHeight: number },
   maxDimension: number,
 ): { width: number; height: number } {
   const scale = Math.min(1, maxDimension / Math.max(videoWidth, videoHeight))
