@@ -64,6 +64,8 @@ const MESSAGE_SCHEMAS = {
   }),
 }
 
+export const PEER_MESSAGE_TYPES = Object.keys(MESSAGE_SCHEMAS)
+
 type Schemas = typeof MESSAGE_SCHEMAS
 
 export type PeerMessage<Type extends keyof Schemas = keyof Schemas> = {
@@ -80,8 +82,7 @@ export function parsePeerMessage(data: unknown): PeerMessage | null {
   try {
     const message: PeerMessage = JSON.parse(data)
     const isValid =
-      typeof message.type === "string" &&
-      Object.hasOwn(MESSAGE_SCHEMAS, message.type) &&
+      PEER_MESSAGE_TYPES.includes(message.type) &&
       MESSAGE_SCHEMAS[message.type].isValidSync(message, { strict: true })
     return isValid ? message : null
   } catch {
