@@ -1,5 +1,6 @@
 import type { StorePurchase } from "@/services/billing"
 import { getServices } from "@/services/services"
+import { getToken } from "@/stores/tokens"
 import {
   useMutation,
   useQueryClient,
@@ -40,11 +41,17 @@ const RESTORE_OUTCOME_PRIORITY: RestoreOutcome[] = [
   "soldOutAfterPayment",
 ]
 
+const INITIAL_RETRY_DELAY_MS = 5000
+/** Uses half of the server's 60 receipts an hour, which leaves the rest for Restore. */
+const MAX_RETRY_DELAY_MS = 120_000
+
+const retryTimersByReceipt = new Map<string, ReturnType<typeof setTimeout>>()
+
 export function isSubscription(productId: ProductId): boolean {
   return productId !== "founders_lifetime"
 }
 
-async function redeemPurchase(
+async function sendReceipt(
   queryClient: QueryClient,
   { receipt }: StorePurchase,
 ): Promise<RedeemOutcome> {
@@ -61,6 +68,27 @@ async function redeemPurchase(
   } finally {
     void refreshCatalog(queryClient)
   }
+}
+
+/** Repeats an unconfirmed receipt in the background, until a verdict or a sign-out. */
+async function redeemPurchase(
+  queryClient: QueryClient,
+  purchase: StorePurchase,
+  retryDelayMs = INITIAL_RETRY_DELAY_MS,
+): Promise<RedeemOutcome> {
+  const buyerToken = getToken("owner")
+  const outcome = await sendReceipt(queryClient, purchase)
+  clearTimeout(retryTimersByReceipt.get(purchase.receipt))
+  retryTimersByReceipt.delete(purchase.receipt)
+  if (outcome !== "unconfirmed") return outcome
+
+  const timer = setTimeout(() => {
+    if (getToken("owner") !== buyerToken) return
+    const nextDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS)
+    void redeemPurchase(queryClient, purchase, nextDelayMs)
+  }, retryDelayMs)
+  retryTimersByReceipt.set(purchase.receipt, timer)
+  return outcome
 }
 
 /** Rejects only before the store's sheet opens, when nothing can have been charged. */

@@ -16,6 +16,7 @@ import {
 import { mediaTest as test } from "./support/mediaTest"
 import { readPeerStats } from "./support/peerProbe"
 import { getSheet, getSheetRow, recordClip } from "./support/presenceFlows"
+import { translateToEnglish } from "./support/translator"
 
 const CLIP_NAME = "Good dog"
 /** Above the control messages of one play, and below one chunk of a clip. */
@@ -84,6 +85,29 @@ test("a recorded clip keeps its name and plays back after a reload", async ({
   await getButton(viewerPage, `Play ${CLIP_NAME}`).click()
 
   await waitForAudio(viewerPage, 1)
+})
+
+test("an unplugged microphone is explained, and a new recording works", async ({
+  viewerPage,
+}) => {
+  await viewerPage.evaluate(() => {
+    const { start } = MediaRecorder.prototype
+    MediaRecorder.prototype.start = function () {
+      MediaRecorder.prototype.start = start
+      this.start()
+      setTimeout(() => this.stream.getTracks()[0]!.stop(), 1000)
+    }
+  })
+  await openClips(viewerPage)
+  await getButton(viewerPage, "Record a clip").click()
+
+  await getButton(
+    viewerPage,
+    translateToEnglish("clips.startRecording"),
+  ).click()
+
+  await expect(viewerPage.getByText("Can’t use the microphone")).toBeVisible()
+  await recordClip(viewerPage, 2)
 })
 
 test("five clips are the limit, and deleting one makes room", async ({

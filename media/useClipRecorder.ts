@@ -18,6 +18,7 @@ import {
   type EncodedClip,
 } from "./captureTypes"
 import { encodeClip } from "./clipEncoder"
+import { stopRecorder } from "./stopRecorder"
 
 const RECORDING_OPTIONS: RecordingOptions = {
   ...RecordingPresets.HIGH_QUALITY,
@@ -77,7 +78,7 @@ export function useClipRecorder({
   async function finishRecording(): Promise<void> {
     setStatus("busy")
     try {
-      await recorder.stop()
+      await stopRecorder(recorder)
       // Read before any other await, during which an unmount would release the recorder.
       const uri = recorder.uri ?? ""
       await setAudioModeAsync({

@@ -1,20 +1,24 @@
 import type { EncodedClip } from "@/media/captureTypes"
 import { getAccountDirectory } from "@/services/accountDirectory"
 import { fileStore } from "@/services/fileStore"
+import { CLIP_FORMATS } from "@/streaming/peerMessages"
 import { createId } from "@/utils/ids"
+import { number, object, string, type InferType } from "yup"
 
 export const MAX_CLIP_COUNT = 5
 
 /** Stored as `<id>.json` beside the audio file `<id>.<format>`. */
-interface ClipMetadata {
-  version: 1
-  id: string
-  name: string
-  format: EncodedClip["format"]
-  byteLength: number
-  durationSec: number
-  createdAtMs: number
-}
+const METADATA_SCHEMA = object({
+  version: number().oneOf([1]).required(),
+  id: string().required(),
+  name: string().defined(),
+  format: string().oneOf(CLIP_FORMATS).required(),
+  byteLength: number().required(),
+  durationSec: number().required(),
+  createdAtMs: number().required(),
+})
+
+type ClipMetadata = InferType<typeof METADATA_SCHEMA>
 
 export interface ComfortClip extends ClipMetadata {
   path: string
@@ -46,7 +50,16 @@ function writeMetadata(
   return fileStore.writeFile(getMetadataPath(accountId, metadata), bytes)
 }
 
-/** Returns the account's clips, oldest first. */
+function parseMetadata(bytes: Uint8Array): ClipMetadata | null {
+  try {
+    const metadata: unknown = JSON.parse(new TextDecoder().decode(bytes))
+    return METADATA_SCHEMA.validateSync(metadata, { strict: true })
+  } catch {
+    return null
+  }
+}
+
+/** Returns the account's clips, oldest first. One with corrupt metadata is left out. */
 export async function listClips(accountId: string): Promise<ComfortClip[]> {
   const directory = getDirectory(accountId)
   const fileNames = await fileStore.listFiles(directory)
@@ -55,13 +68,14 @@ export async function listClips(accountId: string): Promise<ComfortClip[]> {
       .filter((fileName) => fileName.endsWith(".json"))
       .map(async (fileName) => {
         const bytes = await fileStore.readFile(`${directory}/${fileName}`)
-        const metadata: ClipMetadata = JSON.parse(
-          new TextDecoder().decode(bytes),
-        )
+        const metadata = parseMetadata(bytes)
+        if (metadata === null) return []
         return { ...metadata, path: getAudioPath(accountId, metadata) }
       }),
   )
-  return clips.sort((first, second) => first.createdAtMs - second.createdAtMs)
+  return clips
+    .flat()
+    .sort((first, second) => first.createdAtMs - second.createdAtMs)
 }
 
 export async function saveClip(

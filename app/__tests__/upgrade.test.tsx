@@ -1,6 +1,7 @@
 import { FakeBilling } from "@/dev/FakeBilling"
 import { noStoreBilling } from "@/services/billing"
 import { installServices } from "@/services/services"
+import { tokenActions } from "@/stores/tokens"
 import {
   getButton,
   getHeading,
@@ -224,6 +225,26 @@ describe("a purchase", () => {
     installPlanRoutes(server)
     await pressButton("Restore")
     expect(getHeading("Welcome to Premium")).toBeOnTheScreen()
+  })
+
+  test("that met a database outage completes without a tap", async () => {
+    server.refuseRoute(RECEIPT_ROUTE, 503, "database_unavailable")
+    await openUpgrade()
+    await pressButton("Subscribe")
+    await runAndSettle(() => jest.advanceTimersByTimeAsync(5000))
+    installPlanRoutes(server)
+    await runAndSettle(() => jest.advanceTimersByTimeAsync(10_000))
+    expect(getHeading("Welcome to Premium")).toBeOnTheScreen()
+  })
+
+  test("that is unconfirmed does not go to the next account", async () => {
+    server.refuseRoute(RECEIPT_ROUTE, 503, "database_unavailable")
+    await openUpgrade()
+    await pressButton("Subscribe")
+    installPlanRoutes(server)
+    await runAndSettle(() => tokenActions.storeToken("owner", "other-token"))
+    await runAndSettle(() => jest.advanceTimersByTimeAsync(5000))
+    expect(server.account.premium).toBe(false)
   })
 
   test("that was interrupted is not charged again", async () => {

@@ -32,6 +32,16 @@ test("stores the recording's bytes", async () => {
   expect(await fileStore.readFile(path)).toEqual(createRecording().bytes)
 })
 
+test.each(['{"version":1,"id":"a', "", "null", "{}"])(
+  "lists the other clips beside the metadata %j",
+  async (text) => {
+    const [corruptClip, clip] = [await recordClip(), await recordClip()]
+    const metadataPath = corruptClip.path.replace(/\w+$/, "json")
+    await fileStore.writeFile(metadataPath, new TextEncoder().encode(text))
+    expect(await listClips(ACCOUNT_ID)).toEqual([clip])
+  },
+)
+
 test("lists nothing for another account", async () => {
   await recordClip()
   expect(await listClips("account-2")).toEqual([])

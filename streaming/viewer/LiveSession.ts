@@ -2,6 +2,7 @@ import type { ErrorCode, ServerMessage, StationStatus } from "@/api/schema"
 import mitt from "mitt"
 import { shallow } from "zustand/vanilla/shallow"
 import { createStore } from "zustand/vanilla"
+import { getRetryDelayMs } from "../retryPolicy"
 import type { StreamingDependencies } from "../signalling"
 import {
   ConnectionStatusMachine,
@@ -62,6 +63,8 @@ export class LiveSession {
   private isSuspended = false
   private sampleTimer: ReturnType<typeof setTimeout> | undefined
   private isSamplingFast = false
+  private retryTimer: ReturnType<typeof setTimeout> | undefined
+  private failureCount = 0
 
   constructor(
     private readonly dependencies: StreamingDependencies,
@@ -111,6 +114,7 @@ export class LiveSession {
 
   /** Idempotent on the server, so it is repeated on every new socket. */
   requestSession(): void {
+    clearTimeout(this.retryTimer)
     if (this.sessionId === null) return
     this.dependencies.signalling.send({
       type: "session_start",
@@ -152,6 +156,7 @@ export class LiveSession {
     if (!isForThisSession) return
 
     if (message.type === "session_started") {
+      this.failureCount = 0
       this.startedAtMs = Date.now() - message.elapsedSec * 1000
       this.expiresAtMs = Date.now() + message.expiresInSec * 1000
       this.publishState()
@@ -160,13 +165,19 @@ export class LiveSession {
       if (message.reason === "expired") this.end()
       else this.start()
     } else if (message.type === "error") {
-      // A server failure on a repeated session_start leaves the Session valid.
-      const hasStarted =
-        (this.startedAtMs ?? this.machine.lastFrameAtMs) !== null
-      if (message.code === "internal_error" && hasStarted) return
+      if (message.code === "internal_error") return this.scheduleRetry()
       this.refusalCode = message.code
       this.end()
     }
+  }
+
+  /** The socket stays open through a database outage, so no new one would repeat the request. */
+  private scheduleRetry(): void {
+    clearTimeout(this.retryTimer)
+    this.retryTimer = setTimeout(
+      () => this.requestSession(),
+      getRetryDelayMs(this.failureCount++),
+    )
   }
 
   private get isVideoOnly(): boolean {
@@ -208,6 +219,7 @@ export class LiveSession {
   }
 
   private end(): void {
+    clearTimeout(this.retryTimer)
     clearTimeout(this.sampleTimer)
     this.sampleTimer = undefined
     this.machine.endSession()

@@ -40,7 +40,9 @@ CHECKS = [
 TOKEN_REVOKING_LABELS = {"POST /auth/sign-out", "DELETE /account"}
 UPLOAD_LABEL = "PUT /stations/{id}/recordings/{segmentId}"
 STATION_LABELS = {UPLOAD_LABEL, "PATCH /stations/{id}", "DELETE /stations/{id}"}
-LABELS = sorted({result.ok().label for result in SCHEMA.get_all_operations()} - TOKEN_REVOKING_LABELS)
+LABELS = sorted(
+    {result.ok().label for result in SCHEMA.get_all_operations()} - TOKEN_REVOKING_LABELS
+)
 # Three of four generated values are replaced, so that most requests reach the route's logic.
 IS_REPLACED = st.sampled_from([True, True, True, False])
 

@@ -115,7 +115,9 @@ async def test_handler_survives_message(server, owner, station, foreign_devices,
     # Gives the ages a range that the pairing's time does not clamp.
     server.context.clock.advance(30 * 24 * 3600)
     devices = [station, owner, *foreign_devices]
-    station_socket, viewer_socket, *foreign_sockets = [await server.connect(each) for each in devices]
+    station_socket, viewer_socket, *foreign_sockets = [
+        await server.connect(each) for each in devices
+    ]
     # Each account has a Session with the id of its Station, which the messages can name.
     await viewer_socket.start_session(station.id, station.id)
     await foreign_sockets[0].start_session(foreign_devices[1].id, foreign_devices[1].id)

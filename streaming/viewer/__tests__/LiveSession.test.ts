@@ -48,6 +48,14 @@ describe("before the first frame", () => {
     },
   )
 
+  test("requests the same Session again after a server failure", async () => {
+    receiveSessionMessage(createErrorMessage("internal_error"))
+    await advanceTime(1000)
+    const [request, ...retries] = signalling.getSentMessages("session_start")
+    expect(retries).toEqual([request])
+    expect(getState().status).toBe("connecting")
+  })
+
   test("ignores the messages of another Session", () => {
     signalling.receiveMessage({
       type: "session_ended",
