@@ -1,5 +1,3 @@
-/* global AudioWorkletProcessor, registerProcessor, sampleRate */
-
 const CHUNK_LENGTH = 2000
 
 /** Runs on the audio thread. Resamples its input by linear interpolation, and posts it in chunks. */

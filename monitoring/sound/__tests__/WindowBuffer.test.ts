@@ -1,4 +1,4 @@
-import fc from "fast-check"
+import * as fc from "fast-check"
 import { HOP_LENGTH, WINDOW_LENGTH, WindowBuffer } from "../WindowBuffer"
 
 test("yields the same half-overlapping windows for any chunk length", () => {
