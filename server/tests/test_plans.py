@@ -1,6 +1,7 @@
 import asyncio
 import json
 from datetime import UTC, datetime, timedelta
+from unittest.mock import AsyncMock
 
 import psycopg
 import pytest
@@ -305,6 +306,13 @@ async def test_store_outage_at_renewal_has_one_day_of_grace(server, store, owner
     await advance_and_check(server, MONTH_SEC)
     assert await get_plan(server, owner) == "premium"
     await advance_and_check(server, DAY_SEC)
+    assert await get_plan(server, owner) == "free"
+
+
+async def test_adapter_exception_does_not_prevent_expiry(server, store, owner):
+    await store.buy_product(owner, MONTHLY)
+    store.validate_receipt = AsyncMock(side_effect=KeyError("expiresDate"))
+    await advance_and_check(server, MONTH_SEC + DAY_SEC)
     assert await get_plan(server, owner) == "free"
 
 

@@ -67,7 +67,10 @@ async def fetch_purchase_or_none(context: Context, receipt: str) -> Purchase | N
         return await fetch_purchase(context, receipt)
     except StoreUnavailableError as error:
         logger.warning("Validating a stored receipt failed: %r", error)
-        return None
+    except Exception:
+        # Otherwise the row would stay due, so it would never expire and be sent at every run.
+        logger.exception("The Billing adapter raised an unexpected exception")
+    return None
 
 
 def update_unconfirmed_entitlement(entitlement: EntitlementRow, now: datetime) -> None:
