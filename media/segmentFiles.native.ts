@@ -1,3 +1,4 @@
+import { requireDiskSpace } from "@/services/diskSpace"
 import { Directory, File, Paths } from "expo-file-system"
 import type { RecordedSegment } from "./segmentTypes"
 
@@ -34,6 +35,8 @@ export function createSegment(
     byteLength: file.size,
     async moveTo(path) {
       try {
+        // A move needs no space, but the recorder's next file does.
+        requireDiskSpace(file.size)
         const destination = new File(Paths.document, path)
         destination.parentDirectory.create({
           intermediates: true,

@@ -1,15 +1,11 @@
 import { createId } from "@/utils/ids"
 import { Directory, File, Paths } from "expo-file-system"
-import { StorageFullError, type FileStore } from "./fileStoreTypes"
-
-/** Both systems refuse writes before the disk is entirely full. */
-const RESERVED_BYTES = 20_000_000
+import { requireDiskSpace } from "./diskSpace"
+import type { FileStore } from "./fileStoreTypes"
 
 export const fileStore: FileStore = {
   async writeFile(path, bytes) {
-    if (Paths.availableDiskSpace < bytes.length + RESERVED_BYTES) {
-      throw new StorageFullError(bytes.length)
-    }
+    requireDiskSpace(bytes.length)
     const file = new File(Paths.document, path)
     file.parentDirectory.create({ intermediates: true, idempotent: true })
     // Written elsewhere and then moved, so that an interrupted write leaves no partial file.

@@ -1,3 +1,4 @@
+import { StorageFullError } from "@/services/fileStoreTypes"
 import { changeAppState } from "@/test/fakes/appState"
 import { device } from "@/test/fakes/device"
 import { createFakeTrack } from "@/test/fakes/FakeMediaStream"
@@ -125,6 +126,17 @@ describe("segments", () => {
       { format: "mp4", startedAtMs: NOW_MS, byteLength },
       { format: "mp4", startedAtMs: NOW_MS + 60_000, byteLength },
     ])
+  })
+
+  test("are deleted with StorageFullError on a full device", async () => {
+    const { recorder, segments } = await startRecorder({ hasAudio: false })
+    await stopRecorder(recorder)
+    device.availableDiskSpace = 1000
+
+    await expect(segments[0].moveTo("queue/1.mp4")).rejects.toThrow(
+      StorageFullError,
+    )
+    expect(getTemporaryUris()).toEqual([])
   })
 
   test("move into a new directory of the file store, also after stop", async () => {

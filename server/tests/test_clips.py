@@ -73,6 +73,14 @@ async def test_short_gap_keeps_its_duration(cut):
     assert read_duration_sec(content) == pytest.approx(3, abs=0.1)
 
 
+@pytest.mark.parametrize("b_frame_count", [0, 2], ids=["copied", "encoded"])
+async def test_range_within_camera_stall_is_refused(server, owner, station, b_frame_count):
+    video = create_video(6, dropped_indexes=range(10, 50), b_frame_count=b_frame_count)
+    start_ms = await store_segments(server, owner, station, {0: video})
+    response = await save_clip(server, owner, station, start_ms + 2000, start_ms + 4000)
+    assert get_error(response) == (409, "recording_unavailable")
+
+
 async def test_silent_segment_joins_one_with_sound(cut):
     content = await cut({0: create_video(has_audio=False), 4000: create_video()}, 3000, 6000)
     assert read_codecs(content) == ["h264", "aac"]

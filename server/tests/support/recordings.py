@@ -23,6 +23,7 @@ def create_video(
     first_level=0,
     b_frame_count=0,
     rotation=0,
+    dropped_indexes=(),
 ):
     """Return a video whose frames are grey: `first_level`, plus 20 for each whole second."""
     buffer = BytesIO()
@@ -39,7 +40,8 @@ def create_video(
             level = (first_level + index // FRAME_RATE * 20) % 256
             frame = av.VideoFrame.solid(*size, (level, level, level))
             frame.pts, frame.time_base = index, Fraction(1, FRAME_RATE)
-            output.mux(video.encode(frame))
+            if index not in dropped_indexes:
+                output.mux(video.encode(frame))
             if audio:
                 output.mux(audio.encode(create_silence(index)))
         for stream in output.streams:

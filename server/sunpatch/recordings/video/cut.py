@@ -9,6 +9,7 @@ from typing import Any
 import av
 from av.container import InputContainer, OutputContainer
 
+from sunpatch.errors import ApiError, ErrorCode
 from sunpatch.recordings.video.containers import (
     decode_first_frame,
     get_time_base,
@@ -46,7 +47,16 @@ def cut_clip(sources: list[ClipSource], duration_sec: float, output_path: Path) 
                 ):
                     audio_writer.write(packet, source.offset_sec)
         video_writer.flush()
-    return encode_thumbnail(decode_first_frame(output_path))
+    return create_thumbnail(output_path)
+
+
+def create_thumbnail(clip_path: Path) -> bytes:
+    """Raise recording_unavailable for a clip without frames, which a camera stall can cause."""
+    with open_input(clip_path) as container:
+        frame = next(container.decode(video=0), None) if container.streams.video else None
+    if frame is None:
+        raise ApiError(ErrorCode.RECORDING_UNAVAILABLE, "The range contains no video frame")
+    return encode_thumbnail(frame)
 
 
 def create_video_writer(
