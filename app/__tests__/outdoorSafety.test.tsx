@@ -83,6 +83,13 @@ test.each([
   expect(screen.getByText(expected)).toBeOnTheScreen()
 })
 
+test("uses the device's time for a time zone that Intl refuses", async () => {
+  serveVerdicts("too_hot", "safe")
+  await openOutdoorSafety({ timeZone: "Asia/Unknown" })
+  expect(getHeading("Too hot")).toBeOnTheScreen()
+  expect(screen.getByText(/^Next safe hour/)).toBeOnTheScreen()
+})
+
 test("expands another pet's summary", async () => {
   server.routes[ROUTE] = ({ id }) =>
     createSafety([id === "pet-1" ? "too_hot" : "safe"])

@@ -26,7 +26,7 @@ export function BarkPeakCard({
   const { t } = useTranslation()
   const theme = useTheme()
   const isMirrored = isRightToLeft(useLocale())
-  const formatHour = useHourFormat("UTC")
+  const formatHour = useHourFormat()
   const { describePeak, formatValue } = useInsightsFormatters()
   const peakDescription = describePeak(insights)
   if (peakDescription === null) return null

@@ -1,6 +1,7 @@
 import type { SafetyHour } from "@/api/schema"
 import { Icon } from "@/components/Ui/Icon"
 import { Text } from "@/components/Ui/Text"
+import { convertToWallMs } from "@/monitoring/schedules/utcOffset"
 import { useHourFormat } from "@/utils/i18n/useHourFormat"
 import { SPACING, TONES, useTheme } from "@/utils/theme"
 import type { ReactElement } from "react"
@@ -29,7 +30,7 @@ export function HourlyChart({
   const { t } = useTranslation()
   const theme = useTheme()
   const { formatDegrees, formatTemperature } = useTemperatureFormatters()
-  const formatHour = useHourFormat(timeZone)
+  const formatHour = useHourFormat()
   const isNarrow = useWindowDimensions().width < MIN_FULL_WINDOW_WIDTH
   const shownHours = hours.slice(0, MAX_HOUR_COUNT - (isNarrow ? 1 : 0))
   const temperatures = shownHours.map((hour) => hour.pavementTemperatureC)
@@ -42,7 +43,9 @@ export function HourlyChart({
         const { icon, tone, labelKey } = VERDICTS[verdict]
         const { container, content } = TONES[tone]
         const time =
-          index === 0 ? t("outdoor.now") : formatHour(Date.parse(startsAt))
+          index === 0 ?
+            t("outdoor.now")
+          : formatHour(convertToWallMs(timeZone, Date.parse(startsAt)))
         const height =
           MIN_BAR_HEIGHT +
           ((pavementTemperatureC - minC) / rangeC) *

@@ -1,5 +1,6 @@
 import type { SafetyHour } from "@/api/schema"
 import { Banner } from "@/components/Ui/Banner"
+import { convertToWallMs, DAY_MS } from "@/monitoring/schedules/utcOffset"
 import { useDateTimeFormat } from "@/utils/i18n/useDateTimeFormat"
 import { useFormatters } from "@/utils/i18n/useFormatters"
 import type { ReactElement } from "react"
@@ -22,11 +23,11 @@ export function OutlookBanner({
   const timeFormat = useDateTimeFormat({
     hour: "numeric",
     minute: "2-digit",
-    timeZone,
+    timeZone: "UTC",
   })
-  const dayFormat = useDateTimeFormat({ day: "numeric", timeZone })
   const isSafeNow = currentHour.verdict === "safe"
   const currentHourMs = Date.parse(currentHour.startsAt)
+  const currentWallMs = convertToWallMs(timeZone, currentHourMs)
   const changeHour = hours.find(
     ({ verdict }) => (verdict === "safe") !== isSafeNow,
   )
@@ -34,9 +35,9 @@ export function OutlookBanner({
   function getTitle(): string {
     if (!changeHour)
       return isSafeNow ? t("outdoor.safeThroughout") : t("outdoor.noSafeHour")
-    const changeMs = Date.parse(changeHour.startsAt)
-    const time = timeFormat.format(changeMs)
-    if (dayFormat.format(changeMs) === dayFormat.format(currentHourMs)) {
+    const wallMs = convertToWallMs(timeZone, Date.parse(changeHour.startsAt))
+    const time = timeFormat.format(wallMs)
+    if (Math.floor(wallMs / DAY_MS) === Math.floor(currentWallMs / DAY_MS)) {
       return t(isSafeNow ? "outdoor.safeUntil" : "outdoor.nextSafe", { time })
     }
     return t(
@@ -46,7 +47,7 @@ export function OutlookBanner({
   }
 
   const isDeviceTime =
-    timeFormat.format(currentHourMs) === formatDeviceTime(currentHourMs)
+    timeFormat.format(currentWallMs) === formatDeviceTime(currentHourMs)
   return (
     <Banner
       tone={isSafeNow || changeHour ? "success" : "warning"}
