@@ -1,3 +1,4 @@
+import { createId } from "@/utils/ids"
 import {
   useMutation,
   useQuery,
@@ -5,8 +6,9 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query"
+import { useState } from "react"
 import { sendRequest } from "./client"
-import type { Pet, PetFields } from "./schema"
+import type { Pet, PetCreation, PetFields } from "./schema"
 
 const PETS_KEY = ["pets"]
 
@@ -31,12 +33,20 @@ export function useSavePet(
   petId?: string,
 ): UseMutationResult<Pet, Error, PetFields> {
   const updateCachedPets = useUpdateCachedPets()
-  const route =
-    petId === undefined ?
-      { method: "POST", url: "/pets" }
-    : { method: "PUT", url: `/pets/${petId}` }
+  // Every attempt sends this id, so a retry after a timeout creates no second pet.
+  const [newPetId] = useState(createId)
   return useMutation({
-    mutationFn: (data) => sendRequest<Pet>("owner", { ...route, data }),
+    mutationFn: (fields) =>
+      sendRequest<Pet>(
+        "owner",
+        petId === undefined ?
+          {
+            method: "POST",
+            url: "/pets",
+            data: { ...fields, id: newPetId } satisfies PetCreation,
+          }
+        : { method: "PUT", url: `/pets/${petId}`, data: fields },
+      ),
     onSuccess: (pet) =>
       updateCachedPets((pets) =>
         pets.some(({ id }) => id === pet.id) ?

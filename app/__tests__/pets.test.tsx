@@ -1,4 +1,5 @@
 import {
+  advanceTime,
   enterText,
   getButton,
   getHeading,
@@ -85,6 +86,19 @@ describe("a new pet", () => {
     expect(screen.getByLabelText("Name")).toHaveDisplayValue(" Bruno ")
   })
 
+  test("is sent again under the same id after a failure", async () => {
+    const sentIds = []
+    server.routes["POST /pets"] = ({ body }) => {
+      sentIds.push(body.id)
+      return new Promise(() => undefined)
+    }
+    await pressControl("radio", "Small")
+    await pressButton("Save")
+    await advanceTime(10_000)
+    await pressButton("Save")
+    expect(sentIds).toEqual([expect.any(String), sentIds[0]])
+  })
+
   test("is discarded only after a question", async () => {
     await pressButton("Back")
     expect(getSheet().getByText("Discard your changes?")).toBeOnTheScreen()
@@ -101,6 +115,16 @@ test("shows an edit in the list", async () => {
   await pressControl("radio", "No Station")
   await pressButton("Save")
   expect(getButton("Edit Miso")).toHaveTextContent(/No Station/)
+})
+
+test("keeps the traits when deleting text leaves a listed breed", async () => {
+  const traits = { size: "small", brachycephalic: true }
+  await openPets([createPet({ breed: "Beagle x", breedId: null, ...traits })])
+  await pressButton("Edit Mochi")
+  await enterText("Breed", "Beagle ")
+  await enterText("Breed", "Beagle mix")
+  await pressButton("Save")
+  expect(server.pets[0]).toMatchObject({ breed: "Beagle mix", ...traits })
 })
 
 test("deletes a pet with unsaved edits after one question", async () => {

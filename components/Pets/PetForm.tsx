@@ -9,6 +9,7 @@ import { Section } from "@/components/Ui/Section"
 import { SwitchRow } from "@/components/Ui/SwitchRow"
 import { TextField } from "@/components/Ui/TextField"
 import { MAX_NAME_LENGTH } from "@/utils/formSchemas"
+import { normalizeSearchText } from "@/utils/searchText"
 import { yupResolver } from "@hookform/resolvers/yup"
 import type { TFunction } from "i18next"
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react"
@@ -96,10 +97,11 @@ export function PetForm({
 
   function changeBreed(text: string): void {
     const knownBreed = findBreedByName(species.value, text, t)
-    if (
-      knownBreed &&
-      knownBreed !== findBreedByName(species.value, breed.value, t)
-    ) {
+    // Deleting the end of "Beagle mix" must not replace the traits that the owner chose.
+    const hasNewText = !normalizeSearchText(breed.value).startsWith(
+      normalizeSearchText(text),
+    )
+    if (knownBreed && hasNewText) {
       size.onChange(knownBreed.size)
       brachycephalic.onChange(knownBreed.brachycephalic)
     }

@@ -5,6 +5,7 @@ import pytest
 from sunpatch.pets.service import MAX_PET_COUNT
 from tests.support.pets import create_pet, create_pet_fields, post_pet
 from tests.support.server import get_error
+from tests.support.socket import create_id
 
 
 async def list_pets(server, owner):
@@ -16,6 +17,21 @@ async def test_list_returns_pets_oldest_first(server, owner, station):
     second = await create_pet(server, owner, species="cat", breed=None, breedId=None)
     assert first == create_pet_fields(id=first["id"], name="Ziggy", stationId=station.id)
     assert await list_pets(server, owner) == [first, second]
+
+
+async def test_repeated_create_stores_one_pet(server, owner):
+    pet_id = create_id()
+    await create_pet(server, owner, id=pet_id)
+    await create_pet(server, owner, id=pet_id, name="Bo")
+    assert await list_pets(server, owner) == [create_pet_fields(id=pet_id, name="Bo")]
+
+
+async def test_create_rejects_id_of_other_account(server, owner):
+    pet = await create_pet(server, owner)
+    other_owner = await server.sign_in("other@example.com")
+    response = await post_pet(server, other_owner, id=pet["id"], name="Bo")
+    assert get_error(response) == (404, "not_found")
+    assert await list_pets(server, owner) == [pet]
 
 
 async def test_replace_changes_every_field(server, owner, station):

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Path
 from sunpatch.auth.dependencies import OwnerIdentity
 from sunpatch.dependencies import AppContext
 from sunpatch.pets import service
-from sunpatch.pets.schemas import Pet, PetFields
+from sunpatch.pets.schemas import Pet, PetCreation, PetFields
 
 router = APIRouter(prefix="/pets", tags=["pets"])
 
@@ -19,7 +19,7 @@ async def list_pets(context: AppContext, owner: OwnerIdentity) -> list[Pet]:
 
 
 @router.post("")
-async def create_pet(context: AppContext, owner: OwnerIdentity, body: PetFields) -> Pet:
+async def create_pet(context: AppContext, owner: OwnerIdentity, body: PetCreation) -> Pet:
     return await service.create_pet(context, owner.user_id, body)
 
 

@@ -1,8 +1,8 @@
 from enum import StrEnum
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from pydantic import AfterValidator, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
 from sunpatch.schemas import ApiModel, validate_display_name
 
@@ -42,6 +42,11 @@ class PetFields(ApiModel):
     size: PetSize
     brachycephalic: bool
     station_id: UUID | None
+
+
+class PetCreation(PetFields):
+    # A request that repeats an id replaces that pet, so a retry after a timeout adds no second one.
+    id: UUID = Field(default_factory=uuid4)
 
 
 class Pet(PetFields):

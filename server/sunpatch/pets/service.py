@@ -6,7 +6,7 @@ from sunpatch.accounts.transaction import AccountTransaction, lock_account
 from sunpatch.context import Context
 from sunpatch.errors import ApiError, ErrorCode
 from sunpatch.pets.models import PetRow
-from sunpatch.pets.schemas import Pet, PetFields
+from sunpatch.pets.schemas import Pet, PetCreation, PetFields
 
 MAX_PET_COUNT = 20
 
@@ -38,14 +38,21 @@ async def list_pets(context: Context, user_id: UUID) -> list[Pet]:
         return [serialize_pet(pet) for pet in pets]
 
 
-async def create_pet(context: Context, user_id: UUID, fields: PetFields) -> Pet:
+async def require_pet_capacity(transaction: AccountTransaction) -> None:
+    result = await transaction.database.execute(
+        select(func.count()).where(PetRow.user_id == transaction.user.id)
+    )
+    if result.scalar_one() >= MAX_PET_COUNT:
+        raise ApiError(ErrorCode.PET_LIMIT_REACHED, f"The account has {MAX_PET_COUNT} pets")
+
+
+async def create_pet(context: Context, user_id: UUID, fields: PetCreation) -> Pet:
     async with lock_account(context, user_id) as transaction:
-        result = await transaction.database.execute(
-            select(func.count()).where(PetRow.user_id == user_id)
-        )
-        if result.scalar_one() >= MAX_PET_COUNT:
-            raise ApiError(ErrorCode.PET_LIMIT_REACHED, f"The account has {MAX_PET_COUNT} pets")
-        pet = PetRow(user_id=user_id, created_at=transaction.now)
+        if await transaction.database.get(PetRow, fields.id):
+            pet = await get_pet(transaction, fields.id)
+        else:
+            await require_pet_capacity(transaction)
+            pet = PetRow(user_id=user_id, created_at=transaction.now)
         apply_fields(transaction, pet, fields)
         transaction.database.add(pet)
     return serialize_pet(pet)
