@@ -30,10 +30,7 @@ export function FleetScreen({
             onWatch={(stationId) => navigation.navigate("Live", { stationId })}
           />
         : <ScrollView contentContainerStyle={styles.notice}>
-            <FleetNotice
-              onUpgrade={() => navigation.navigate("Upgrade")}
-              onAddStation={() => navigation.navigate("Pair")}
-            />
+            <FleetNotice onAddStation={() => navigation.navigate("Pair")} />
           </ScrollView>
         }
       </SafeAreaView>

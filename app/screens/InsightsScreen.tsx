@@ -48,7 +48,6 @@ export function InsightsScreen({
           icon="chart-spline"
           title={t("insights.lockedTitle")}
           description={t("insights.lockedDescription")}
-          onUpgrade={() => navigation.navigate("Upgrade")}
         />
       )}
     </Screen>

@@ -57,7 +57,6 @@ export function LibraryScreen({
             navigation.navigate("SavedClip", { clipId: id })
           }
           onAddStation={() => navigation.navigate("Pair")}
-          onUpgrade={() => navigation.navigate("Upgrade")}
         />
       )}
       {section === "clips" && (

@@ -15,10 +15,7 @@ export function ScheduleFormScreen({
   const title = scheduleId ? t("schedules.edit") : t("schedules.add")
   return (
     <Screen header={<StackHeader title={title} />}>
-      <SchedulesGate
-        onUpgrade={() => navigation.navigate("Upgrade")}
-        onAddStation={() => navigation.navigate("Pair")}
-      >
+      <SchedulesGate onAddStation={() => navigation.navigate("Pair")}>
         {(stations) => (
           <ScheduleForm
             stations={stations}

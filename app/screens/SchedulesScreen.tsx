@@ -13,16 +13,12 @@ export function SchedulesScreen({
 }: ScreenProps<"Schedules">): ReactElement {
   const { t } = useTranslation()
   const { refetch } = useStations()
-  const upgrade = (): void => navigation.navigate("Upgrade")
   return (
     <Screen
       header={<StackHeader title={t("schedules.title")} />}
       onRefresh={refetch}
     >
-      <SchedulesGate
-        onUpgrade={upgrade}
-        onAddStation={() => navigation.navigate("Pair")}
-      >
+      <SchedulesGate onAddStation={() => navigation.navigate("Pair")}>
         {(stations) => (
           <>
             <ConnectionBanner />
@@ -32,7 +28,6 @@ export function SchedulesScreen({
               onEdit={({ id }) =>
                 navigation.navigate("ScheduleForm", { scheduleId: id })
               }
-              onUpgrade={upgrade}
             />
           </>
         )}

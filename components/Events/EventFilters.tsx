@@ -1,5 +1,6 @@
 import type { EventFilter } from "@/api/events"
 import type { EventType, Station } from "@/api/schema"
+import { listStationOptions } from "@/components/Station/stationOptions"
 import { ChoiceChip, ChoiceChips } from "@/components/Ui/ChoiceChip"
 import { PickerChip } from "@/components/Ui/PickerChip"
 import { SPACING, useIsWideLayout } from "@/utils/theme"
@@ -30,7 +31,7 @@ export function EventFilters({
           title={t("events.station")}
           options={[
             { value: null, title: t("events.allStations") },
-            ...stations.map(({ id, name }) => ({ value: id, title: name })),
+            ...listStationOptions(stations),
           ]}
           value={filter.stationId}
           onChange={(stationId) => onChange({ ...filter, stationId })}

@@ -8,15 +8,11 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
 interface FleetNoticeProps {
-  onUpgrade(): void
   onAddStation(): void
 }
 
 /** Explains why Fleet View has no tiles. */
-export function FleetNotice({
-  onUpgrade,
-  onAddStation,
-}: FleetNoticeProps): ReactElement {
+export function FleetNotice({ onAddStation }: FleetNoticeProps): ReactElement {
   const { t } = useTranslation()
   const stations = useStations().data
   const account = useAccount().data
@@ -28,9 +24,5 @@ export function FleetNotice({
       <Notice {...notice} description={t("fleet.needsStations")}>
         <Button icon="plus" label={t("pair.title")} onPress={onAddStation} />
       </Notice>
-    : <PremiumNotice
-        {...notice}
-        description={t("fleet.needsPremium")}
-        onUpgrade={onUpgrade}
-      />
+    : <PremiumNotice {...notice} description={t("fleet.needsPremium")} />
 }

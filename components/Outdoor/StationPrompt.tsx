@@ -1,6 +1,6 @@
 import { useSavePet } from "@/api/pets"
 import type { Pet, Station } from "@/api/schema"
-import { listStationOptions } from "@/components/Pets/petStations"
+import { listStationOptions } from "@/components/Station/stationOptions"
 import { Button } from "@/components/Ui/Button"
 import { PickerSheet } from "@/components/Ui/Picker"
 import { useSheet } from "@/components/Ui/Sheet"

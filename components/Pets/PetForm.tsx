@@ -1,6 +1,7 @@
 import { useSavePet } from "@/api/pets"
 import type { Pet, Species, Station } from "@/api/schema"
 import { useErrorMessage } from "@/api/useErrorMessage"
+import { listStationOptions } from "@/components/Station/stationOptions"
 import { Button } from "@/components/Ui/Button"
 import { DiscardGuard } from "@/components/Ui/DiscardGuard"
 import { FieldError } from "@/components/Ui/FieldError"
@@ -32,7 +33,7 @@ import {
   type PetFormValues,
 } from "./petFormSchema"
 import { getBreedName, SIZE_LABEL_KEYS, SPECIES_LABEL_KEYS } from "./petLabels"
-import { findPetStation, listStationOptions } from "./petStations"
+import { findPetStation } from "./petStations"
 
 interface PetFormProps {
   /** Absent for a new pet. */

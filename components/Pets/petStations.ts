@@ -1,5 +1,4 @@
 import type { Pet, Station } from "@/api/schema"
-import type { PickerOption } from "@/components/Ui/Picker"
 
 /** A cached pet can still name a Station that has been removed; that counts as none. */
 export function findPetStation(
@@ -7,10 +6,4 @@ export function findPetStation(
   stations: Station[],
 ): Station | undefined {
   return stations.find(({ id }) => id === stationId)
-}
-
-export function listStationOptions(
-  stations: Station[],
-): PickerOption<string>[] {
-  return stations.map(({ id, name }) => ({ value: id, title: name }))
 }

@@ -1,11 +1,9 @@
-import { IconButton } from "@/components/Ui/IconButton"
-import { Text } from "@/components/Ui/Text"
+import { PeriodStepper } from "@/components/Ui/PeriodStepper"
 import type { TimeRange } from "@/streaming/playback/coverage"
 import { useFormatters } from "@/utils/i18n/useFormatters"
-import { RADIUS, useTheme } from "@/utils/theme"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet } from "react-native"
 import { getDayRange, RETENTION_MS } from "./days"
 
 interface DaySwitcherProps {
@@ -20,7 +18,6 @@ export function DaySwitcher({
   onShowDay,
 }: DaySwitcherProps): ReactElement {
   const { t } = useTranslation()
-  const theme = useTheme()
   const { formatShortDay } = useFormatters()
   const today = getDayRange(nowMs)
 
@@ -31,31 +28,21 @@ export function DaySwitcher({
   }
 
   return (
-    <View style={[styles.pill, { backgroundColor: theme.surfaceContainer }]}>
-      <IconButton
-        icon="chevron-left"
-        label={t("recordings.previousDay")}
-        isDisabled={day.startMs <= nowMs - RETENTION_MS}
-        onPress={() => onShowDay(day.startMs - 1)}
-      />
-      <Text aria-live="polite" variant="caption" isCentered>
-        {getLabel()}
-      </Text>
-      <IconButton
-        icon="chevron-right"
-        label={t("recordings.nextDay")}
-        isDisabled={day.endMs > nowMs}
-        onPress={() => onShowDay(day.endMs)}
-      />
-    </View>
+    <PeriodStepper
+      label={getLabel()}
+      previous={{
+        label: t("recordings.previousDay"),
+        isDisabled: day.startMs <= nowMs - RETENTION_MS,
+        onPress: () => onShowDay(day.startMs - 1),
+      }}
+      next={{
+        label: t("recordings.nextDay"),
+        isDisabled: day.endMs > nowMs,
+        onPress: () => onShowDay(day.endMs),
+      }}
+      style={styles.stepper}
+    />
   )
 }
 
-const styles = StyleSheet.create({
-  pill: {
-    maxWidth: "70%",
-    flexDirection: "row",
-    alignItems: "center",
-    borderRadius: RADIUS.full,
-  },
-})
+const styles = StyleSheet.create({ stepper: { maxWidth: "70%" } })

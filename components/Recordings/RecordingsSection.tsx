@@ -3,6 +3,7 @@ import { refetchRecordings, useSavedClips } from "@/api/recordings"
 import type { Clip } from "@/api/schema"
 import { useStations } from "@/api/stations"
 import { PremiumNotice } from "@/components/Premium/PremiumNotice"
+import { listStationOptions } from "@/components/Station/stationOptions"
 import { Button } from "@/components/Ui/Button"
 import { ErrorNotice } from "@/components/Ui/ErrorNotice"
 import { Notice } from "@/components/Ui/Notice"
@@ -34,7 +35,6 @@ interface RecordingsSectionProps {
   onOpenClips(): void
   onClipSaved(clip: Clip): void
   onAddStation(): void
-  onUpgrade(): void
 }
 
 /** Returns a number that changes whenever `value` is another object. */
@@ -51,7 +51,6 @@ export function RecordingsSection({
   onOpenClips,
   onClipSaved,
   onAddStation,
-  onUpgrade,
 }: RecordingsSectionProps): ReactElement {
   const { t } = useTranslation()
   const { formatNumber } = useFormatters()
@@ -104,7 +103,6 @@ export function RecordingsSection({
             icon="film"
             title={t("recordings.locked.title")}
             description={t("recordings.locked.description")}
-            onUpgrade={onUpgrade}
           />
           {clipsRow}
         </>
@@ -135,10 +133,7 @@ export function RecordingsSection({
           stationPicker={
             <PickerChip
               title={t("recordings.station")}
-              options={stations.data.map(({ id, name }) => ({
-                value: id,
-                title: name,
-              }))}
+              options={listStationOptions(stations.data)}
               value={station.id}
               onChange={onSelectStation}
             />

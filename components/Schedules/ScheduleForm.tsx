@@ -1,6 +1,7 @@
 import { useSaveSchedule } from "@/api/schedules"
 import type { Station } from "@/api/schema"
 import { useErrorMessage } from "@/api/useErrorMessage"
+import { listStationOptions } from "@/components/Station/stationOptions"
 import { Button } from "@/components/Ui/Button"
 import { DiscardGuard } from "@/components/Ui/DiscardGuard"
 import { FieldError } from "@/components/Ui/FieldError"
@@ -87,7 +88,7 @@ export function ScheduleForm({
         <PickerRow
           icon="video"
           title={t("schedules.station")}
-          options={stations.map(({ id, name }) => ({ value: id, title: name }))}
+          options={listStationOptions(stations)}
           value={stationId.value}
           onChange={stationId.onChange}
         />

@@ -1,4 +1,5 @@
 import type { Schedule, Station } from "@/api/schema"
+import { UpgradeButton } from "@/components/Premium/UpgradeButton"
 import { Banner } from "@/components/Ui/Banner"
 import { Button } from "@/components/Ui/Button"
 import { Footnote } from "@/components/Ui/Footnote"
@@ -11,14 +12,12 @@ interface ScheduleListProps {
   stations: Station[]
   onAdd(): void
   onEdit(schedule: Schedule): void
-  onUpgrade(): void
 }
 
 export function ScheduleList({
   stations,
   onAdd,
   onEdit,
-  onUpgrade,
 }: ScheduleListProps): ReactElement {
   const { t } = useTranslation()
   const addButton = (
@@ -46,7 +45,7 @@ export function ScheduleList({
       <>
         <Banner tone="info" icon="lock" title={t("schedules.paused")} />
         {sections}
-        <Button icon="sparkles" label={t("plan.upgrade")} onPress={onUpgrade} />
+        <UpgradeButton />
       </>
     )
   }

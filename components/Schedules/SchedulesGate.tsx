@@ -9,7 +9,6 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
 interface SchedulesGateProps {
-  onUpgrade(): void
   onAddStation(): void
   /** Receives at least one Station, on an account that has Premium or kept schedules. */
   children(stations: Station[]): ReactElement
@@ -17,7 +16,6 @@ interface SchedulesGateProps {
 
 /** Renders a schedule screen's content, or the state that explains why it cannot. */
 export function SchedulesGate({
-  onUpgrade,
   onAddStation,
   children,
 }: SchedulesGateProps): ReactElement {
@@ -45,7 +43,6 @@ export function SchedulesGate({
       icon="calendar-clock"
       title={t("schedules.intro")}
       description={t("schedules.description")}
-      onUpgrade={onUpgrade}
     />
   )
 }
