@@ -45,6 +45,7 @@ async def test_revoke_ends_grant(run_command, server, owner):
         (["nobody@example.com", "premium"], "No account has email=nobody@example.com"),
         ([EMAIL, "founders", "--days", "3"], "never expires"),
         ([EMAIL, "premium", "--days", "0"], "--days must be from 1"),
+        ([EMAIL, "premium", "--days", "3651"], "--days must be from 1"),
     ],
 )
 async def test_invalid_grant_is_explained(run_command, arguments, expected_message):

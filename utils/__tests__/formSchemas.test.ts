@@ -15,6 +15,14 @@ test.each(["", "ada", "ada@example", "a da@example.com", "a@b@example.com"])(
   },
 )
 
+test("rejects an email of more than 254 characters", () => {
+  const createForm = (length) => ({
+    email: "@example.com".padStart(length, "a"),
+  })
+  expect(emailFormSchema.isValidSync(createForm(254))).toBe(true)
+  expect(emailFormSchema.isValidSync(createForm(255))).toBe(false)
+})
+
 test("collapses the whitespace of a name", () => {
   const { name } = nameFormSchema.validateSync({ name: " Living \n room " })
   expect(name).toBe("Living room")

@@ -50,6 +50,11 @@ test.each([
   expect(parseCoordinates(text)).toBeNull()
 })
 
+test("refuses text of more than 2,000 characters", () => {
+  expect(parseCoordinates("52.52, 13.41".padEnd(2000))).not.toBeNull()
+  expect(parseCoordinates("52.52, 13.41".padEnd(2001))).toBeNull()
+})
+
 test("parses what it formats", () => {
   const createAngles = (limit) =>
     fc
