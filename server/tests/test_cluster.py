@@ -158,10 +158,10 @@ async def test_lost_revocation_closes_remote_socket(
 ):
     publish = server.context.bus.publish
 
-    async def fail_after_commit(channel, message):
-        if isinstance(message, CommandBatch):
+    async def fail_after_commit(*messages):
+        if any(isinstance(message, CommandBatch) for _, message in messages):
             raise RedisError
-        return await publish(channel, message)
+        return await publish(*messages)
 
     monkeypatch.setattr(server.context.bus, "publish", fail_after_commit)
     monkeypatch.setattr("sunpatch.realtime.hub.COMMIT_TIMEOUT_SEC", 0)

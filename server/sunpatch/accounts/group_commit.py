@@ -2,7 +2,6 @@
 
 from collections import defaultdict
 from collections.abc import Awaitable, Callable, Sequence
-from contextlib import AsyncExitStack
 from dataclasses import dataclass
 from typing import Any, TypeVar
 from uuid import UUID
@@ -50,13 +49,12 @@ async def try_changes(context: Context, changes: Sequence[Change]) -> list[bool]
 
 async def apply_changes(context: Context, changes: Sequence[Change]) -> set[UUID]:
     """Skip the accounts that are locked, so that none delays the rest. Return the others' ids."""
-    async with AsyncExitStack() as exit_stack:
-        user_ids = [
-            user_id
-            for user_id in {change.user_id for change in changes}
-            if await exit_stack.enter_async_context(context.locks.try_hold(get_lock_name(user_id)))
-        ]
-        database = await exit_stack.enter_async_context(context.database())
+    id_by_name = {get_lock_name(change.user_id): change.user_id for change in changes}
+    async with (
+        context.locks.hold_available(id_by_name.keys()) as held_names,
+        context.database() as database,
+    ):
+        user_ids = [id_by_name[name] for name in held_names]
         transactions = await load_accounts(context, database, user_ids, skip_locked=True)
         entries_by_operation = defaultdict(list)
         for change in changes:

@@ -21,6 +21,7 @@ from sunpatch.errors import ApiError, ErrorCode
 from sunpatch.realtime.channels import get_account_channel
 from sunpatch.realtime.commands import (
     Broadcast,
+    BusMessage,
     Command,
     CommandBatch,
     CommitNotice,
@@ -137,20 +138,28 @@ async def commit_transactions(
         for transaction in transactions
         if transaction.commands
     ]
+    messages: list[tuple[str, BusMessage]] = [
+        *((get_account_channel(batch.user_id), batch) for batch in batches),
+        *(
+            (BROADCAST_CHANNEL, broadcast)
+            for transaction in transactions
+            for broadcast in transaction.broadcasts
+        ),
+    ]
+    notices = [
+        (get_account_channel(batch.user_id), CommitNotice(batch.user_id, batch.id))
+        for batch in batches
+    ]
     await database.flush()
-    for batch in batches:
-        notice = CommitNotice(batch.user_id, batch.id)
-        await bus.publish(get_account_channel(batch.user_id), notice)
+    if notices:
+        await bus.publish(*notices)
     await database.commit()
     for transaction in transactions:
         for callback in transaction.commit_callbacks:
             callback()
     try:
-        for batch in batches:
-            await bus.publish(get_account_channel(batch.user_id), batch)
-        for transaction in transactions:
-            for broadcast in transaction.broadcasts:
-                await bus.publish(BROADCAST_CHANNEL, broadcast)
+        if messages:
+            await bus.publish(*messages)
     except RedisError as error:
         # The change is stored, and the unanswered CommitNotice makes the devices reconnect.
         logger.error("Publishing committed changes failed: %s", error)

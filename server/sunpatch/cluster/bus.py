@@ -24,8 +24,11 @@ class MessageBus(Protocol):
     def connect(self, listener: BusListener) -> AbstractAsyncContextManager[None]:
         """Deliver this process's messages to `listener` for the duration of the block."""
 
-    async def publish(self, channel: str, message: BusMessage) -> int:
-        """Return the number of receiving processes, once this process has handled `message`."""
+    async def publish(self, *messages: tuple[str, BusMessage]) -> int:
+        """Send each message to its channel, and return the number of deliveries to a process.
+
+        It returns once this process has handled the messages that it receives itself.
+        """
 
     async def subscribe(self, channels: Sequence[str]) -> None:
         """Subscriptions are counted: each call needs one `unsubscribe`, even if it raises."""
@@ -76,11 +79,13 @@ class InProcessBus:
             self._listener = None
             self._subscriptions = Subscriptions()
 
-    async def publish(self, channel: str, message: BusMessage) -> int:
-        if self._listener and (channel in self._subscriptions or channel == BROADCAST_CHANNEL):
-            self._listener.handle_message(message)
-            return 1
-        return 0
+    async def publish(self, *messages: tuple[str, BusMessage]) -> int:
+        delivery_count = 0
+        for channel, message in messages:
+            if self._listener and (channel in self._subscriptions or channel == BROADCAST_CHANNEL):
+                self._listener.handle_message(message)
+                delivery_count += 1
+        return delivery_count
 
     async def subscribe(self, channels: Sequence[str]) -> None:
         self._subscriptions.add(channels)

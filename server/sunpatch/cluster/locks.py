@@ -1,8 +1,9 @@
 """Mutual exclusion by name, between the processes that serve one database."""
 
 import asyncio
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager, suppress
+from collections.abc import AsyncIterator, Set
+from contextlib import AsyncExitStack, asynccontextmanager, suppress
+from itertools import compress
 from weakref import WeakValueDictionary
 
 from redis.asyncio import Redis
@@ -19,6 +20,7 @@ class Locks:
     """The locks of a server that has one process."""
 
     def __init__(self) -> None:
+        # A lock is in it only while a task holds it or waits for it.
         self._locks = WeakValueDictionary[str, asyncio.Lock]()
 
     @asynccontextmanager
@@ -26,32 +28,30 @@ class Locks:
         # The process's lock comes first, so that one task per process polls Redis for a name.
         async with (
             self._locks.setdefault(name, asyncio.Lock()),
-            self._hold_across_processes(name, WAIT_TIMEOUT_SEC) as is_held,
+            self._hold_across_processes([name], WAIT_TIMEOUT_SEC) as held_names,
         ):
-            if not is_held:
+            if not held_names:
                 raise LockError(f"Acquiring a lock took more than {WAIT_TIMEOUT_SEC} s")
             yield
 
     @asynccontextmanager
-    async def try_hold(self, name: str) -> AsyncIterator[bool]:
-        """Yield False at once if the lock is in use."""
-        # A lock is in the dictionary only while a task holds it or waits for it.
-        if name in self._locks:
-            yield False
-            return
-        async with (
-            self._locks.setdefault(name, asyncio.Lock()),
-            self._hold_across_processes(name, 0) as is_held,
-        ):
-            yield is_held
+    async def hold_available(self, names: Set[str]) -> AsyncIterator[list[str]]:
+        """Hold and yield those of `names` that are not in use, without waiting for the rest."""
+        async with AsyncExitStack() as exit_stack:
+            free_names = [name for name in names if name not in self._locks]
+            for name in free_names:
+                await exit_stack.enter_async_context(self._locks.setdefault(name, asyncio.Lock()))
+            yield await exit_stack.enter_async_context(self._hold_across_processes(free_names, 0))
 
     async def claim_leadership(self) -> bool:
         """Return whether this process is the leader, which it stays for LEADER_TTL_SEC."""
         return True
 
     @asynccontextmanager
-    async def _hold_across_processes(self, name: str, timeout_sec: float) -> AsyncIterator[bool]:
-        yield True
+    async def _hold_across_processes(
+        self, names: list[str], timeout_sec: float
+    ) -> AsyncIterator[list[str]]:
+        yield names
 
 
 class RedisLocks(Locks):
@@ -68,13 +68,23 @@ class RedisLocks(Locks):
         return bool(await self._leader_lock.acquire(blocking=False))
 
     @asynccontextmanager
-    async def _hold_across_processes(self, name: str, timeout_sec: float) -> AsyncIterator[bool]:
-        lock = self._redis.lock(f"sunpatch:lock:{name}", LOCK_TTL_SEC, LOCK_POLL_INTERVAL_SEC)
-        is_held = await lock.acquire(blocking=timeout_sec > 0, blocking_timeout=timeout_sec)
+    async def _hold_across_processes(
+        self, names: list[str], timeout_sec: float
+    ) -> AsyncIterator[list[str]]:
+        locks = {
+            name: self._redis.lock(f"sunpatch:lock:{name}", LOCK_TTL_SEC, LOCK_POLL_INTERVAL_SEC)
+            for name in names
+        }
+        results = await asyncio.gather(
+            *(
+                lock.acquire(blocking=timeout_sec > 0, blocking_timeout=timeout_sec)
+                for lock in locks.values()
+            )
+        )
+        held_names = list(compress(names, results))
         try:
-            yield is_held
+            yield held_names
         finally:
-            if is_held:
-                # The block's work is committed, and an unreleased lock expires.
-                with suppress(RedisError):
-                    await lock.release()
+            # The block's work is committed, and an unreleased lock expires.
+            with suppress(RedisError):
+                await asyncio.gather(*(locks[name].release() for name in held_names))

@@ -2,7 +2,6 @@ import asyncio
 import logging
 from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager, suppress
-from uuid import uuid4
 
 from pydantic import TypeAdapter
 from redis.asyncio import Redis
@@ -27,58 +26,56 @@ class RedisSubscriber:
 
     def __init__(self, pubsub: PubSub) -> None:
         self._pubsub = pubsub
-        self._write_lock = asyncio.Lock()
-        self._pong_events: dict[bytes, asyncio.Event] = {}
-        self._failed = asyncio.Event()
+        # The commands of the next write, and the event that its pong sets.
+        self._commands: list[tuple[str, ...]] = []
+        self._next_pong = asyncio.Event()
+        self._pending_pong = asyncio.Event()
+        self._write_requested = asyncio.Event()
+        self._is_closed = False
 
     async def run(self, listener: BusListener) -> None:
         """Deliver messages until the connection fails, and raise that failure."""
         try:
             async with asyncio.TaskGroup() as tasks:
                 tasks.create_task(self._read_messages(listener))
-                tasks.create_task(self._send_pings())
-                await self._failed.wait()
-                raise RedisConnectionError("A command on the pub/sub connection failed")
+                tasks.create_task(self._write_commands())
         finally:
-            self._failed.set()
-            for event in self._pong_events.values():
-                event.set()
+            self._is_closed = True
+            self._pending_pong.set()
+            self._next_pong.set()
 
-    async def execute(self, *command: str | bytes) -> None:
-        """Return once Redis has run `command` and every earlier message is delivered."""
-        token = uuid4().bytes
-        self._pong_events[token] = asyncio.Event()
-        try:
-            async with asyncio.timeout(REDIS_TIMEOUT_SEC):
-                async with self._write_lock:
-                    # PubSub would open a new connection for a command on a closed one.
-                    self._require_connection()
-                    if command:
-                        await self._pubsub.execute_command(*command)
-                    await self._pubsub.execute_command("PING", token)
-                await self._pong_events[token].wait()
-        except (RedisError, TimeoutError) as error:
-            self._failed.set()
-            raise RedisConnectionError(f"The pub/sub connection failed: {error!r}") from error
-        finally:
-            del self._pong_events[token]
-        self._require_connection()
-
-    def _require_connection(self) -> None:
-        if self._failed.is_set():
+    async def execute(self, *command: str) -> None:
+        """Return once Redis has run `command`, if any, and every earlier message is delivered."""
+        if command:
+            self._commands.append(command)
+        self._write_requested.set()
+        await self._next_pong.wait()
+        if self._is_closed:
             raise RedisConnectionError("The pub/sub connection is closed")
 
     async def _read_messages(self, listener: BusListener) -> None:
         async for reply in self._pubsub.listen():
             if reply["type"] == "message":
                 listener.handle_message(MESSAGE_ADAPTER.validate_json(reply["data"]))
-            elif reply["type"] == "pong" and reply["data"] in self._pong_events:
-                self._pong_events[reply["data"]].set()
+            elif reply["type"] == "pong":
+                self._pending_pong.set()
 
-    async def _send_pings(self) -> None:
+    async def _write_commands(self) -> None:
+        """Concurrent commands share one write. Its PING also detects a silent failure."""
+        connection = self._pubsub.connection
+        assert connection
         while True:
-            await asyncio.sleep(PING_INTERVAL_SEC)
-            await self.execute()
+            with suppress(TimeoutError):
+                async with asyncio.timeout(PING_INTERVAL_SEC):
+                    await self._write_requested.wait()
+            self._write_requested.clear()
+            commands, self._commands = self._commands, []
+            self._pending_pong, self._next_pong = self._next_pong, asyncio.Event()
+            async with asyncio.timeout(REDIS_TIMEOUT_SEC):
+                await connection.send_packed_command(
+                    connection.pack_commands([*commands, ("PING",)]), check_health=False
+                )
+                await self._pending_pong.wait()
 
 
 class RedisBus:
@@ -101,11 +98,14 @@ class RedisBus:
             await asyncio.wait([task])
             await self._redis.aclose()
 
-    async def publish(self, channel: str, message: BusMessage) -> int:
+    async def publish(self, *messages: tuple[str, BusMessage]) -> int:
         subscriber = self._get_subscriber()
-        receiver_count: int = await self._redis.publish(channel, MESSAGE_ADAPTER.dump_json(message))
+        async with self._redis.pipeline(transaction=False) as pipeline:
+            for channel, message in messages:
+                pipeline.publish(channel, MESSAGE_ADAPTER.dump_json(message))
+            delivery_counts: list[int] = await pipeline.execute()
         await subscriber.execute()
-        return receiver_count
+        return sum(delivery_counts)
 
     async def subscribe(self, channels: Sequence[str]) -> None:
         self._subscriptions.add(channels)

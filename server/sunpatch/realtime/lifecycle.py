@@ -1,6 +1,7 @@
 """What happens when a device connects, says hello and disconnects."""
 
 from collections.abc import Sequence
+from contextlib import suppress
 from uuid import UUID
 
 from sunpatch.accounts.group_commit import apply_change
@@ -9,6 +10,7 @@ from sunpatch.auth.identity import Identity, Role
 from sunpatch.auth.models import DeviceRow
 from sunpatch.auth.tokens import authenticate_device
 from sunpatch.context import Context
+from sunpatch.errors import ApiError
 from sunpatch.realtime.channels import get_account_channel, get_device_channel, list_socket_channels
 from sunpatch.realtime.commands import CommandBatch, SendCommand
 from sunpatch.realtime.connection import CloseCode, Connection
@@ -85,7 +87,7 @@ async def record_connect(
 async def handle_station_hello(context: Context, identity: Identity) -> None:
     payload = PeerHelloMessage(peer_id=identity.device_id).model_dump_json()
     batch = CommandBatch(identity.user_id, [SendCommand(payload, role=Role.VIEWER)])
-    await context.bus.publish(get_account_channel(identity.user_id), batch)
+    await context.bus.publish((get_account_channel(identity.user_id), batch))
 
 
 async def handle_viewer_hello(
@@ -112,16 +114,20 @@ async def detach_connection(context: Context, connection: Connection) -> None:
 
 
 async def record_disconnect(context: Context, identity: Identity) -> None:
-    await apply_change(context, identity.user_id, record_disconnects, identity)
+    # The account can be deleted meanwhile.
+    with suppress(ApiError):
+        await apply_change(context, identity.user_id, record_disconnects, identity)
 
 
 async def record_disconnects(
     context: Context, entries: Sequence[tuple[AccountTransaction, Identity]]
 ) -> None:
+    channels = [get_device_channel(identity) for _, identity in entries]
+    subscribed = await context.bus.find_subscribed(channels)
     for transaction, identity in entries:
         # The device can reconnect or be revoked while the change waits for the lock.
         device = await transaction.database.get(DeviceRow, identity.device_id)
-        if device is None or await context.bus.find_subscribed([get_device_channel(identity)]):
+        if device is None or get_device_channel(identity) in subscribed:
             continue
         device.disconnected_at = device.disconnected_at or transaction.now
         if identity.role is Role.STATION:

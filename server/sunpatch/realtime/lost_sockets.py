@@ -1,7 +1,7 @@
 """Recording the disconnects that no process recorded, as after a crash or a shutdown."""
 
+import asyncio
 from collections.abc import Sequence
-from contextlib import suppress
 from uuid import UUID
 
 from sqlalchemy import select, update
@@ -10,7 +10,6 @@ from sunpatch.accounts.models import UserRow
 from sunpatch.auth.identity import Identity
 from sunpatch.auth.models import DeviceRow
 from sunpatch.context import Context
-from sunpatch.errors import ApiError
 from sunpatch.realtime.channels import get_account_channel, get_device_channel
 from sunpatch.realtime.lifecycle import record_disconnect
 from sunpatch.stations import presence
@@ -47,11 +46,13 @@ async def reset_devices(context: Context, identities: Sequence[Identity]) -> Non
     if not lost:
         return
     reset_user_ids = await reset_idle_accounts(context, {identity.user_id for identity in lost})
-    for identity in lost:
-        if identity.user_id not in reset_user_ids:
-            # The account can be deleted meanwhile.
-            with suppress(ApiError):
-                await record_disconnect(context, identity)
+    await asyncio.gather(
+        *(
+            record_disconnect(context, identity)
+            for identity in lost
+            if identity.user_id not in reset_user_ids
+        )
+    )
 
 
 async def reset_idle_accounts(context: Context, user_ids: set[UUID]) -> set[UUID]:

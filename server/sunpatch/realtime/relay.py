@@ -16,5 +16,5 @@ async def relay_message(bus: MessageBus, sender: Connection, message: Signalling
     peer = Identity(identity.user_id, message.peer_id, peer_role)
     payload = message.model_copy(update={"peer_id": identity.device_id}).model_dump_json()
     batch = CommandBatch(peer.user_id, [SendCommand(payload, device_id=peer.device_id)])
-    if not await bus.publish(get_device_channel(peer), batch):
+    if not await bus.publish((get_device_channel(peer), batch)):
         raise ApiError(ErrorCode.PEER_UNAVAILABLE, f"Peer {message.peer_id} has no socket")
