@@ -1,7 +1,7 @@
 import type { LumaFrame } from "./monitoringTypes"
 
-/** Every second pixel of every second row still averages out sensor noise. */
-const SAMPLE_STEP = 2
+/** A 5 × 5 grid in each block averages out sensor noise, at the same cost for any resolution. */
+const SAMPLES_PER_SIDE = 5
 const LIMITED_RANGE_BLACK = 16
 const LIMITED_RANGE_SCALE = 255 / 219
 
@@ -19,10 +19,11 @@ function averageBlock(
   [left, right]: [number, number],
   [top, bottom]: [number, number],
 ): number {
+  const step = Math.ceil((right - left) / SAMPLES_PER_SIDE)
   let sum = 0
   let sampleCount = 0
-  for (let y = top; y < bottom; y += SAMPLE_STEP) {
-    for (let x = left; x < right; x += SAMPLE_STEP) {
+  for (let y = top; y < bottom; y += step) {
+    for (let x = left; x < right; x += step) {
       sum += bytes[y * stride + x]!
       sampleCount += 1
     }
