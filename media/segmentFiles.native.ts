@@ -1,4 +1,4 @@
-import { requireDiskSpace } from "@/services/diskSpace"
+import { requireDiskSpace } from "@/services/diskSpace.native"
 import { Directory, File, Paths } from "expo-file-system"
 import type { RecordedSegment } from "./segmentTypes"
 
