@@ -1,9 +1,11 @@
 """Mutual exclusion by name, between the processes that serve one database."""
 
 import asyncio
+import time
 from collections.abc import AsyncIterator, Set
 from contextlib import AsyncExitStack, asynccontextmanager, suppress
 from itertools import compress
+from uuid import uuid4
 from weakref import WeakValueDictionary
 
 from redis.asyncio import Redis
@@ -14,6 +16,12 @@ LOCK_TTL_SEC = 10
 LOCK_POLL_INTERVAL_SEC = 0.005
 WAIT_TIMEOUT_SEC = 2 * LOCK_TTL_SEC
 LEADER_TTL_SEC = 6
+
+RELEASE_SCRIPT = """
+for _, key in ipairs(KEYS) do
+    if redis.call("GET", key) == ARGV[1] then redis.call("DEL", key) end
+end
+"""
 
 
 class Locks:
@@ -58,6 +66,7 @@ class RedisLocks(Locks):
     def __init__(self, redis: Redis) -> None:
         super().__init__()
         self._redis = redis
+        self._release_script = redis.register_script(RELEASE_SCRIPT)
         self._leader_lock = redis.lock("sunpatch:leader", LEADER_TTL_SEC, thread_local=False)
 
     async def claim_leadership(self) -> bool:
@@ -71,20 +80,22 @@ class RedisLocks(Locks):
     async def _hold_across_processes(
         self, names: list[str], timeout_sec: float
     ) -> AsyncIterator[list[str]]:
-        locks = {
-            name: self._redis.lock(f"sunpatch:lock:{name}", LOCK_TTL_SEC, LOCK_POLL_INTERVAL_SEC)
-            for name in names
-        }
-        results = await asyncio.gather(
-            *(
-                lock.acquire(blocking=timeout_sec > 0, blocking_timeout=timeout_sec)
-                for lock in locks.values()
-            )
-        )
-        held_names = list(compress(names, results))
+        keys, token = [f"sunpatch:lock:{name}" for name in names], uuid4().hex
+        deadline = time.monotonic() + timeout_sec
+        while not any(results := await self._try_acquire(keys, token)):
+            if time.monotonic() >= deadline:
+                break
+            await asyncio.sleep(LOCK_POLL_INTERVAL_SEC)
         try:
-            yield held_names
+            yield list(compress(names, results))
         finally:
             # The block's work is committed, and an unreleased lock expires.
             with suppress(RedisError):
-                await asyncio.gather(*(locks[name].release() for name in held_names))
+                await self._release_script(keys, [token])
+
+    async def _try_acquire(self, keys: list[str], token: str) -> list[bool]:
+        """Takes one round trip for a whole batch, where redis-py's Lock takes one per key."""
+        async with self._redis.pipeline(transaction=False) as pipeline:
+            for key in keys:
+                pipeline.set(key, token, nx=True, ex=LOCK_TTL_SEC)
+            return [bool(result) for result in await pipeline.execute()]
