@@ -1,5 +1,6 @@
 """Running the frequent changes of many accounts in one database transaction."""
 
+import logging
 from collections import defaultdict
 from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass
@@ -14,12 +15,15 @@ from sunpatch.accounts.transaction import (
     lock_account,
 )
 from sunpatch.context import Context
+from sunpatch.errors import ApiError
 
 ItemT = TypeVar("ItemT")
 
 # The transactions share one session, so an operation can load what all items need at once.
 # It must be safe to repeat.
 Operation = Callable[[Context, Sequence[tuple[AccountTransaction, ItemT]]], Awaitable[None]]
+
+logger = logging.getLogger(__name__)
 
 
 @dataclass
@@ -41,9 +45,11 @@ async def apply_change(
 async def try_changes(context: Context, changes: Sequence[Change]) -> list[bool]:
     try:
         applied_user_ids = await apply_changes(context, changes)
-    except Exception:
+    except Exception as error:
         # Each change is repeated alone, so only the one that caused the error raises it.
         applied_user_ids = set()
+        if not isinstance(error, ApiError):
+            logger.warning("A batch of %d changes failed: %r", len(changes), error)
     return [change.user_id in applied_user_ids for change in changes]
 
 

@@ -1,5 +1,6 @@
 """Storing the periods in which a Station was listening."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -34,6 +35,19 @@ EXTEND_OPEN_INTERVALS = text("""
     FROM extensions
     WHERE (intervals.station_id, intervals.id) = (extensions.station_id, extensions.id)
     RETURNING intervals.station_id, intervals.id
+""")
+
+INSERT_INTERVALS = text("""
+    INSERT INTO monitoring_intervals (station_id, id, started_at, ended_at)
+    SELECT station_id, id, first_free_time, first_free_time
+    FROM unnest(
+        CAST(:station_ids AS uuid[]), CAST(:ids AS uuid[]),
+        CAST(:reported_starts AS timestamptz[]), CAST(:cutoffs AS timestamptz[])
+    ) AS report(station_id, id, reported_start, cutoff), LATERAL (
+        SELECT coalesce(max(ended_at), reported_start) AS first_free_time
+        FROM monitoring_intervals
+        WHERE station_id = report.station_id AND ended_at > reported_start AND started_at <= cutoff
+    ) AS earlier_intervals
 """)
 
 OTHER_INTERVAL = MonitoringIntervalRow.__table__.alias("other_interval").c
@@ -89,8 +103,7 @@ async def extend_open_intervals(context: Context, reports: Sequence[Report]) -> 
 
 
 async def apply_reports(_: Context, entries: Sequence[tuple[AccountTransaction, Report]]) -> None:
-    database = entries[0][0].database
-    intervals = await load_intervals(database, [report for _, report in entries])
+    accepted_entries = []
     for transaction, report in entries:
         # The socket can be revoked or replaced while the report waits for the lock.
         if report.connection.closed.is_set():
@@ -100,10 +113,17 @@ async def apply_reports(_: Context, entries: Sequence[tuple[AccountTransaction, 
         # A locked Station's Events are discarded, so its time must not count as quiet.
         if transaction.is_locked(station):
             await set_listening_since(transaction, station, None)
-            continue
-        if report.key not in intervals:
-            await add_interval(transaction, station, report.message)
-            intervals |= await load_intervals(database, [report])
+        else:
+            accepted_entries.append((transaction, report))
+    if not accepted_entries:
+        return
+
+    database = entries[0][0].database
+    intervals = await load_intervals(database, [report for _, report in accepted_entries])
+    if new_entries := [entry for entry in accepted_entries if entry[1].key not in intervals]:
+        await add_intervals(database, new_entries)
+        intervals |= await load_intervals(database, [report for _, report in new_entries])
+    for transaction, report in accepted_entries:
         await extend_interval(transaction, report.message, *intervals[report.key])
 
 
@@ -143,21 +163,16 @@ async def set_listening_since(
         station.listening_since = started_at
 
 
-async def add_interval(
-    transaction: AccountTransaction, station: StationRow, report: IntervalReportMessage
+async def add_intervals(
+    database: AsyncSession, entries: Sequence[tuple[AccountTransaction, Report]]
 ) -> None:
-    """Start it after every interval that began earlier. An ongoing one is the latest of all."""
-    reported_start = resolve_age(station, transaction.now, report.age_sec)
-    previous_end = await transaction.database.scalar(
-        select(func.max(MonitoringIntervalRow.ended_at)).where(
-            MonitoringIntervalRow.station_id == station.id,
-            MonitoringIntervalRow.ended_at > reported_start,
-            MonitoringIntervalRow.started_at
-            <= (transaction.now if report.ongoing else reported_start),
-        )
-    )
-    started_at = previous_end or reported_start
-    interval = MonitoringIntervalRow(
-        station_id=station.id, id=report.id, started_at=started_at, ended_at=started_at
-    )
-    transaction.database.add(interval)
+    """Start each after every interval that began earlier. An ongoing one is the latest of all."""
+    parameters = defaultdict[str, list[UUID | datetime]](list)
+    for transaction, report in entries:
+        station = transaction.get_station(report.station_id)
+        reported_start = resolve_age(station, transaction.now, report.message.age_sec)
+        parameters["station_ids"].append(station.id)
+        parameters["ids"].append(report.message.id)
+        parameters["reported_starts"].append(reported_start)
+        parameters["cutoffs"].append(transaction.now if report.message.ongoing else reported_start)
+    await database.execute(INSERT_INTERVALS, dict(parameters))
