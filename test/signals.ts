@@ -11,10 +11,8 @@ export function createRandom(seed) {
 
 /** Returns samples whose RMS level is `levelDb`. */
 export function createSamples(durationSec, levelDb) {
-  const amplitude = 10 ** (levelDb / 20)
-  return Float32Array.from(
-    { length: durationSec * SAMPLE_RATE_HZ },
-    (_, index) => (index % 2 ? amplitude : -amplitude),
+  return new Float32Array(durationSec * SAMPLE_RATE_HZ).fill(
+    10 ** (levelDb / 20),
   )
 }
 
