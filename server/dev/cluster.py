@@ -41,7 +41,7 @@ def main() -> None:
     if not (data_directory / "PG_VERSION").exists():
         options = ["--username=postgres", "--auth=trust", "--encoding=UTF8", "--no-locale"]
         subprocess.run([binary_directory / "initdb", *options, "--no-sync", "."], check=True)
-    postgres = binary_directory / "postgres"
+    postgres = str(binary_directory / "postgres")
     os.execv(postgres, [postgres, "-D", ".", "-h", "127.0.0.1", "-p", port, "-k", ""])
 
 
