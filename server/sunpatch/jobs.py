@@ -1,5 +1,6 @@
 """The periodic jobs. Every process schedules them, and only the leader runs them."""
 
+import asyncio
 import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
@@ -55,6 +56,9 @@ class JobRunner:
             # The next successful election recovers from the outage before any job runs.
             self._is_leader = False
             logger.error("%s failed: %s", job.__name__, error)
+        except asyncio.CancelledError:
+            # The scheduler's shutdown cancels running jobs, and would log each as a failure.
+            logger.info("%s was cancelled", job.__name__)
 
 
 @asynccontextmanager

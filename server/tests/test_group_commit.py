@@ -98,3 +98,10 @@ async def test_overloaded_server_closes_handshake_with_1013(server, context, sta
     async with context.hub.handshake_limiter.admit():
         assert await (await server.open_socket(station.token)).receive_close_code() == 1013
     assert (await (await server.open_socket(station.token)).receive())["type"] == "ice_servers"
+
+
+async def test_abandoned_handshake_keeps_current_socket(server, context, station, station_socket):
+    async with lock_account(context, UUID(station.user_id)):
+        await (await server.open_socket(station.token)).websocket.close()
+    await station_socket.send_heartbeat()
+    assert await station_socket.drain() == []

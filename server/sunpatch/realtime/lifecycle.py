@@ -56,7 +56,9 @@ async def record_connects(
         first_transaction.database, stations, first_transaction.now
     )
     for transaction, connection in entries:
-        await record_connect(context, transaction, connection, viewers_by_station)
+        # An abandoned socket can arrive late, and must not replace the device's current one.
+        if not connection.closed.is_set():
+            await record_connect(context, transaction, connection, viewers_by_station)
 
 
 async def record_connect(

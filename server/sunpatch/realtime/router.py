@@ -1,9 +1,11 @@
 import asyncio
 import logging
 from contextlib import suppress
+from functools import partial
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from fastapi.security.utils import get_authorization_scheme_param
+from starlette.types import Message
 
 from sunpatch.auth.tokens import decode_token
 from sunpatch.context import Context
@@ -26,8 +28,19 @@ router = APIRouter()
 async def serve_socket(websocket: WebSocket, context: AppContext) -> None:
     # A browser reports a close code only for a socket that was accepted.
     await websocket.accept(SUBPROTOCOL if SUBPROTOCOL in websocket.scope["subprotocols"] else None)
+    first_event = asyncio.create_task(websocket.receive())
+    try:
+        await serve_accepted_socket(context, websocket, first_event)
+    finally:
+        first_event.cancel()
+
+
+async def serve_accepted_socket(
+    context: Context, websocket: WebSocket, first_event: asyncio.Task[Message]
+) -> None:
     try:
         connection = Connection(decode_token(context.settings, get_bearer_token(websocket)))
+        first_event.add_done_callback(partial(close_if_abandoned, connection))
         async with context.hub.handshake_limiter.admit():
             await register_connection(context, connection)
     except Exception as error:
@@ -39,10 +52,22 @@ async def serve_socket(websocket: WebSocket, context: AppContext) -> None:
         else:
             logger.exception("Registering a socket failed")
             close_code = CloseCode.INTERNAL_ERROR
-        with suppress(WebSocketDisconnect):
+        with suppress(WebSocketDisconnect, RuntimeError):
             await websocket.close(close_code)
     else:
-        await run_connection(context, connection, websocket)
+        await run_connection(context, connection, websocket, first_event)
+
+
+def close_if_abandoned(connection: Connection, first_event: asyncio.Task[Message]) -> None:
+    """Notice during the handshake that the device has given up on this socket."""
+    if not first_event.cancelled():
+        close_on_disconnect(connection, first_event.result())
+
+
+def close_on_disconnect(connection: Connection, event: Message) -> None:
+    if event["type"] == "websocket.disconnect":
+        is_shutdown = event["code"] == CloseCode.SERVICE_RESTART
+        connection.close(CloseCode.SERVICE_RESTART if is_shutdown else CloseCode.NORMAL)
 
 
 def get_bearer_token(websocket: WebSocket) -> str | None:
@@ -54,9 +79,14 @@ def get_bearer_token(websocket: WebSocket) -> str | None:
     return token if scheme.lower() == "bearer" else None
 
 
-async def run_connection(context: Context, connection: Connection, websocket: WebSocket) -> None:
+async def run_connection(
+    context: Context,
+    connection: Connection,
+    websocket: WebSocket,
+    first_event: asyncio.Task[Message],
+) -> None:
     tasks = [
-        asyncio.create_task(read_messages(context, connection, websocket)),
+        asyncio.create_task(read_messages(context, connection, websocket, first_event)),
         asyncio.create_task(connection.write_messages(websocket)),
     ]
     try:
@@ -71,15 +101,20 @@ async def run_connection(context: Context, connection: Connection, websocket: We
             task.cancel()
 
 
-async def read_messages(context: Context, connection: Connection, websocket: WebSocket) -> None:
+async def read_messages(
+    context: Context,
+    connection: Connection,
+    websocket: WebSocket,
+    first_event: asyncio.Task[Message],
+) -> None:
     """Handle frames one at a time, which preserves their order."""
     try:
+        event = await first_event
         while True:
-            event = await websocket.receive()
-            if event.get("code") == CloseCode.SERVICE_RESTART:
-                connection.close(CloseCode.SERVICE_RESTART)
-            if event["type"] == "websocket.disconnect" or connection.closed.is_set():
+            close_on_disconnect(connection, event)
+            if connection.closed.is_set():
                 return
             await handle_frame(context, connection, event.get("text"))
+            event = await websocket.receive()
     finally:
         connection.close(CloseCode.NORMAL)
