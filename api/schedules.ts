@@ -1,10 +1,12 @@
+import { createId } from "@/utils/ids"
 import {
   useMutation,
   useQueryClient,
   type UseMutationResult,
 } from "@tanstack/react-query"
+import { useState } from "react"
 import { sendRequest } from "./client"
-import type { Schedule, ScheduleRequest } from "./schema"
+import type { Schedule, ScheduleCreation, ScheduleRequest } from "./schema"
 import { STATIONS_KEY } from "./stations"
 
 /** Schedules are part of their Station, so a mutation stays pending until the Stations are current. */
@@ -17,12 +19,18 @@ function useRefetchStations(): () => Promise<void> {
 export function useSaveSchedule(
   scheduleId: string | undefined,
 ): UseMutationResult<Schedule, Error, ScheduleRequest> {
+  // Every attempt sends this id, so a retry after a timeout creates no second schedule.
+  const [newScheduleId] = useState(createId)
   return useMutation({
     mutationFn: (data) =>
       sendRequest<Schedule>(
         "owner",
         scheduleId === undefined ?
-          { method: "POST", url: "/schedules", data }
+          {
+            method: "POST",
+            url: "/schedules",
+            data: { ...data, id: newScheduleId } satisfies ScheduleCreation,
+          }
         : { method: "PUT", url: `/schedules/${scheduleId}`, data },
       ),
     onSuccess: useRefetchStations(),

@@ -41,7 +41,7 @@ function replaceSchedule(id, schedule) {
 
 async function openSchedules(...stations) {
   Object.assign(server.routes, {
-    "POST /schedules": ({ body }) => replaceSchedule("schedule-9", body),
+    "POST /schedules": ({ body }) => replaceSchedule(body.id, body),
     "PUT /schedules/:id": ({ id, body }) => replaceSchedule(id, body),
     "DELETE /schedules/:id": ({ id }) => replaceSchedule(id, null),
   })
@@ -149,6 +149,7 @@ describe("a new schedule", () => {
     await pressButton("Save")
 
     expect(server.getRequests("POST /schedules")[0].body).toEqual({
+      id: expect.any(String),
       stationId: "station-2",
       days: [2, 3, 4, 5, 0],
       start: "22:00",
@@ -180,6 +181,14 @@ describe("a new schedule", () => {
     await pressButton("Save")
     expect(screen.getByText("Choose at least one day.")).toBeOnTheScreen()
     expect(server.getRequests("POST /schedules")).toEqual([])
+  })
+
+  test("sends the same id on a retry", async () => {
+    server.refuseRoute("POST /schedules", 500, "internal_error")
+    await pressButton("Save")
+    await pressButton("Save")
+    const [request, retry] = server.getRequests("POST /schedules")
+    expect(retry.body.id).toBe(request.body.id)
   })
 
   test("keeps its values when the Station is at its limit", async () => {

@@ -66,6 +66,23 @@ async def test_create_lists_schedule_with_its_station(server, owner, station, sc
     assert await list_schedules(server, owner) == [[schedule]]
 
 
+async def test_create_with_repeated_id_replaces_schedule(server, owner, station):
+    schedule_id = create_id()
+    (await post_schedule(server, owner, station, id=schedule_id)).raise_for_status()
+    await post_schedule(server, owner, station, id=schedule_id, end="07:00")
+    expected = WINDOW | {"id": schedule_id, "stationId": station.id, "end": "07:00"}
+    assert await list_schedules(server, owner) == [[expected]]
+
+
+async def test_create_refuses_id_of_other_account(server, owner, schedule):
+    other_owner = await server.sign_in("other@example.com")
+    await server.set_plan("premium", "other@example.com")
+    other_station = await server.pair_station(other_owner)
+    response = await post_schedule(server, other_owner, other_station, id=schedule["id"])
+    assert get_error(response) == (404, "not_found")
+    assert await list_schedules(server, owner) == [[schedule]]
+
+
 async def test_create_sorts_and_deduplicates_days(server, owner, station):
     response = await post_schedule(server, owner, station, days=[6, 0, 6])
     assert response.json()["days"] == [0, 6]

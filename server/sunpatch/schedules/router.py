@@ -7,7 +7,7 @@ from sunpatch.auth.dependencies import OwnerIdentity
 from sunpatch.dependencies import AppContext
 from sunpatch.plans.dependencies import PremiumOwnerIdentity
 from sunpatch.schedules import service
-from sunpatch.schedules.schemas import Schedule, ScheduleRequest
+from sunpatch.schedules.schemas import Schedule, ScheduleCreation, ScheduleRequest
 
 router = APIRouter(prefix="/schedules", tags=["schedules"])
 
@@ -16,7 +16,7 @@ ScheduleId = Annotated[UUID, Path(alias="id")]
 
 @router.post("")
 async def create_schedule(
-    context: AppContext, owner: PremiumOwnerIdentity, body: ScheduleRequest
+    context: AppContext, owner: PremiumOwnerIdentity, body: ScheduleCreation
 ) -> Schedule:
     return await service.create_schedule(context, owner.user_id, body)
 

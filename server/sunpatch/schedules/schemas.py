@@ -1,5 +1,5 @@
 from typing import Annotated, Self
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import AfterValidator, Field, StringConstraints, model_validator
 
@@ -34,6 +34,11 @@ class ScheduleRequest(ApiModel):
         if self.start == self.end:
             raise ValueError("start and end must differ")
         return self
+
+
+class ScheduleCreation(ScheduleRequest):
+    # A request that repeats an id replaces that schedule, so a retry adds no second one.
+    id: UUID = Field(default_factory=uuid4)
 
 
 class Schedule(ScheduleRequest):

@@ -1,19 +1,28 @@
 """Storing schedules. Stations evaluate them, and receive them in `station_status`."""
 
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sunpatch.accounts.transaction import AccountTransaction, lock_account
 from sunpatch.context import Context
 from sunpatch.errors import ApiError, ErrorCode
 from sunpatch.schedules.models import ScheduleRow
-from sunpatch.schedules.schemas import MAX_SCHEDULES_PER_STATION, Schedule, ScheduleRequest
+from sunpatch.schedules.schemas import (
+    MAX_SCHEDULES_PER_STATION,
+    Schedule,
+    ScheduleCreation,
+    ScheduleRequest,
+)
 from sunpatch.schedules.serialization import serialize_schedule
 from sunpatch.stations.changes import publish_station_changes
 
 
-async def create_schedule(context: Context, user_id: UUID, request: ScheduleRequest) -> Schedule:
+async def create_schedule(context: Context, user_id: UUID, request: ScheduleCreation) -> Schedule:
     async with lock_account(context, user_id) as transaction, publish_station_changes(transaction):
-        schedule = ScheduleRow(id=uuid4())
+        if await transaction.database.get(ScheduleRow, request.id):
+            # Raises not_found for a schedule of another account.
+            schedule = detach_schedule(transaction, request.id)
+        else:
+            schedule = ScheduleRow(id=request.id)
         attach_schedule(transaction, schedule, request)
     return serialize_schedule(schedule)
 

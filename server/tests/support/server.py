@@ -87,8 +87,8 @@ class ServerClient:
     async def get_status(self, owner):
         return (await self.list_stations(owner))[0]["status"]
 
-    async def set_plan(self, plan):
-        await grant_plan(self.context, EMAIL, Plan(plan))
+    async def set_plan(self, plan, email=EMAIL):
+        await grant_plan(self.context, email, Plan(plan))
 
     async def advance_clock(self, duration_sec):
         self.context.clock.advance(duration_sec)
