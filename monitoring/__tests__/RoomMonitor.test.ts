@@ -28,9 +28,14 @@ function createMonitor() {
   monitor?.stop()
   const dependencies = createFakeDependencies()
   signalling = dependencies.signalling
-  signalling.handleSend = ({ id, durationSec }) =>
+  signalling.handleSend = ({ id, durationSec, ongoing = false }) =>
     setTimeout(() =>
-      signalling.receiveMessage({ type: "report_ack", id, durationSec }),
+      signalling.receiveMessage({
+        type: "report_ack",
+        id,
+        durationSec,
+        ongoing,
+      }),
     )
   monitor = new RoomMonitor({
     ...dependencies,

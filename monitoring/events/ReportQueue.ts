@@ -1,6 +1,7 @@
 import type {
   EventReportMessage,
   IntervalReportMessage,
+  ReportAckMessage,
   ServerMessage,
 } from "@/api/schema"
 import type { Signalling } from "@/streaming/signalling"
@@ -14,6 +15,12 @@ export const ACK_TIMEOUT_MS = 10_000
 type Queued<Message> = Omit<Message, "ageSec"> & { startedAtMs: number }
 export type EventReport = Queued<EventReportMessage>
 export type Report = EventReport | Queued<IntervalReportMessage>
+
+/** False if `ack` is for an earlier version of `report`. An interval can end with its duration unchanged. */
+function isAcknowledged(report: Report, ack: ReportAckMessage): boolean {
+  const ongoing = report.type === "monitoring_interval" && report.ongoing
+  return report.durationSec === ack.durationSec && ongoing === ack.ongoing
+}
 
 /** Stores reports until the server acknowledges them, and sends them oldest first. */
 export class ReportQueue {
@@ -71,9 +78,8 @@ export class ReportQueue {
 
   private readonly handleSignal = (message: ServerMessage): void => {
     if (message.type !== "report_ack") return
-    // A different duration acknowledges an earlier version of the report.
-    if (this.reports.get(message.id)?.durationSec !== message.durationSec)
-      return
+    const report = this.reports.get(message.id)
+    if (!report || !isAcknowledged(report, message)) return
     this.removeReport(message.id)
     this.saveReports()
   }

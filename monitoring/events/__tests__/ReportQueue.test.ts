@@ -37,8 +37,8 @@ function restartQueue() {
   queue.start()
 }
 
-function acknowledgeReport(durationSec) {
-  signalling.receiveMessage({ type: "report_ack", id: "event-1", durationSec })
+function acknowledgeReport({ id, durationSec, ongoing = false }) {
+  signalling.receiveMessage({ type: "report_ack", id, durationSec, ongoing })
 }
 
 beforeEach(() => {
@@ -72,7 +72,7 @@ test("ends an interval that an earlier run left open", () => {
 
 test("forgets an acknowledged report", () => {
   queue.putReport(createEventReport())
-  acknowledgeReport(1)
+  acknowledgeReport(createEventReport())
   restartQueue()
   signalling.open()
   expect(signalling.sentMessages).toEqual([])
@@ -80,10 +80,24 @@ test("forgets an acknowledged report", () => {
 
 test("keeps a report whose earlier version was acknowledged", () => {
   queue.putReport(createEventReport({ durationSec: 2 }))
-  acknowledgeReport(1)
+  acknowledgeReport(createEventReport())
   signalling.open()
   expect(signalling.sentMessages).toMatchObject([{ durationSec: 2 }])
 })
+
+test.each([
+  [true, [{ ongoing: false }]],
+  [false, []],
+])(
+  "after an acknowledgement with ongoing: %s, an ended interval sends %j",
+  (ongoing, expected) => {
+    queue.putReport(createIntervalReport())
+    queue.putReport({ ...createIntervalReport(), ongoing: false })
+    acknowledgeReport({ ...createIntervalReport(), ongoing })
+    signalling.open()
+    expect(signalling.sentMessages).toMatchObject(expected)
+  },
+)
 
 test("repeats a report that is not acknowledged in time", () => {
   signalling.open()

@@ -9,7 +9,8 @@ from sunpatch.stations.models import StationRow
 
 
 def create_ack(report: EventReportMessage | IntervalReportMessage) -> ReportAckMessage:
-    return ReportAckMessage(id=report.id, duration_sec=report.duration_sec)
+    ongoing = isinstance(report, IntervalReportMessage) and report.ongoing
+    return ReportAckMessage(id=report.id, duration_sec=report.duration_sec, ongoing=ongoing)
 
 
 def acknowledge_report(

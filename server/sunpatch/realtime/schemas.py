@@ -251,6 +251,8 @@ class ReportAckMessage(ApiModel):
     type: Literal["report_ack"] = "report_ack"
     id: UUID
     duration_sec: float
+    # False for an `event`.
+    ongoing: bool
 
 
 class SegmentMessage(ApiModel):

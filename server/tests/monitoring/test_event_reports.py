@@ -34,7 +34,9 @@ async def test_repeated_report_is_acknowledged_and_changes_nothing(
     await viewer_socket.drain()
     server.context.clock.advance(300)
     replies = await station_socket.request("event", **report)
-    assert replies == [{"type": "report_ack", "id": report["id"], "durationSec": 1}]
+    assert replies == [
+        {"type": "report_ack", "id": report["id"], "durationSec": 1, "ongoing": False}
+    ]
     assert await list_events(server, owner) == events
     assert await viewer_socket.drain() == []
 

@@ -43,7 +43,9 @@ async def test_ongoing_report_extends_interval_without_account_lock(server, owne
         replies = await station_socket.request(
             "monitoring_interval", **report | {"durationSec": 30.5}
         )
-    assert replies == [{"type": "report_ack", "id": report["id"], "durationSec": 30.5}]
+    assert replies == [
+        {"type": "report_ack", "id": report["id"], "durationSec": 30.5, "ongoing": True}
+    ]
     assert await list_ages(server) == [(31, 0.5)]
 
 
