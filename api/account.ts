@@ -9,7 +9,7 @@ import {
 import { sendRequest } from "./client"
 import type { Account, AccountUpdate, TalkbackAllowance } from "./schema"
 
-export const ACCOUNT_KEY = ["account"]
+const ACCOUNT_KEY = ["account"]
 
 export function useAccount(): UseQueryResult<Account> {
   return useQuery({

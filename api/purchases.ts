@@ -47,7 +47,7 @@ const MAX_RETRY_DELAY_MS = 120_000
 
 const retryTimersByReceipt = new Map<string, ReturnType<typeof setTimeout>>()
 
-export function isSubscription(productId: ProductId): boolean {
+function isSubscription(productId: ProductId): boolean {
   return productId !== "founders_lifetime"
 }
 

@@ -1,7 +1,7 @@
 import type { BatteryStatus } from "@/media/battery"
 import type { Signalling } from "@/streaming/signalling"
 
-export const HEARTBEAT_INTERVAL_MS = 30_000
+const HEARTBEAT_INTERVAL_MS = 30_000
 
 export interface StationHealth extends BatteryStatus {
   cameraAvailable: boolean

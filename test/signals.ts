@@ -1,7 +1,7 @@
 import { SAMPLE_RATE_HZ } from "@/media/monitoringTypes"
 
-export const FRAME_WIDTH = 64
-export const FRAME_HEIGHT = 36
+const FRAME_WIDTH = 64
+const FRAME_HEIGHT = 36
 
 /** Returns a seeded generator of numbers from 0 to 1. */
 export function createRandom(seed) {

@@ -21,13 +21,12 @@ import {
 } from "@/test/fixtures"
 import { videoState } from "@/test/mocks/video"
 import { createSegments } from "@/test/recordings"
+import { DAY_MS, MINUTE_MS } from "@/utils/durations"
 import { fireEvent, screen } from "@testing-library/react-native"
 import { File } from "expo-file-system"
 import { shareAsync } from "expo-sharing"
 import { DeviceEventEmitter } from "react-native"
 
-const MINUTE_MS = 60_000
-const DAY_MS = 1440 * MINUTE_MS
 const START_MS = NOW_MS - 10 * MINUTE_MS
 const TIMELINE_ROUTE = "GET /stations/:id/timeline"
 const SAVE_ROUTE = "PUT /stations/:id/clips/:clipId"

@@ -10,10 +10,9 @@ import {
 } from "@/test/app"
 import { createAccount } from "@/test/fixtures"
 import { ACCOUNT_ID, openLibrary, storeSnapshot } from "@/test/library"
+import { DAY_MS } from "@/utils/durations"
 import { screen } from "@testing-library/react-native"
 import { shareAsync } from "expo-sharing"
-
-const DAY_MS = 24 * 60 * 60 * 1000
 
 const getTiles = () => screen.getAllByRole("button", { name: /^Snapshot from/ })
 

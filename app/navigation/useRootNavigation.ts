@@ -2,7 +2,7 @@ import { getToken } from "@/stores/tokens"
 import { CommonActions, useNavigation } from "@react-navigation/native"
 import type { RootParamList } from "./routes"
 
-export function getStartRouteName(): "Viewer" | "SignIn" {
+function getStartRouteName(): "Viewer" | "SignIn" {
   return getToken("owner") === null ? "SignIn" : "Viewer"
 }
 

@@ -2,6 +2,7 @@ import type { Insights } from "@/api/schema"
 import { Card } from "@/components/Ui/Card"
 import { Row } from "@/components/Ui/Row"
 import { Text } from "@/components/Ui/Text"
+import { HOUR_MS } from "@/utils/durations"
 import { useLocale } from "@/utils/i18n/i18n"
 import { isRightToLeft } from "@/utils/i18n/locales"
 import { useHourFormat } from "@/utils/i18n/useHourFormat"
@@ -10,7 +11,7 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 import Svg, { Rect } from "react-native-svg"
-import { HOUR_MS, useInsightsFormatters } from "./useInsightsFormatters"
+import { useInsightsFormatters } from "./useInsightsFormatters"
 
 const CHART_HEIGHT = 48
 const MIN_BAR_HEIGHT = 3

@@ -8,7 +8,7 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 import Svg, { Circle, G, Path, Text as SvgText } from "react-native-svg"
-import { AXIS_WIDTH, layoutCalmChart } from "./calmChartLayout"
+import { AXIS_WIDTH, computeCalmChartLayout } from "./calmChartLayout"
 import { useInsightsFormatters } from "./useInsightsFormatters"
 
 const SIZE = { width: 320, height: 140 }
@@ -25,7 +25,7 @@ export function CalmChart({ days }: { days: InsightsDay[] }): ReactElement {
   const needsInitials = days.some(
     ({ date }) => formatWeekday(date).length > MAX_WEEKDAY_LENGTH,
   )
-  const layout = layoutCalmChart(
+  const layout = computeCalmChartLayout(
     days.map(({ calmScore }) => calmScore),
     SIZE,
     isRightToLeft(locale),

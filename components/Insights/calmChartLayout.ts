@@ -45,7 +45,7 @@ function createCurve(run: Point[]): string {
     .join("")
 }
 
-export function layoutCalmChart(
+export function computeCalmChartLayout(
   scores: (number | null)[],
   { width, height }: { width: number; height: number },
   isMirrored: boolean,

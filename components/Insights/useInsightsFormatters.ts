@@ -1,11 +1,11 @@
 import type { Insights } from "@/api/schema"
+import { HOUR_MS } from "@/utils/durations"
 import { useDateTimeFormat } from "@/utils/i18n/useDateTimeFormat"
 import { useFormatDuration } from "@/utils/i18n/useFormatDuration"
 import { useFormatters } from "@/utils/i18n/useFormatters"
 import { useTranslation } from "react-i18next"
 import type { Week } from "./weeks"
 
-export const HOUR_MS = 3_600_000
 /** Stands for a value that was not measured. */
 export const NO_VALUE = "–"
 

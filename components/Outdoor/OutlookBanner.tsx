@@ -1,6 +1,7 @@
 import type { SafetyHour } from "@/api/schema"
 import { Banner } from "@/components/Ui/Banner"
-import { convertToWallMs, DAY_MS } from "@/monitoring/schedules/utcOffset"
+import { convertToWallMs } from "@/monitoring/schedules/utcOffset"
+import { DAY_MS } from "@/utils/durations"
 import { useDateTimeFormat } from "@/utils/i18n/useDateTimeFormat"
 import { useFormatters } from "@/utils/i18n/useFormatters"
 import type { ReactElement } from "react"

@@ -4,7 +4,7 @@ import { RADIUS, TONES, useTheme } from "@/utils/theme"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 
-export const EVENT_DOT_SIZE = 9
+const EVENT_DOT_SIZE = 9
 
 export function EventDot({ type }: { type: EventType }): ReactElement {
   const backgroundColor = useTheme()[TONES[EVENT_TYPES[type].tone].content]

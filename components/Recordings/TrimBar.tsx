@@ -26,7 +26,7 @@ interface TrimBarProps {
   onChange(range: TimeRange): void
 }
 
-function translate(translateX: number): ViewStyle {
+function createOffsetStyle(translateX: number): ViewStyle {
   return { position: "absolute", transform: [{ translateX }] }
 }
 
@@ -39,7 +39,7 @@ function Playhead({
 }): ReactElement {
   const backgroundColor = useTheme().onSurface
   const timeMs = useStore(playback.store, (state) => state.timeMs)
-  const positionStyle = translate(getTrackOffset(track, timeMs))
+  const positionStyle = createOffsetStyle(getTrackOffset(track, timeMs))
   return <View style={[styles.playhead, positionStyle, { backgroundColor }]} />
 }
 
@@ -89,7 +89,7 @@ export function TrimBar({
       <View
         style={[
           styles.selection,
-          translate((left + right) / 2),
+          createOffsetStyle((left + right) / 2),
           {
             width: right - left + 2 * GRIP_WIDTH,
             backgroundColor: theme.primaryContainer,
@@ -98,7 +98,7 @@ export function TrimBar({
         ]}
       />
       {markers.map(({ id, type, timeMs }) => (
-        <View key={id} style={translate(getTrackOffset(track, timeMs))}>
+        <View key={id} style={createOffsetStyle(getTrackOffset(track, timeMs))}>
           <EventDot type={type} />
         </View>
       ))}
@@ -116,7 +116,7 @@ export function TrimBar({
           <View
             style={[
               styles.grip,
-              translate((side * (GRIP_WIDTH - MIN_TOUCH_SIZE)) / 2),
+              createOffsetStyle((side * (GRIP_WIDTH - MIN_TOUCH_SIZE)) / 2),
               { backgroundColor: theme.onPrimary },
             ]}
           />

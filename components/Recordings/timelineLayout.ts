@@ -4,10 +4,8 @@ import {
   joinRanges,
   type TimeRange,
 } from "@/streaming/playback/coverage"
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@/utils/durations"
 
-const SECOND_MS = 1000
-const MINUTE_MS = 60 * SECOND_MS
-const HOUR_MS = 60 * MINUTE_MS
 const TICK_INTERVALS_MS = [
   ...[15, 30].map((seconds) => seconds * SECOND_MS),
   ...[1, 2, 5, 10, 15, 30].map((minutes) => minutes * MINUTE_MS),

@@ -1,5 +1,5 @@
 import type { Insights, InsightsDay, Pet, Station } from "@/api/schema"
-import { layoutCalmChart } from "@/components/Insights/calmChartLayout"
+import { computeCalmChartLayout } from "@/components/Insights/calmChartLayout"
 import { COUNT_TYPES, getMeasuredCount } from "@/components/Insights/countTypes"
 import {
   NO_VALUE,
@@ -87,7 +87,7 @@ function renderChart({
   t,
   formatters,
 }: Report): Html {
-  const layout = layoutCalmChart(
+  const layout = computeCalmChartLayout(
     days.map(({ calmScore }) => calmScore),
     CHART_SIZE,
     isRightToLeft(locale),

@@ -1,6 +1,7 @@
 import type { Station } from "@/api/schema"
 import { findNextChange } from "@/monitoring/schedules/scheduleRule"
-import { convertToWallMs, DAY_MS } from "@/monitoring/schedules/utcOffset"
+import { convertToWallMs } from "@/monitoring/schedules/utcOffset"
+import { DAY_MS } from "@/utils/durations"
 import { useTranslation } from "react-i18next"
 import { useScheduleFormatters } from "./useScheduleFormatters"
 

@@ -1,6 +1,6 @@
 import type { Report } from "./ReportQueue"
 
-export const REPORT_INTERVAL_MS = 30_000
+const REPORT_INTERVAL_MS = 30_000
 /** A longer step between two windows is sleep or a change of the clock, and was not monitored. */
 const MAX_STEP_MS = 5000
 

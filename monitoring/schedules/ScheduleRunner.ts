@@ -1,10 +1,10 @@
 import type { ServerMessage, Station } from "@/api/schema"
 import type { KeyValueStorage } from "@/stores/storage"
 import type { Signalling } from "@/streaming/signalling"
+import { MINUTE_MS } from "@/utils/durations"
 import { createJSONStorage, persist } from "zustand/middleware"
 import { createStore, type StoreApi } from "zustand/vanilla"
 import { evaluateSchedules, getMonitoringAfterEdit } from "./scheduleRule"
-import { MINUTE_MS } from "./utcOffset"
 
 /** An interval rather than one timer per boundary: timers pause during sleep. */
 const CHECK_INTERVAL_MS = 1000

@@ -1,9 +1,8 @@
+import { DAY_MS, MINUTE_MS } from "@/utils/durations"
 import {
   convertToWallMs,
   createWallTimeResolver,
-  DAY_MS,
   getMinuteOfWeek,
-  MINUTE_MS,
   WEEK_MINUTES,
 } from "./utcOffset"
 import { listWeeklySpans, type ScheduleWindow } from "./weeklySpans"

@@ -4,10 +4,10 @@
  * A wall time is a zone's clock reading, expressed as the epoch time of that reading in UTC.
  */
 
-export const MINUTE_MS = 60_000
+import { MINUTE_MS } from "@/utils/durations"
+
 export const DAY_MINUTES = 24 * 60
 export const WEEK_MINUTES = 7 * DAY_MINUTES
-export const DAY_MS = DAY_MINUTES * MINUTE_MS
 
 const WEEKDAY_NAMES = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"]
 

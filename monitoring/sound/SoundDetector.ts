@@ -5,7 +5,7 @@ import { HOP_SEC } from "./WindowBuffer"
 
 /** In the order of the model's outputs. */
 const LABELS = ["bark", "meow", "crash"] as const
-export const MIN_LABEL_SCORE = 0.8
+const MIN_LABEL_SCORE = 0.8
 
 /** Below this level a window is not scored. */
 const SILENCE_LEVEL_DB = -70

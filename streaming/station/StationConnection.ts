@@ -11,7 +11,7 @@ const FULL_QUALITY_ENCODING = {
 }
 /** A small first key frame is encoded and sent sooner, and the link is probed meanwhile. */
 const STARTUP_ENCODING = { ...FULL_QUALITY_ENCODING, scaleResolutionDownBy: 2 }
-export const STARTUP_DURATION_MS = 800
+const STARTUP_DURATION_MS = 800
 const DATA_SAVER_ENCODING = {
   maxBitrate: 250_000,
   maxFramerate: 15,

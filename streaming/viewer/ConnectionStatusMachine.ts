@@ -2,7 +2,7 @@ export type ConnectionStatus =
   "connecting" | "connected" | "reconnecting" | "offline" | "ended"
 
 export const STALL_TIMEOUT_MS = 1500
-export const OFFLINE_TIMEOUT_MS = 30_000
+const OFFLINE_TIMEOUT_MS = 30_000
 
 /** A negative age means that the clock was set back, so the frame's real age is unknown. */
 export function isFrameRecent(

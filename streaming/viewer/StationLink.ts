@@ -6,7 +6,7 @@ import type { StreamingDependencies } from "../signalling"
 import { isFrameRecent } from "./ConnectionStatusMachine"
 import { ViewerConnection, type UplinkTracks } from "./ViewerConnection"
 
-export const ANSWER_TIMEOUT_MS = 4000
+const ANSWER_TIMEOUT_MS = 4000
 export const ATTEMPT_TIMEOUT_MS = 12_000
 
 type StationLinkEvents = {

@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@/utils/durations"
 import { RelativeTimeFormat } from "./intl"
 import type { Locale } from "./locales"
 
@@ -26,11 +27,6 @@ export type Formatters = {
   formatPercent: (percent: number) => string
   formatNumber: (value: number) => string
 }
-
-const SECOND_MS = 1000
-const MINUTE_MS = 60 * SECOND_MS
-const HOUR_MS = 60 * MINUTE_MS
-const DAY_MS = 24 * HOUR_MS
 
 const RELATIVE_UNITS = [
   { unit: "year", unitMs: 365 * DAY_MS },

@@ -1,5 +1,6 @@
 import { LINKING } from "@/app/navigation/routes"
 import { EVENT_TYPES } from "@/components/Events/eventTypes"
+import { MINUTE_MS } from "@/utils/durations"
 import { THEMES } from "@/utils/theme"
 import { getStateFromPath } from "@react-navigation/native"
 import { STATUS_TTL_MS } from "../buildSummary"
@@ -9,7 +10,6 @@ import {
   createSummary,
   LAST_EVENT,
   LOCAL_NOW_MS,
-  MINUTE_MS,
   PROMPT_STATES,
 } from "./support"
 

@@ -1,9 +1,8 @@
 import { createStation, NOW_MS } from "@/test/fixtures"
+import { MINUTE_MS } from "@/utils/durations"
 import { createFormatters } from "@/utils/i18n/formatters"
 import { i18n, loadLocale } from "@/utils/i18n/i18n"
 import { buildSummary } from "../buildSummary"
-
-export const MINUTE_MS = 60_000
 
 /** 9:30 in the local time zone, so that formatted times are the same everywhere. */
 export const LOCAL_NOW_MS = new Date(NOW_MS).setHours(9, 30, 0, 0)

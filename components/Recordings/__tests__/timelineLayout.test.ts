@@ -1,7 +1,7 @@
 import { createSegments } from "@/test/recordings"
+import { MINUTE_MS } from "@/utils/durations"
 import { computeTimelineLayout } from "../timelineLayout"
 
-const MINUTE_MS = 60_000
 const DAY = { startMs: 0, endMs: 1440 * MINUTE_MS }
 
 const computeLayout = (content, msPerPx, viewport = DAY) =>

@@ -23,7 +23,7 @@ function createCloudRecorder() {
   })
 }
 
-async function update(stationOverrides = {}, inputs = {}) {
+async function updateRecorder(stationOverrides = {}, inputs = {}) {
   const station = createStation({
     premium: true,
     recording: true,
@@ -67,7 +67,7 @@ beforeEach(() => {
 
 describe("recording", () => {
   test("records 60 s segments while nobody watches", async () => {
-    await update()
+    await updateRecorder()
     expect(recorders).toMatchObject([{ capture, segmentDurationMs: 60_000 }])
     expect(cloudRecorder.store.getState().isRecording).toBe(true)
   })
@@ -78,28 +78,28 @@ describe("recording", () => {
     { monitoring: false },
     { locked: true },
   ])("stops when %o", async (overrides) => {
-    await update()
-    await update(overrides)
+    await updateRecorder()
+    await updateRecorder(overrides)
     expect(recorders[0].stop).toHaveBeenCalled()
     expect(cloudRecorder.store.getState().isRecording).toBe(false)
   })
 
   test("keeps its recorder when a Viewer joins", async () => {
-    await update()
-    await update({}, { isWatched: true })
+    await updateRecorder()
+    await updateRecorder({}, { isWatched: true })
     expect(recorders).toHaveLength(1)
   })
 
   test("follows the camera to a new capture", async () => {
-    await update()
-    await update({}, { capture: { name: "second capture" } })
+    await updateRecorder()
+    await updateRecorder({}, { capture: { name: "second capture" } })
     expect(recorders[0].stop).toHaveBeenCalled()
     expect(recorders[1].capture.name).toBe("second capture")
   })
 
   test("restarts a failed recorder, and reports the failure until a segment arrives", async () => {
     jest.spyOn(console, "warn").mockImplementation()
-    await update()
+    await updateRecorder()
     recorders[0].onError(new Error("codec"))
     expect(cloudRecorder.store.getState()).toEqual({
       isRecording: false,
@@ -117,7 +117,7 @@ describe("recording", () => {
 describe("the queue", () => {
   beforeEach(async () => {
     uploadSegment.mockRejectedValue(new Error("unreachable"))
-    await update()
+    await updateRecorder()
   })
 
   test("evicts the oldest segment at its limit", async () => {
@@ -140,7 +140,7 @@ describe("the queue", () => {
     cloudRecorder.stop()
     uploadSegment = jest.fn(async () => undefined)
     cloudRecorder = createCloudRecorder()
-    await update({ recording: false })
+    await updateRecorder({ recording: false })
     expect(getUploadedTimes()).toEqual([900, 1000])
     expect(await getQueuedTimes()).toEqual([])
   })
@@ -148,7 +148,7 @@ describe("the queue", () => {
   test("is erased without an upload after a downgrade", async () => {
     await emitSegment(1)
     uploadSegment.mockClear()
-    await update({ premium: false })
+    await updateRecorder({ premium: false })
     expect(await getQueuedTimes()).toEqual([])
     expect(uploadSegment).not.toHaveBeenCalled()
   })
@@ -162,7 +162,7 @@ describe("the queue", () => {
 })
 
 describe("uploading", () => {
-  beforeEach(() => update())
+  beforeEach(() => updateRecorder())
 
   test("retries under the same id until it succeeds", async () => {
     uploadSegment
@@ -192,17 +192,17 @@ describe("uploading", () => {
   test("aborts when a Viewer starts watching, and resumes when it leaves", async () => {
     stallNextUpload()
     await emitSegment(1)
-    await update({}, { isWatched: true })
+    await updateRecorder({}, { isWatched: true })
     await advanceTime(60_000)
     expect(
       uploadSegment.mock.calls.map(([, signal]) => signal.aborted),
     ).toEqual([true])
-    await update()
+    await updateRecorder()
     expect(await getQueuedTimes()).toEqual([])
   })
 
   test("continues during a long Session, so that nothing is evicted", async () => {
-    await update({}, { isWatched: true })
+    await updateRecorder({}, { isWatched: true })
     for (let index = 0; index <= MAX_DEFERRED_SEGMENT_COUNT; index++)
       await emitSegment(index)
     expect(getUploadedTimes()).toEqual([0])

@@ -1,8 +1,8 @@
+import { MINUTE_MS } from "@/utils/durations"
 import * as fc from "fast-check"
 import { evaluateSchedules } from "../scheduleRule"
 
 const RUN_OPTIONS = { seed: 20260329, numRuns: 200 }
-const MINUTE_MS = 60_000
 const DAY_MINUTES = 1440
 /** Generated times and all offsets below are multiples of it. */
 const STEP_MINUTES = 15
