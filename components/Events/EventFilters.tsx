@@ -1,8 +1,7 @@
 import type { EventFilter } from "@/api/events"
 import type { EventType, Station } from "@/api/schema"
-import { listStationOptions } from "@/components/Station/stationOptions"
+import { StationFilterChip } from "@/components/Station/StationFilterChip"
 import { ChoiceChip, ChoiceChips } from "@/components/Ui/ChoiceChip"
-import { PickerChip } from "@/components/Ui/PickerChip"
 import { SPACING, useIsWideLayout } from "@/utils/theme"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
@@ -26,17 +25,11 @@ export function EventFilters({
   const isWide = useIsWideLayout()
   const chips = (
     <>
-      {stations.length > 1 && (
-        <PickerChip
-          title={t("events.station")}
-          options={[
-            { value: null, title: t("events.allStations") },
-            ...listStationOptions(stations),
-          ]}
-          value={filter.stationId}
-          onChange={(stationId) => onChange({ ...filter, stationId })}
-        />
-      )}
+      <StationFilterChip
+        stations={stations}
+        stationId={filter.stationId}
+        onChange={(stationId) => onChange({ ...filter, stationId })}
+      />
       {[null, ...TYPES].map((type) => (
         <ChoiceChip
           key={type ?? "all"}

@@ -2,10 +2,9 @@ import { useInsights } from "@/api/insights"
 import type { Insights } from "@/api/schema"
 import { useStations } from "@/api/stations"
 import { ExportReportButton } from "@/components/Report/ExportReportButton"
-import { listStationOptions } from "@/components/Station/stationOptions"
+import { StationFilterChip } from "@/components/Station/StationFilterChip"
 import { ErrorNotice } from "@/components/Ui/ErrorNotice"
 import { Notice } from "@/components/Ui/Notice"
-import { PickerChip } from "@/components/Ui/PickerChip"
 import { Text } from "@/components/Ui/Text"
 import { getFirstWeekday } from "@/utils/i18n/firstWeekday"
 import { SPACING } from "@/utils/theme"
@@ -56,17 +55,11 @@ export function WeeklyInsights({
   return (
     <>
       <View style={styles.filters}>
-        {stations.length > 1 && (
-          <PickerChip
-            title={t("events.station")}
-            options={[
-              { value: null, title: t("events.allStations") },
-              ...listStationOptions(stations),
-            ]}
-            value={stationId}
-            onChange={setChosenStationId}
-          />
-        )}
+        <StationFilterChip
+          stations={stations}
+          stationId={stationId}
+          onChange={setChosenStationId}
+        />
         <WeekStepper
           weekOffset={weekOffset}
           period={
