@@ -154,7 +154,7 @@ export async function openAccount(
   t = translateToEnglish,
 ): Promise<void> {
   await openTab(page, t("settings.title"))
-  await getButton(page, t("settings.account")).click()
+  await getRowButton(page, t("settings.account")).click()
 }
 
 /** Holds the exit button until Station mode closes. */
