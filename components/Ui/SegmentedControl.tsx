@@ -33,7 +33,11 @@ export function SegmentedControl<Value extends string>({
             aria-selected={isSelected}
             label={segment.label}
             onPress={() => onChange(segment.value)}
-            style={[styles.segment, isSelected && selectedStyle]}
+            style={[
+              styles.segment,
+              segment.label.includes(" ") && styles.wrappable,
+              isSelected && selectedStyle,
+            ]}
           >
             <Text
               variant="caption"
@@ -61,4 +65,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.full,
   },
+  // A label of several words can wrap, so it gives up its width first.
+  wrappable: { flexShrink: 1000 },
 })
