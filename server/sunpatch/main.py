@@ -25,7 +25,7 @@ def main() -> None:
     app = create_app(context)
     gc.freeze()
     gc.set_threshold(YOUNG_GC_THRESHOLD)
-    create_server(app, settings.host, settings.port, context.hub.handshake_limiter).run()
+    create_server(app, settings.host, settings.port).run()
 
 
 if __name__ == "__main__":

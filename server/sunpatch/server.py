@@ -3,21 +3,19 @@
 import uvicorn
 from fastapi import FastAPI
 
-from sunpatch.paced_server import PacedServer
-from sunpatch.realtime.admission import HandshakeLimiter
-
 # Frames up to this size get a message_too_large error; a larger one closes the socket with 1009.
 MAX_FRAME_BYTES = 256 * 1024
 SHUTDOWN_TIMEOUT_SEC = 3
+# Short, so that a mass reconnection reaches the server in portions. TCP repeats the rest.
+LISTEN_BACKLOG = 256
 
 
-def create_server(
-    app: FastAPI, host: str, port: int, limiter: HandshakeLimiter | None = None
-) -> uvicorn.Server:
+def create_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
     config = uvicorn.Config(
         app,
         host=host,
         port=port,
+        backlog=LISTEN_BACKLOG,
         log_config=None,
         access_log=False,
         server_header=False,
@@ -26,4 +24,4 @@ def create_server(
         # Compression doubles the memory of an idle socket.
         ws_per_message_deflate=False,
     )
-    return PacedServer(config, limiter) if limiter else uvicorn.Server(config)
+    return uvicorn.Server(config)

@@ -19,10 +19,6 @@ class HandshakeLimiter:
     def __init__(self) -> None:
         self._semaphore = asyncio.Semaphore(MAX_CONCURRENT_HANDSHAKES)
 
-    async def wait_for_capacity(self) -> None:
-        async with self._semaphore:
-            return
-
     @asynccontextmanager
     async def admit(self) -> AsyncIterator[None]:
         try:
