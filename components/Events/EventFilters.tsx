@@ -2,10 +2,10 @@ import type { EventFilter } from "@/api/events"
 import type { EventType, Station } from "@/api/schema"
 import { StationFilterChip } from "@/components/Station/StationFilterChip"
 import { ChoiceChip, ChoiceChips } from "@/components/Ui/ChoiceChip"
-import { SPACING, useIsWideLayout } from "@/utils/theme"
+import { CONTENT_WIDTH, SPACING } from "@/utils/theme"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { ScrollView, StyleSheet } from "react-native"
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native"
 import { EVENT_TYPES } from "./eventTypes"
 
 const TYPES = Object.keys(EVENT_TYPES) as EventType[]
@@ -22,7 +22,7 @@ export function EventFilters({
   onChange,
 }: EventFiltersProps): ReactElement {
   const { t } = useTranslation()
-  const isWide = useIsWideLayout()
+  const isWide = useWindowDimensions().width > CONTENT_WIDTH.narrow
   const chips = (
     <>
       <StationFilterChip
@@ -40,7 +40,7 @@ export function EventFilters({
       ))}
     </>
   )
-  // A mouse cannot drag a row sideways, so the wide layout wraps it.
+  // The row scrolls only where it reaches the window's edges; a mouse could not drag it.
   if (isWide) return <ChoiceChips>{chips}</ChoiceChips>
   return (
     <ScrollView

@@ -9,6 +9,8 @@ import { useScheduleFormatters } from "./useScheduleFormatters"
 
 /** A narrower window has no room for seven touch targets, and shows rows of four and three. */
 const MIN_SINGLE_ROW_WIDTH = 7 * MIN_TOUCH_SIZE + 2 * SPACING.screen
+/** So do longer names, such as the Arabic ones. */
+const MAX_SINGLE_ROW_NAME_LENGTH = 5
 
 interface DayPickerProps {
   days: number[]
@@ -24,7 +26,11 @@ export function DayPicker({
   const { t } = useTranslation()
   const theme = useTheme()
   const { weekdays } = useScheduleFormatters()
-  const isSingleRow = useWindowDimensions().width >= MIN_SINGLE_ROW_WIDTH
+  const isSingleRow =
+    useWindowDimensions().width >= MIN_SINGLE_ROW_WIDTH &&
+    weekdays.every(
+      ({ shortName }) => shortName.length <= MAX_SINGLE_ROW_NAME_LENGTH,
+    )
   return (
     <View role="group" aria-label={t("schedules.days")} style={styles.field}>
       <Text variant="caption" color="onSurfaceVariant" style={styles.label}>

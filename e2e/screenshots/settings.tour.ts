@@ -27,7 +27,7 @@ test("settings", async ({ tour, viewerPage }) => {
 
   await getButton(viewerPage, t("licenses.title")).click()
   await capture(viewerPage, "licenses")
-  await getButton(viewerPage, "@babel/runtime").click()
+  await getRowButton(viewerPage, "@babel/runtime").click()
   await capture(viewerPage, "licenses-sheet")
   await confirmSheet(viewerPage, t("common.close"))
   await getButton(viewerPage, t("common.back")).click()

@@ -38,6 +38,11 @@ const VARIANTS = [
     viewport: { width: 320, height: 568 },
   },
   {
+    name: "tablet",
+    colorScheme: "light",
+    viewport: { width: 820, height: 1180 },
+  },
+  {
     name: "desktop",
     colorScheme: "light",
     viewport: { width: 1280, height: 800 },
