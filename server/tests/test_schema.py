@@ -59,7 +59,13 @@ def test_only_listed_requests_have_optional_fields():
         for name, schema in SCHEMAS.items()
         if set(schema.get("properties", [])) != set(schema.get("required", []))
     ]
-    assert names == ["AccountUpdate", "StationUpdate", "VerifyRequest"]
+    assert names == [
+        "AccountUpdate",
+        "PetCreation",
+        "ScheduleCreation",
+        "StationUpdate",
+        "VerifyRequest",
+    ]
 
 
 def test_there_are_34_locales():
