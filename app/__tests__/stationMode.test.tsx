@@ -1,4 +1,5 @@
 import { pairingActions } from "@/stores/pairing"
+import { stationStorage } from "@/stores/storage"
 import { getToken } from "@/stores/tokens"
 import {
   advanceTime,
@@ -170,6 +171,13 @@ describe("while running", () => {
     expect(connection.isClosed).toBe(true)
     expect(getToken("station")).toBeNull()
     expect(getButton("Send me a code")).toBeOnTheScreen()
+  })
+
+  test("keeps no queued report after it is revoked", async () => {
+    microphone.startBarking()
+    await advanceTime(2000)
+    await runAndSettle(() => server.socket.closeFromServer(4401))
+    expect(stationStorage.getItem("reportQueue")).toBeNull()
   })
 })
 

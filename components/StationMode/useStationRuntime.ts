@@ -24,6 +24,7 @@ import {
   STATION_THUMBNAIL_DIRECTORY,
 } from "@/stores/pairing"
 import { stationStorage } from "@/stores/storage"
+import { getToken } from "@/stores/tokens"
 import { ClipCache } from "@/streaming/station/ClipCache"
 import { useEffect, useState } from "react"
 
@@ -74,6 +75,8 @@ export function useStationRuntime(
     return () => {
       scheduleRunner.stop()
       runtime.stop()
+      // Stopping saves the queues, which must not outlive a pairing that was just erased.
+      if (getToken("station") === null) stationStorage.clear()
       // A reload or a crash does not run this, so the Station then reads Reconnecting.
       socket.send({ type: "station_stop" })
       stopSocket()

@@ -33,3 +33,26 @@ test("keeps the pairing when the token of an earlier pairing is refused", () => 
   expect(getToken("station")).toBe("station-token")
   expect(getPersistedState()).toEqual({ station, isStationModeActive: true })
 })
+
+test("opens a pairing that version 1 stored", () => {
+  const version1Station = {
+    id: "station-1",
+    name: "Kitchen",
+    platform: "phone",
+    deviceName: "Pixel 4",
+    status: "online",
+    locked: false,
+    batteryPct: 82,
+    charging: false,
+    monitoring: true,
+    cameraFacing: "back",
+    lastHeartbeat: "2026-03-14T09:29:50Z",
+    createdAt: "2026-03-01T12:00:00Z",
+  }
+  const state = { station: version1Station, isStationModeActive: true }
+  jest.isolateModules(() => {
+    const storage = require("../storage").deviceStorage
+    storage.setItem("pairing", JSON.stringify({ state, version: 1 }))
+    expect(require("../pairing").getPairedStation()).toEqual(station)
+  })
+})
