@@ -1,6 +1,6 @@
 import { secureStorage } from "@/services/secureStorage"
 import { create } from "zustand"
-import { accountStorage, type KeyValueStorage } from "./storage"
+import { accountStorage, stationStorage, type KeyValueStorage } from "./storage"
 
 export type Role = "owner" | "station"
 
@@ -45,14 +45,14 @@ export const tokenActions = {
   },
 }
 
-/** Returns a view of `accountStorage` that ignores late writes after `token` is signed out. */
-export function createAccountCache(token: string): KeyValueStorage {
+/** Returns a view of the role's storage that ignores late writes after `token` is discarded. */
+export function createTokenStorage(role: Role, token: string): KeyValueStorage {
+  const storage = role === "owner" ? accountStorage : stationStorage
   return {
-    ...accountStorage,
+    ...storage,
     setItem: (key, value) => {
-      const isSignedIn =
-        getToken("owner") === token && isStoredToken("owner", token)
-      if (isSignedIn) accountStorage.setItem(key, value)
+      const isCurrent = getToken(role) === token && isStoredToken(role, token)
+      if (isCurrent) storage.setItem(key, value)
     },
   }
 }

@@ -1,6 +1,6 @@
 import type { Station } from "@/api/schema"
 import { accountStorage } from "@/stores/storage"
-import { createAccountCache } from "@/stores/tokens"
+import { createTokenStorage } from "@/stores/tokens"
 import mitt from "mitt"
 
 /** Change the key when StationReading changes shape; the next refresh stores it again. */
@@ -28,6 +28,9 @@ export function storeReading(
   updatedAtMs: number,
 ): void {
   const reading: StationReading = { station: stations[0] ?? null, updatedAtMs }
-  createAccountCache(token).setItem(READING_KEY, JSON.stringify(reading))
+  createTokenStorage("owner", token).setItem(
+    READING_KEY,
+    JSON.stringify(reading),
+  )
   readingEvents.emit("change")
 }

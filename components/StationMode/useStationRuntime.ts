@@ -23,8 +23,7 @@ import {
   STATION_CLIP_DIRECTORY,
   STATION_THUMBNAIL_DIRECTORY,
 } from "@/stores/pairing"
-import { stationStorage } from "@/stores/storage"
-import { getToken } from "@/stores/tokens"
+import { createTokenStorage } from "@/stores/tokens"
 import { ClipCache } from "@/streaming/station/ClipCache"
 import { useEffect, useState } from "react"
 
@@ -36,10 +35,11 @@ export interface RunningStation {
 
 function createStation(token: string): RunningStation {
   const socket = createSocket("station", token)
+  const storage = createTokenStorage("station", token)
   socket.events.on("open", reportTimeZone)
   const scheduleRunner = new ScheduleRunner({
     ...createStreamingDependencies(socket),
-    storage: stationStorage,
+    storage,
     getStation: getPairedStation,
     storeStation: pairingActions.updateStation,
   })
@@ -54,7 +54,7 @@ function createStation(token: string): RunningStation {
     startPcmCapture,
     loadSoundModel,
     openLumaReader,
-    storage: stationStorage,
+    storage,
   })
   return { socket, scheduleRunner, runtime }
 }
@@ -75,8 +75,6 @@ export function useStationRuntime(
     return () => {
       scheduleRunner.stop()
       runtime.stop()
-      // Stopping saves the queues, which must not outlive a pairing that was just erased.
-      if (getToken("station") === null) stationStorage.clear()
       // A reload or a crash does not run this, so the Station then reads Reconnecting.
       socket.send({ type: "station_stop" })
       stopSocket()

@@ -13,7 +13,7 @@ import {
 } from "@/api/socket"
 import { cacheStation, evictStation } from "@/api/stations"
 import { eraseAccountFiles } from "@/services/eraseAccountFiles"
-import { createAccountCache } from "@/stores/tokens"
+import { createTokenStorage } from "@/stores/tokens"
 import { ViewerClient } from "@/streaming/viewer/ViewerClient"
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister"
 import type { QueryClient } from "@tanstack/react-query"
@@ -69,7 +69,7 @@ function createAccountRuntime(token: string): AccountRuntime {
 
   const persistOptions: AccountRuntime["persistOptions"] = {
     persister: createAsyncStoragePersister({
-      storage: createAccountCache(token),
+      storage: createTokenStorage("owner", token),
     }),
     buster: CACHE_VERSION,
     maxAge: Infinity,

@@ -1,14 +1,14 @@
 import { resetState } from "@/test/resetState"
 import { secureStorage } from "@/services/secureStorage"
 import { accountStorage, deviceStorage } from "../storage"
-import { createAccountCache, getToken, tokenActions } from "../tokens"
+import { createTokenStorage, getToken, tokenActions } from "../tokens"
 
 let cache
 
 beforeEach(() => {
   resetState()
   tokenActions.storeToken("owner", "first-token")
-  cache = createAccountCache("first-token")
+  cache = createTokenStorage("owner", "first-token")
   cache.setItem("stations", "cached")
 })
 
