@@ -12,6 +12,8 @@ export const FONT_FILES = {
   Manrope800: Manrope_800ExtraBold,
 }
 
+export const MAX_FONT_SCALE = 2
+
 const TEXT_VARIANTS = {
   display: { fontSize: 72, lineHeight: 84, weight: "500" },
   title: { fontSize: 30, lineHeight: 36, weight: "800" },

@@ -1,9 +1,10 @@
 import { Icon, type IconName } from "@/components/Ui/Icon"
 import { Text } from "@/components/Ui/Text"
 import { Touchable } from "@/components/Ui/Touchable"
+import { useFontScale } from "@/utils/fontScale"
 import { RADIUS, SPACING, useTheme } from "@/utils/theme"
 import type { ReactElement } from "react"
-import { StyleSheet, useWindowDimensions, View } from "react-native"
+import { StyleSheet, View } from "react-native"
 
 /** Wraps a long label before it reaches its neighbour or the edge of the screen. */
 const MAX_LABEL_WIDTH = 88
@@ -28,7 +29,7 @@ export function LiveAction({
   isSwitch = false,
 }: LiveActionProps): ReactElement {
   const theme = useTheme()
-  const { fontScale } = useWindowDimensions()
+  const fontScale = useFontScale()
   return (
     <Touchable
       role={isSwitch ? "switch" : "button"}

@@ -1,6 +1,7 @@
 import { Card } from "@/components/Ui/Card"
 import { Icon, type IconName } from "@/components/Ui/Icon"
 import { Text } from "@/components/Ui/Text"
+import { useFontScale } from "@/utils/fontScale"
 import { useFormatters } from "@/utils/i18n/useFormatters"
 import { RADIUS, SPACING, useTheme, type ColorRole } from "@/utils/theme"
 import type { ReactElement } from "react"
@@ -86,7 +87,8 @@ export function PlanComparison(): ReactElement {
   const { t } = useTranslation()
   const theme = useTheme()
   const features = useFeatures()
-  const { width, fontScale } = useWindowDimensions()
+  const { width } = useWindowDimensions()
+  const fontScale = useFontScale()
   const isStacked = width / fontScale < MIN_TABLE_WIDTH
   const stackedRowStyle = [
     styles.stackedRow,

@@ -1,6 +1,11 @@
+import { applyFontScale } from "@/utils/fontScale"
 import { useLocale } from "@/utils/i18n/i18n"
 import { useTheme, type ColorRole } from "@/utils/theme"
-import { getTextStyle, type TextVariant } from "@/utils/typography"
+import {
+  getTextStyle,
+  MAX_FONT_SCALE,
+  type TextVariant,
+} from "@/utils/typography"
 import type { ReactElement } from "react"
 import {
   Text as NativeText,
@@ -14,6 +19,7 @@ export interface TextProps extends NativeTextProps {
   isCentered?: boolean
   /** Gives digits equal widths, so that a timer does not jitter. */
   isTabular?: boolean
+  maxFontSizeMultiplier?: number
 }
 
 export function Text({
@@ -21,6 +27,7 @@ export function Text({
   color = "onSurface",
   isCentered,
   isTabular,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   ...props
 }: TextProps): ReactElement {
@@ -28,16 +35,19 @@ export function Text({
   const locale = useLocale()
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...props}
-      style={[
-        styles.text,
-        getTextStyle(variant, locale),
-        { color: theme[color] },
-        isCentered && styles.centered,
-        isTabular && styles.tabular,
-        style,
-      ]}
+      style={applyFontScale(
+        [
+          styles.text,
+          getTextStyle(variant, locale),
+          { color: theme[color] },
+          isCentered && styles.centered,
+          isTabular && styles.tabular,
+          style,
+        ],
+        maxFontSizeMultiplier,
+      )}
     />
   )
 }

@@ -1,6 +1,7 @@
+import { applyFontScale } from "@/utils/fontScale"
 import { useLocale } from "@/utils/i18n/i18n"
 import { RADIUS, SPACING, useTheme } from "@/utils/theme"
-import { getTextStyle } from "@/utils/typography"
+import { getTextStyle, MAX_FONT_SCALE } from "@/utils/typography"
 import { useState, type ReactElement } from "react"
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native"
 import { FieldError } from "./FieldError"
@@ -37,15 +38,18 @@ export function TextField({
         aria-label={label}
         placeholderTextColor={theme.onSurfaceVariant}
         keyboardAppearance={theme.isDark ? "dark" : "light"}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={[
-          styles.input,
-          { fontFamily, fontSize, fontWeight, borderColor },
-          { color: theme.onSurface, backgroundColor: theme.surface },
-        ]}
+        style={applyFontScale(
+          [
+            styles.input,
+            { fontFamily, fontSize, fontWeight, borderColor },
+            { color: theme.onSurface, backgroundColor: theme.surface },
+          ],
+          MAX_FONT_SCALE,
+        )}
       />
       {error !== undefined && <FieldError message={error} />}
     </View>

@@ -2,7 +2,7 @@ import type { Page, ViewportSize } from "@playwright/test"
 import path from "node:path"
 import { isLocale } from "../../utils/i18n/locales"
 import { findAccessibilityViolations } from "../support/accessibility"
-import { emulateBattery } from "../support/browserState"
+import { emulateBattery, emulateFontScale } from "../support/browserState"
 import {
   createLaunchOptions,
   LANDSCAPE_VIEWPORT,
@@ -11,6 +11,7 @@ import {
 import { pairStation, signIn, STATION_NAME } from "../support/flows"
 import { REPOSITORY_ROOT } from "../support/paths"
 import { test as base, expect } from "../support/test"
+import { findTextFaults } from "../support/textFaults"
 import { createTranslator } from "../support/translator"
 import { waitForStableLayout, type Tour } from "./tour"
 
@@ -20,6 +21,7 @@ interface Variant {
   name: string
   colorScheme: "light" | "dark"
   viewport: ViewportSize
+  fontScale?: number
 }
 
 /** The only variant captured of a page whose viewport is already wider than tall. */
@@ -37,6 +39,13 @@ const VARIANTS = [
     colorScheme: "light",
     viewport: { width: 320, height: 568 },
   },
+  // Between two other viewports, because the app reads the font scale on a resize.
+  {
+    name: "large-text",
+    colorScheme: "light",
+    viewport: PHONE_VIEWPORT,
+    fontScale: 2,
+  },
   {
     name: "tablet",
     colorScheme: "light",
@@ -51,14 +60,15 @@ const VARIANTS = [
 
 async function applyVariant(
   page: Page,
-  { colorScheme, viewport }: Variant,
+  { colorScheme, viewport, fontScale = 1 }: Variant,
 ): Promise<void> {
+  await emulateFontScale(page, fontScale)
   await page.emulateMedia({ colorScheme })
   await page.setViewportSize(viewport)
   await waitForStableLayout(page)
 }
 
-/** `tour.capture` writes screenshots/<locale>/<variant>/<name>.png for every variant, and scans English for accessibility. */
+/** `tour.capture` writes screenshots/<locale>/<variant>/<name>.png for every variant, checks its text, and scans English for accessibility. */
 export const test = base.extend<{ tour: Tour }>({
   launchOptions: ({}, provide) => provide(createLaunchOptions()),
 
@@ -81,6 +91,8 @@ export const test = base.extend<{ tour: Tour }>({
               `${name}.png`,
             ),
           })
+          const textFaults = await findTextFaults(page)
+          expect.soft(textFaults, `${name}, ${variant.name}`).toEqual([])
           if (locale === "en" && variant.name.startsWith("phone")) {
             const violations = await findAccessibilityViolations(page)
             expect.soft(violations, `${name}, ${variant.name}`).toEqual([])

@@ -31,3 +31,13 @@ export async function advancePageDate(
   const nowMs = await page.evaluate(() => Date.now())
   await page.clock.setSystemTime(nowMs + advanceSec * 1000)
 }
+
+/** Sets the root font size, as the browser's font size setting does. */
+export async function emulateFontScale(
+  page: Page,
+  fontScale: number,
+): Promise<void> {
+  await page.evaluate((scale) => {
+    document.documentElement.style.fontSize = `${scale * 100}%`
+  }, fontScale)
+}
