@@ -33,6 +33,7 @@ export class RoomMonitor {
   readonly sound: SoundMonitor
   private readonly motion: MotionMonitor
   private readonly queue: ReportQueue
+  private readonly debouncer: EventDebouncer
   private readonly intervals: IntervalTracker
   private capture: CameraCapture | null = null
   private isEnabled = false
@@ -40,16 +41,17 @@ export class RoomMonitor {
   constructor(private readonly options: RoomMonitorOptions) {
     this.queue = new ReportQueue(options.signalling, options.storage)
     const onReport = (report: Report): void => this.queue.putReport(report)
-    const debouncer = new EventDebouncer({ ...options, onReport })
+    this.debouncer = new EventDebouncer({ ...options, onReport })
     this.intervals = new IntervalTracker(options.createId, onReport)
     this.motion = new MotionMonitor(options.openLumaReader, (detection) =>
-      debouncer.addDetection(detection),
+      this.debouncer.addDetection(detection),
     )
     this.sound = new SoundMonitor({
       ...options,
       onWindow: (detections) => {
         this.intervals.recordWindow()
-        for (const detection of detections) debouncer.addDetection(detection)
+        for (const detection of detections)
+          this.debouncer.addDetection(detection)
       },
     })
     this.sound.statusStore.subscribe((status) => {
@@ -64,6 +66,7 @@ export class RoomMonitor {
   }
 
   stop(): void {
+    this.debouncer.flushUpdates()
     this.setCapture(null)
     this.options.signalling.events.off("open", this.handleSocketOpen)
     this.queue.stop()

@@ -2,6 +2,7 @@ import { stationStorage } from "@/stores/storage"
 import { FakeMicrophone } from "@/test/fakes/FakeMicrophone"
 import { createFakeDependencies } from "@/test/fakes/FakeSignalling"
 import { createFrame, createFrameWithObject, getRoomLuma } from "@/test/signals"
+import { EVENT_UPDATE_DELAY_MS } from "../events/EventDebouncer"
 import { RoomMonitor } from "../RoomMonitor"
 import { RETRY_DELAY_MS, WINDOW_TIMEOUT_MS } from "../sound/SoundMonitor"
 
@@ -91,9 +92,24 @@ describe("Events", () => {
   test("updates the duration under the same id for 60 s", async () => {
     microphone.startBarking()
     await advanceTime(60_000)
+    microphone.isDelivering = false
+    await advanceTime(EVENT_UPDATE_DELAY_MS - 1000)
     expect([countIds(getEvents()), getEvents().at(-1).durationSec]).toEqual([
       1, 60,
     ])
+  })
+
+  test("sends one update for five seconds of barking", async () => {
+    microphone.startBarking()
+    await advanceTime(7000)
+    expect(getEvents()).toHaveLength(2)
+  })
+
+  test("sends a pending update when it stops", async () => {
+    microphone.startBarking()
+    await advanceTime(3000)
+    monitor.stop()
+    expect(getEvents().at(-1).durationSec).toBe(3)
   })
 
   test("starts a second Event after 60 s", async () => {

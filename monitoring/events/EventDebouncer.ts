@@ -1,6 +1,8 @@
 import type { EventReport } from "./ReportQueue"
 
 export const EVENT_WINDOW_SEC = 60
+/** Each update is a transaction on the server and a message to every Viewer. */
+export const EVENT_UPDATE_DELAY_MS = 5000
 
 /** One analysed window or frame in which something happened. */
 export interface Detection {
@@ -17,13 +19,15 @@ interface OpenEvent extends Omit<Detection, "type"> {
 export interface EventDebouncerOptions {
   createId(): string
   onEventStart(eventId: string): void
-  /** Called when an Event starts, and again for each further second of it. */
+  /** Called when an Event starts, and at most every EVENT_UPDATE_DELAY_MS while it grows. */
   onReport(report: EventReport): void
 }
 
 /** Merges the detections of each type into one Event per 60 s. */
 export class EventDebouncer {
   private readonly openEvents = new Map<Detection["type"], OpenEvent>()
+  private readonly pendingUpdates = new Map<string, EventReport>()
+  private updateTimer: ReturnType<typeof setTimeout> | undefined
 
   constructor(private readonly options: EventDebouncerOptions) {}
 
@@ -38,12 +42,27 @@ export class EventDebouncer {
       event.confidence = Math.max(event.confidence ?? 0, confidence)
     }
     if (Math.ceil(event.durationSec) === reportedSec) return
-    this.options.onReport({
+    const report: EventReport = {
       ...event,
       type: "event",
       eventType: type,
       durationSec: Math.ceil(event.durationSec),
-    })
+    }
+    if (reportedSec === 0) return this.options.onReport(report)
+    this.pendingUpdates.set(event.id, report)
+    this.updateTimer ??= setTimeout(
+      () => this.flushUpdates(),
+      EVENT_UPDATE_DELAY_MS,
+    )
+  }
+
+  flushUpdates(): void {
+    clearTimeout(this.updateTimer)
+    this.updateTimer = undefined
+    for (const report of this.pendingUpdates.values()) {
+      this.options.onReport(report)
+    }
+    this.pendingUpdates.clear()
   }
 
   private findOpenEvent(type: Detection["type"]): OpenEvent | undefined {
