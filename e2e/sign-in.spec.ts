@@ -103,6 +103,25 @@ isolatedTest(
   },
 )
 
+isolatedTest(
+  "a toast leaves the Back button usable",
+  async ({ page, server, email }) => {
+    await page.clock.install()
+    await page.goto("/")
+    await requestSignInCode(page, email)
+    await server.readSignInCode(email)
+    await server.advanceClock(RESEND_DELAY_SEC)
+    await advancePageDate(page, RESEND_DELAY_SEC)
+    await getButton(page, "Send a new code").click()
+
+    const toast = page.getByText("A new code is on its way.")
+    const backBox = (await getButton(page, "Back").boundingBox())!
+    await expect
+      .poll(async () => (await toast.boundingBox())?.y)
+      .toBeGreaterThan(backBox.y + backBox.height + 20)
+  },
+)
+
 test("times out after 10 s and allows a retry", async ({ page, email }) => {
   let requestCount = 0
   await page.route("**/api/auth/code", async (route) => {

@@ -1,6 +1,7 @@
 // Shows that the checker behind languages.spec.ts detects each kind of fault in the real layout.
 
 import type { Page } from "@playwright/test"
+import { emulateFontScale } from "./support/browserState"
 import { expect, sharedServerTest as test } from "./support/test"
 import { findTextFaults } from "./support/textFaults"
 
@@ -43,6 +44,34 @@ test("detects a word that breaks across lines", async ({ page }) => {
   expect(await findTextFaults(page)).toEqual([
     { kind: "broken_word", text: LONG_WORD },
   ])
+})
+
+test("accepts a break in a word that large text makes wider than a row", async ({
+  page,
+}) => {
+  await replaceButtonLabel(page, LONG_WORD)
+  await emulateFontScale(page, 2)
+
+  expect(await findTextFaults(page)).toEqual([])
+})
+
+test("detects a short word that breaks in large text", async ({ page }) => {
+  await replaceButtonLabel(page, "Continue", "width: 80px")
+  await emulateFontScale(page, 2)
+
+  expect(await findTextFaults(page)).toEqual([
+    { kind: "broken_word", text: "Continue" },
+  ])
+})
+
+test("accepts a text that ends with an ellipsis", async ({ page }) => {
+  await replaceButtonLabel(
+    page,
+    LONG_SENTENCE,
+    "white-space: nowrap; overflow: hidden; text-overflow: ellipsis",
+  )
+
+  expect(await findTextFaults(page)).toEqual([])
 })
 
 for (const cssText of [

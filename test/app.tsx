@@ -42,8 +42,8 @@ beforeEach(() => {
   microphone = new FakeMicrophone()
 })
 
-export function setWindowSize(width, height) {
-  const size = { width, height, scale: 3, fontScale: 1 }
+export function setWindowSize(width, height, fontScale = 1) {
+  const size = { width, height, scale: 3, fontScale }
   Dimensions.set({ window: size, screen: size })
 }
 

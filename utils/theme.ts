@@ -88,7 +88,14 @@ export const SPACING = {
   xxl: 32,
 } as const
 
-export const RADIUS = { tile: 14, field: 16, card: 24, full: 999 } as const
+export const RADIUS = {
+  tile: 14,
+  field: 16,
+  card: 24,
+  /** Fully round on one line of text, and clear of the text on several. */
+  button: 30,
+  full: 999,
+} as const
 
 export const MIN_TOUCH_SIZE = 44
 export const CONTENT_WIDTH = { narrow: 520, wide: 1120 } as const

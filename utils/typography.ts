@@ -26,6 +26,17 @@ const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS
 
+/** Text that is already large grows less, as in the text styles of iOS and Android. */
+const VARIANT_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1,
+  title: 1.4,
+  heading: 1.7,
+}
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return VARIANT_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE
+}
+
 /** Locales whose script Manrope lacks. They use the system font, whose glyphs are taller. */
 const SYSTEM_FONT_LOCALES: Locale[] = [
   "ar",

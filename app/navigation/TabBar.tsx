@@ -51,6 +51,9 @@ export function TabBar({
             role="tab"
             aria-selected={isSelected}
             label={t(labelKey)}
+            // The label barely grows, so iOS enlarges it during a long press.
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={t(labelKey)}
             onPress={() => navigation.navigate(name)}
             style={[styles.tab, !isRail && styles.barTab]}
           >

@@ -6,6 +6,7 @@ import {
   useTheme,
   type Tone,
 } from "@/utils/theme"
+import { useIsLargeText } from "@/utils/useIsLargeText"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { Icon, type IconName } from "./Icon"
@@ -28,6 +29,7 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const theme = useTheme()
+  const isLargeText = useIsLargeText()
   const { container, content } = TONES[tone]
   return (
     <View
@@ -35,28 +37,25 @@ export function Banner({
       style={[styles.banner, { backgroundColor: theme[container] }]}
     >
       <Icon name={icon} size={20} color={content} />
-      <View style={styles.labels}>
-        <Text variant={description ? "label" : "caption"} color={content}>
-          {title}
-        </Text>
-        {description !== undefined && (
-          <Text variant="caption" color={content}>
-            {description}
+      <View style={styles.content}>
+        <View style={[styles.labels, isLargeText && styles.fullWidth]}>
+          <Text variant={description ? "label" : "caption"} color={content}>
+            {title}
           </Text>
+          {description !== undefined && (
+            <Text variant="caption" color={content}>
+              {description}
+            </Text>
+          )}
+        </View>
+        {action && (
+          <Touchable {...action} style={styles.action}>
+            <Text variant="caption" color={content} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
         )}
       </View>
-      {action && (
-        <Touchable {...action} style={styles.action}>
-          <Text
-            variant="caption"
-            color={content}
-            isCentered
-            style={styles.actionLabel}
-          >
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
     </View>
   )
 }
@@ -69,12 +68,26 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.field,
   },
-  labels: { flex: 1, paddingVertical: SPACING.md },
+  // An action that needs more than the remaining width wraps below the labels.
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+    paddingVertical: SPACING.md,
+  },
+  labels: { flexGrow: 1, flexBasis: "55%" },
+  fullWidth: { flexBasis: "100%" },
+  // The negative margin keeps the touch target from adding to the banner's height.
   action: {
+    flexShrink: 1,
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: "36%",
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: "center",
+    marginVertical: -SPACING.md,
+    paddingVertical: SPACING.md,
   },
   actionLabel: { textDecorationLine: "underline" },
 })

@@ -43,9 +43,10 @@ export function ChoiceChips({
 const styles = StyleSheet.create({
   chips: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   chip: {
+    flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: "center",
     paddingHorizontal: SPACING.lg,
-    borderRadius: RADIUS.full,
+    borderRadius: RADIUS.button,
   },
 })

@@ -18,5 +18,5 @@ export function FieldError({ message }: { message: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  error: { flexDirection: "row", gap: SPACING.sm },
+  error: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
 })

@@ -15,16 +15,13 @@ interface HeaderProps {
 /** The large title of a tab. */
 export function TabHeader({ title, children }: HeaderProps): ReactElement {
   return (
-    <View style={styles.header}>
-      <Text
-        role="heading"
-        variant="title"
-        maxFontSizeMultiplier={1.4}
-        style={styles.title}
-      >
-        {title}
-      </Text>
-      {children}
+    <View style={[styles.header, styles.wrapping]}>
+      <View style={styles.tabTitle}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+      </View>
+      <View style={styles.buttons}>{children}</View>
     </View>
   )
 }
@@ -44,25 +41,30 @@ export function StackHeader({
         label={t("common.back")}
         onPress={onBack ?? navigation.goBack}
       />
-      <Text
-        role="heading"
-        variant="heading"
-        maxFontSizeMultiplier={1.5}
-        style={styles.title}
-      >
-        {title}
-      </Text>
+      <View style={styles.stackTitle}>
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
+          {title}
+        </Text>
+      </View>
       {children}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
+  // The buttons stay on the first line of a long title, above any toast.
   header: {
-    minHeight: MIN_TOUCH_SIZE,
     flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
+    alignItems: "flex-start",
+    columnGap: SPACING.md,
   },
-  title: { flex: 1 },
+  wrapping: { flexWrap: "wrap" },
+  tabTitle: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: "center",
+  },
+  stackTitle: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
+  buttons: { flexDirection: "row", gap: SPACING.md },
 })

@@ -1,4 +1,5 @@
 import { SPACING, type Tone } from "@/utils/theme"
+import { useIsLargeText } from "@/utils/useIsLargeText"
 import type { ReactElement, ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { Icon, type IconName } from "./Icon"
@@ -9,6 +10,7 @@ import { Touchable } from "./Touchable"
 export interface RowProps {
   title: string
   description?: string
+  /** Omitted with large text, which needs its width. */
   icon?: IconName
   /** Draws the icon on a tile of this tone. */
   iconTone?: Tone
@@ -26,9 +28,11 @@ export function Row({
   trailing,
   isDestructive,
 }: RowProps): ReactElement {
+  const isLargeText = useIsLargeText()
   return (
     <View style={styles.row}>
       {icon &&
+        !isLargeText &&
         (iconTone ?
           <IconTile icon={icon} tone={iconTone} />
         : <Icon

@@ -1,4 +1,5 @@
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme } from "@/utils/theme"
+import { useIsLargeText } from "@/utils/useIsLargeText"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { Text } from "./Text"
@@ -16,13 +17,18 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const theme = useTheme()
+  const isLargeText = useIsLargeText()
   const selectedStyle = {
     backgroundColor: theme.isDark ? theme.outlineVariant : theme.surface,
   }
   return (
     <View
       role="tablist"
-      style={[styles.track, { backgroundColor: theme.surfaceContainer }]}
+      style={[
+        styles.track,
+        isLargeText && styles.wrapping,
+        { backgroundColor: theme.surfaceContainer },
+      ]}
     >
       {segments.map((segment) => {
         const isSelected = segment.value === value
@@ -42,7 +48,6 @@ export function SegmentedControl<Value extends string>({
             <Text
               variant="caption"
               color={isSelected ? "onSurface" : "onSurfaceVariant"}
-              maxFontSizeMultiplier={1.4}
               isCentered
             >
               {segment.label}
@@ -55,7 +60,8 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: "row", padding: 3, borderRadius: RADIUS.full },
+  track: { flexDirection: "row", padding: 3, borderRadius: RADIUS.button },
+  wrapping: { flexWrap: "wrap" },
   // Sized from its label, so that a long word takes room from a short one before it breaks.
   segment: {
     flexGrow: 1,
@@ -63,7 +69,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: "center",
     paddingHorizontal: SPACING.sm,
-    borderRadius: RADIUS.full,
+    borderRadius: RADIUS.button,
   },
   // A label of several words can wrap, so it gives up its width first.
   wrappable: { flexShrink: 1000 },

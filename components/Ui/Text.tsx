@@ -2,8 +2,8 @@ import { applyFontScale } from "@/utils/fontScale"
 import { useLocale } from "@/utils/i18n/i18n"
 import { useTheme, type ColorRole } from "@/utils/theme"
 import {
+  getMaxFontScale,
   getTextStyle,
-  MAX_FONT_SCALE,
   type TextVariant,
 } from "@/utils/typography"
 import type { ReactElement } from "react"
@@ -27,7 +27,7 @@ export function Text({
   color = "onSurface",
   isCentered,
   isTabular,
-  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  maxFontSizeMultiplier = getMaxFontScale(variant),
   style,
   ...props
 }: TextProps): ReactElement {

@@ -1,5 +1,5 @@
 import { useErrorMessage } from "@/api/useErrorMessage"
-import { CONTENT_WIDTH, RADIUS, SPACING } from "@/utils/theme"
+import { CONTENT_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/utils/theme"
 import type { ReactElement } from "react"
 import { AccessibilityInfo, Pressable, StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
@@ -7,22 +7,27 @@ import Toast, { type ToastConfig } from "react-native-toast-message"
 import { Banner, type BannerProps } from "./Banner"
 
 const DEFAULT_DURATION_MS = 4000
+/** Clears the buttons of a screen's header. */
+const TOP_OFFSET = SPACING.lg + MIN_TOUCH_SIZE + SPACING.md
 
-/** A press anywhere on a toast runs its action and hides it. */
+/** A press anywhere on a toast hides it and runs its action, if any. */
 function ToastBanner({
   action,
   isVisible,
   ...banner
 }: BannerProps & { isVisible: boolean }): ReactElement {
   // A hidden toast stays mounted, and its button would keep a place in the tab order.
-  if (!action || !isVisible) return <Banner {...banner} />
+  if (!isVisible) return <Banner {...banner} />
   const runAction = (): void => {
     Toast.hide()
-    action.onPress()
+    action?.onPress()
   }
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={runAction}>
-      <Banner {...banner} action={{ ...action, onPress: runAction }} />
+      <Banner
+        {...banner}
+        action={action && { ...action, onPress: runAction }}
+      />
     </Pressable>
   )
 }
@@ -59,7 +64,7 @@ export function useErrorToast(): (error: unknown) => void {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets()
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.md} />
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + TOP_OFFSET} />
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,6 @@
+import { advancePageDate } from "../support/browserState"
 import { getButton, getField, requestSignInCode } from "../support/flows"
+import { RESEND_DELAY_SEC } from "../support/ownerApi"
 import { visitSignedOutScreens } from "./coreScreens"
 import { expect, test } from "./test"
 
@@ -21,4 +23,16 @@ test("sign-in", async ({ tour, page, email }) => {
   await requestSignInCode(page, "robin@example.com", t)
   await expect(page.getByRole("alert")).toContainText(t("errors.unreachable"))
   await capture(page, "sign-in-unreachable")
+})
+
+test("a second code", async ({ tour: { t, capture }, page, server, email }) => {
+  await page.clock.install()
+  await page.goto("/")
+  await requestSignInCode(page, email, t)
+  await server.readSignInCode(email)
+  await server.advanceClock(RESEND_DELAY_SEC)
+  await advancePageDate(page, RESEND_DELAY_SEC)
+  await getButton(page, t("verify.resend")).click()
+  await expect(page.getByText(t("verify.resent"))).toBeInViewport({ ratio: 1 })
+  await capture(page, "sign-in-code-resent")
 })

@@ -12,6 +12,9 @@ declare global {
 }
 
 const TOLERANCE_PX = 1.5
+const DEFAULT_ROOT_FONT_SIZE_PX = 16
+/** The share of a phone's width that a row with a trailing control leaves to its text. */
+const MIN_TEXT_WIDTH_RATIO = 0.65
 const ICON_FONT_FAMILY = "lucide"
 /** These scripts may wrap inside a word, as may a word with a soft hyphen. */
 const BREAKABLE_WORD_PATTERN =
@@ -68,7 +71,11 @@ function findLayoutFaults(node: Text): TextFault[] {
     range.setEnd(node, index + segment.length)
     const rects = [...range.getClientRects()].filter(({ width }) => width > 0)
     wordRects.push(...rects)
-    if (spansLines(rects) && !BREAKABLE_WORD_PATTERN.test(segment)) {
+    if (
+      spansLines(rects) &&
+      !BREAKABLE_WORD_PATTERN.test(segment) &&
+      !isEnlargedBeyondLine(rects)
+    ) {
       faults.push({ kind: "broken_word", text: segment })
     }
   }
@@ -83,8 +90,24 @@ function spansLines([firstRect, ...otherRects]: DOMRect[]): boolean {
   )
 }
 
+/** True for a word that the font size setting makes too wide for a row, so that it has to break. */
+function isEnlargedBeyondLine(rects: DOMRect[]): boolean {
+  const { fontSize } = getComputedStyle(document.documentElement)
+  const wordWidth = rects.reduce((sum, { width }) => sum + width, 0)
+  return (
+    parseFloat(fontSize) > DEFAULT_ROOT_FONT_SIZE_PX &&
+    wordWidth > window.innerWidth * MIN_TEXT_WIDTH_RATIO
+  )
+}
+
+/** True for an element with `numberOfLines`, which ends its text with an ellipsis. */
+function hasEllipsis(element: HTMLElement): boolean {
+  return getComputedStyle(element).textOverflow === "ellipsis"
+}
+
 /** Checks each axis up to the nearest ancestor that scrolls along it. */
 function overflowsAncestor(node: Text, wordRects: DOMRect[]): boolean {
+  let visibleRects = wordRects
   let isScrollableX = false
   let isScrollableY = false
   for (
@@ -97,7 +120,8 @@ function overflowsAncestor(node: Text, wordRects: DOMRect[]): boolean {
     isScrollableX ||= overflowX === "auto" || overflowX === "scroll"
     isScrollableY ||= overflowY === "auto" || overflowY === "scroll"
     const box = element.getBoundingClientRect()
-    for (const { left, right, top, bottom, height } of wordRects) {
+    if (hasEllipsis(element)) visibleRects = [box]
+    for (const { left, right, top, bottom, height } of visibleRects) {
       const excessX = Math.max(box.left - left, right - box.right)
       const excessY = Math.max(box.top - top, bottom - box.bottom)
       if (!isScrollableX && excessX > TOLERANCE_PX) return true
