@@ -22,6 +22,8 @@
       content="#13100D"
       media="(prefers-color-scheme: dark)"
     />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icon.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,

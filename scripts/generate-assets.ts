@@ -1,10 +1,12 @@
-// Regenerates assets/images and assets/sounds: npx tsx scripts/generate-assets.ts
+// Regenerates assets/images, assets/sounds and public/icon.png: npx tsx scripts/generate-assets.ts
 import { chromium } from "@playwright/test"
 import fs from "node:fs"
 import path from "node:path"
 
 type ImageSpecification = {
   fileName: string
+  /** Defaults to assets/images. */
+  directory?: string
   sizePx: number
   /** The side of the paw's view box as a fraction of `sizePx`. */
   pawScale: number
@@ -13,6 +15,8 @@ type ImageSpecification = {
 }
 
 const ASSETS_DIRECTORY = path.join(__dirname, "..", "assets")
+const IMAGES_DIRECTORY = path.join(ASSETS_DIRECTORY, "images")
+const PUBLIC_DIRECTORY = path.join(__dirname, "..", "public")
 const TILE_COLOR = "#FFB43C"
 const PAW_COLOR = "#2A1B00"
 
@@ -46,6 +50,14 @@ const IMAGES: ImageSpecification[] = [
     tileRadius: null,
   },
   { fileName: "favicon.png", sizePx: 96, pawScale: 0.72, tileRadius: 0.24 },
+  // An installed web app's icon, which may be masked to a circle of 80% of its side.
+  {
+    fileName: "icon.png",
+    directory: PUBLIC_DIRECTORY,
+    sizePx: 512,
+    pawScale: 0.56,
+    tileRadius: 0,
+  },
 ]
 
 const SAMPLE_RATE_HZ = 44_100
@@ -94,7 +106,7 @@ async function writeImages(): Promise<void> {
       await page.setViewportSize({ width: image.sizePx, height: image.sizePx })
       await page.setContent(createImageHtml(image))
       await page.screenshot({
-        path: path.join(ASSETS_DIRECTORY, "images", image.fileName),
+        path: path.join(image.directory ?? IMAGES_DIRECTORY, image.fileName),
         omitBackground: image.tileRadius !== 0,
       })
     }
