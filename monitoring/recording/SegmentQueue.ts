@@ -21,6 +21,10 @@ export interface SegmentQueueDependencies {
   isPaired(): boolean
 }
 
+export function sumByteLengths(segments: QueuedSegment[]): number {
+  return segments.reduce((sum, { byteLength }) => sum + byteLength, 0)
+}
+
 /** The segments that await upload. A file's name is its metadata, so a restart loses nothing. */
 export class SegmentQueue {
   constructor(private readonly dependencies: SegmentQueueDependencies) {}
@@ -59,8 +63,7 @@ export class SegmentQueue {
     }
     // The recorder delivers its last segment after a revocation has erased the directory.
     if (!isPaired()) return fileStore.removeFile(path)
-    const segments = await this.listSegments()
-    const totalBytes = segments.reduce((sum, each) => sum + each.byteLength, 0)
+    const totalBytes = sumByteLengths(await this.listSegments())
     await this.evictBytes(totalBytes - MAX_QUEUE_BYTES)
   }
 

@@ -1,8 +1,17 @@
 import { getRetryDelayMs } from "@/streaming/retryPolicy"
-import type { QueuedSegment, SegmentQueue } from "./SegmentQueue"
+import {
+  MAX_QUEUE_BYTES,
+  sumByteLengths,
+  type QueuedSegment,
+  type SegmentQueue,
+} from "./SegmentQueue"
 
-/** Live video has the uplink to itself until this many segments wait. */
+/** Twice live video's maximum bitrate. On a slower uplink, an upload can freeze the picture. */
+const FAST_UPLINK_KBPS = 4000
+/** Live video has a fast uplink to itself until this many segments wait. */
 export const MAX_DEFERRED_SEGMENT_COUNT = 10
+/** Live video has a slow uplink to itself until the queue is about to evict segments. */
+export const MAX_DEFERRED_BYTES = 0.9 * MAX_QUEUE_BYTES
 /** The server's own limit for one body. */
 const UPLOAD_TIMEOUT_MS = 600_000
 
@@ -26,6 +35,8 @@ export class SegmentUploader {
   private isDrainRequested = false
   private isRetryEnabled = true
   private failureCount = 0
+  /** The rate of the last completed upload. */
+  private uplinkKbps = 0
   private retryTimer: ReturnType<typeof setTimeout> | undefined
 
   constructor(
@@ -81,20 +92,28 @@ export class SegmentUploader {
     if (!segment || !this.conditions) return false
     const { isPremium, isWatched } = this.conditions
     if (isPremium) {
-      if (isWatched && segments.length <= MAX_DEFERRED_SEGMENT_COUNT)
-        return false
+      if (isWatched && this.canDefer(segments)) return false
       await this.uploadWithTimeout(segment)
     }
     await this.queue.removeSegment(segment)
     return true
   }
 
+  private canDefer(segments: QueuedSegment[]): boolean {
+    return this.uplinkKbps >= FAST_UPLINK_KBPS ?
+        segments.length <= MAX_DEFERRED_SEGMENT_COUNT
+      : sumByteLengths(segments) <= MAX_DEFERRED_BYTES
+  }
+
   private async uploadWithTimeout(segment: QueuedSegment): Promise<void> {
     const upload = new AbortController()
     const timer = setTimeout(() => upload.abort(), UPLOAD_TIMEOUT_MS)
+    const startedAtMs = Date.now()
     this.activeUpload = upload
     try {
       await this.uploadSegment(segment, upload.signal)
+      const elapsedMs = Math.max(1, Date.now() - startedAtMs)
+      this.uplinkKbps = (8 * segment.byteLength) / elapsedMs
     } finally {
       clearTimeout(timer)
       this.activeUpload = null

@@ -7,7 +7,10 @@ import { resetState } from "@/test/resetState"
 import { advanceTime } from "@/test/station"
 import { CloudRecorder } from "../CloudRecorder"
 import { MAX_QUEUE_BYTES, SegmentQueue } from "../SegmentQueue"
-import { MAX_DEFERRED_SEGMENT_COUNT } from "../SegmentUploader"
+import {
+  MAX_DEFERRED_BYTES,
+  MAX_DEFERRED_SEGMENT_COUNT,
+} from "../SegmentUploader"
 
 const capture = { name: "first capture" }
 let isPaired, queue, recorders, uploadSegment, cloudRecorder
@@ -42,6 +45,18 @@ const getUploadedTimes = () =>
   uploadSegment.mock.calls.map(([{ startedAtMs }]) => startedAtMs)
 const getQueuedTimes = async () =>
   (await queue.listSegments()).map(({ startedAtMs }) => startedAtMs)
+
+/** Uploads one megabyte at `rateKbps`, and then starts a Session. */
+async function watchAfterUpload(rateKbps) {
+  const durationMs = 8_000_000 / rateKbps
+  uploadSegment.mockImplementationOnce(
+    () => new Promise((resolve) => setTimeout(resolve, durationMs)),
+  )
+  await emitSegment(0, 1_000_000)
+  await advanceTime(durationMs)
+  uploadSegment.mockClear()
+  await updateRecorder({}, { isWatched: true })
+}
 
 function stallNextUpload() {
   uploadSegment.mockImplementationOnce(
@@ -201,11 +216,21 @@ describe("uploading", () => {
     expect(await getQueuedTimes()).toEqual([])
   })
 
-  test("continues during a long Session, so that nothing is evicted", async () => {
-    await updateRecorder({}, { isWatched: true })
+  test.each([
+    ["continues during a long Session on a fast uplink", 5000, [0]],
+    ["waits during a long Session on a slow uplink", 1500, []],
+  ])("%s", async (_, rateKbps, expectedTimes) => {
+    await watchAfterUpload(rateKbps)
     for (let index = 0; index <= MAX_DEFERRED_SEGMENT_COUNT; index++)
       await emitSegment(index)
-    expect(getUploadedTimes()).toEqual([0])
+    expect(getUploadedTimes()).toEqual(expectedTimes)
+  })
+
+  test("continues on a slow uplink before a segment is evicted", async () => {
+    await watchAfterUpload(1500)
+    await emitSegment(1, MAX_DEFERRED_BYTES)
+    await emitSegment(2, 1)
+    expect(getUploadedTimes()).toEqual([1])
   })
 
   test("restarts a stalled upload on a new connection", async () => {
