@@ -1,6 +1,7 @@
 import * as Device from "expo-device"
 import { getCalendars } from "expo-localization"
 import { Platform } from "react-native"
+import { resolveTimeZone } from "./timeZone"
 
 const MAX_DEVICE_NAME_LENGTH = 60
 
@@ -26,7 +27,10 @@ function getBrowserName(): string | undefined {
 
 /** Returns the device's IANA time zone. */
 export function getTimeZone(): string {
-  return getCalendars()[0].timeZone ?? "UTC"
+  return resolveTimeZone(
+    getCalendars()[0].timeZone,
+    -new Date().getTimezoneOffset(),
+  )
 }
 
 export function describeDevice(): DeviceDescription {

@@ -1,6 +1,7 @@
 import { Footnote } from "@/components/Ui/Footnote"
 import { convertToWallMs } from "@/monitoring/schedules/utcOffset"
 import { getTimeZone } from "@/utils/device"
+import { formatTimeZone } from "@/utils/timeZone"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 
@@ -18,6 +19,6 @@ export function TimeZoneNote({
   ) {
     return null
   }
-  const name = timeZone.replace(/_/g, " ")
+  const name = formatTimeZone(timeZone)
   return <Footnote icon="globe" text={t("schedules.timeZone", { name })} />
 }
