@@ -11,7 +11,7 @@ export function TemperatureUnitRow(): ReactElement {
       icon="thermometer"
       title={t("temperature.title")}
       options={[
-        { value: null, title: t("language.device") },
+        { value: null, title: t("temperature.device") },
         { value: "celsius", title: t("temperature.celsius") },
         { value: "fahrenheit", title: t("temperature.fahrenheit") },
       ]}
