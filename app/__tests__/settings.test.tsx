@@ -48,7 +48,7 @@ describe("licences and credits", () => {
   })
 
   test("show a package's copyright and terms", async () => {
-    await pressButton("@babel/runtime")
+    await pressButton("@babel/\u200bruntime")
     expect(
       getSheet().getByText(/Sebastian McKenzie.*Permission is hereby granted/s),
     ).toBeOnTheScreen()

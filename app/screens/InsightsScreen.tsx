@@ -7,6 +7,7 @@ import { ErrorNotice } from "@/components/Ui/ErrorNotice"
 import { StackHeader } from "@/components/Ui/Header"
 import { Screen } from "@/components/Ui/Screen"
 import { ConnectionBanner } from "@/components/Viewer/ConnectionBanner"
+import { useIsWideLayout } from "@/utils/theme"
 import { useQueryClient } from "@tanstack/react-query"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
@@ -16,6 +17,7 @@ export function InsightsScreen({
   navigation,
 }: ScreenProps<"Insights">): ReactElement {
   const { t } = useTranslation()
+  const isWide = useIsWideLayout()
   const queryClient = useQueryClient()
   const {
     data: account,
@@ -26,6 +28,7 @@ export function InsightsScreen({
   } = useAccount()
   return (
     <Screen
+      width={isWide ? "wide" : "narrow"}
       header={<StackHeader title={t("insights.title")} />}
       onRefresh={() =>
         queryClient.invalidateQueries({ queryKey: INSIGHTS_KEY })

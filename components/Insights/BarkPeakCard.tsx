@@ -73,7 +73,7 @@ export function BarkPeakCard({
               key={hour}
               variant="tab"
               color="onSurfaceVariant"
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.5}
               style={styles.axisLabel}
             >
               {formatHour(hour * HOUR_MS)}

@@ -2,16 +2,21 @@ import type { InsightsDay } from "@/api/schema"
 import { Text } from "@/components/Ui/Text"
 import { useLocale } from "@/utils/i18n/i18n"
 import { isRightToLeft } from "@/utils/i18n/locales"
-import { useTheme } from "@/utils/theme"
+import { useIsWideLayout, useTheme } from "@/utils/theme"
 import { getTextStyle } from "@/utils/typography"
-import type { ReactElement } from "react"
+import { useIsLargeText } from "@/utils/useIsLargeText"
+import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 import Svg, { Circle, G, Path, Text as SvgText } from "react-native-svg"
 import { AXIS_WIDTH, computeCalmChartLayout } from "./calmChartLayout"
 import { useInsightsFormatters } from "./useInsightsFormatters"
 
-const SIZE = { width: 320, height: 140 }
+/** The width of the drawing until it has been measured. */
+const DEFAULT_WIDTH = 320
+const HEIGHT = 140
+const WIDE_LAYOUT_HEIGHT = 260
+const MAX_FONT_SCALE = 1.5
 /** Some locales, such as Arabic, have no abbreviation that fits a column. */
 const MAX_WEEKDAY_LENGTH = 4
 
@@ -22,22 +27,26 @@ export function CalmChart({ days }: { days: InsightsDay[] }): ReactElement {
   const locale = useLocale()
   const { formatValue, formatWeekday, formatWeekdayInitial, formatDay } =
     useInsightsFormatters()
-  const needsInitials = days.some(
-    ({ date }) => formatWeekday(date).length > MAX_WEEKDAY_LENGTH,
-  )
+  const isLargeText = useIsLargeText()
+  const height = useIsWideLayout() ? WIDE_LAYOUT_HEIGHT : HEIGHT
+  const [width, setWidth] = useState(DEFAULT_WIDTH)
+  const needsInitials =
+    isLargeText ||
+    days.some(({ date }) => formatWeekday(date).length > MAX_WEEKDAY_LENGTH)
   const layout = computeCalmChartLayout(
     days.map(({ calmScore }) => calmScore),
-    SIZE,
+    { width, height },
     isRightToLeft(locale),
   )
   return (
     <View>
-      <View aria-hidden style={styles.drawing}>
-        <Svg
-          width="100%"
-          height="100%"
-          viewBox={`0 0 ${SIZE.width} ${SIZE.height}`}
-        >
+      <View
+        aria-hidden
+        onLayout={({ nativeEvent }) =>
+          setWidth(nativeEvent.layout.width || DEFAULT_WIDTH)
+        }
+      >
+        <Svg width="100%" height={height} viewBox={`0 0 ${width} ${height}`}>
           {layout.gridlines.map(({ score, y, path }) => (
             <G key={score}>
               <Path d={path} stroke={theme.outlineVariant} />
@@ -82,14 +91,18 @@ export function CalmChart({ days }: { days: InsightsDay[] }): ReactElement {
             aria-label={`${formatDay(date)}, ${calmScore === null ? t("insights.noScore") : formatValue(calmScore)}`}
             style={styles.day}
           >
-            <Text variant="caption" isCentered maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="caption"
+              isCentered
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {formatValue(calmScore)}
             </Text>
             <Text
               variant="tab"
               color="onSurfaceVariant"
               isCentered
-              maxFontSizeMultiplier={1.1}
+              maxFontSizeMultiplier={isLargeText ? MAX_FONT_SCALE : 1.1}
             >
               {needsInitials ? formatWeekdayInitial(date) : formatWeekday(date)}
             </Text>
@@ -101,10 +114,6 @@ export function CalmChart({ days }: { days: InsightsDay[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  drawing: { aspectRatio: SIZE.width / SIZE.height },
-  days: {
-    flexDirection: "row",
-    paddingStart: `${(100 * AXIS_WIDTH) / SIZE.width}%`,
-  },
+  days: { flexDirection: "row", paddingStart: AXIS_WIDTH },
   day: { flex: 1 },
 })

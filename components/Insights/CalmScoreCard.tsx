@@ -4,6 +4,7 @@ import { Chip, type ChipProps } from "@/components/Ui/Chip"
 import { Footnote } from "@/components/Ui/Footnote"
 import { Text } from "@/components/Ui/Text"
 import { SPACING } from "@/utils/theme"
+import { useIsNarrowLayout } from "@/utils/useIsNarrowLayout"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
@@ -25,6 +26,7 @@ export function CalmScoreCard({
   insights: Insights
 }): ReactElement {
   const { t } = useTranslation()
+  const isNarrow = useIsNarrowLayout()
   const { formatValue, formatDuration, describeChange } =
     useInsightsFormatters()
   const score =
@@ -34,7 +36,7 @@ export function CalmScoreCard({
   const changeLabel = describeChange(insights)
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
+      <View style={isNarrow ? styles.stackedHeader : styles.header}>
         <View
           accessible
           role="group"
@@ -52,7 +54,7 @@ export function CalmScoreCard({
           </Text>
         </View>
         {changeLabel !== null && (
-          <View style={styles.change}>
+          <View style={isNarrow ? styles.stackedChange : styles.change}>
             <Chip
               label={changeLabel}
               {...getChangeLook(getScoreChange(insights))}
@@ -79,6 +81,8 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: SPACING.md,
   },
+  stackedHeader: { gap: SPACING.xs },
   score: { fontSize: 52, lineHeight: 62 },
   change: { flexShrink: 1, maxWidth: 190 },
+  stackedChange: { flexDirection: "row" },
 })

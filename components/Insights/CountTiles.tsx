@@ -4,6 +4,7 @@ import { Card } from "@/components/Ui/Card"
 import { IconTile } from "@/components/Ui/IconTile"
 import { Text } from "@/components/Ui/Text"
 import { SPACING } from "@/utils/theme"
+import { useIsLargeText } from "@/utils/useIsLargeText"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
@@ -12,6 +13,7 @@ import { useInsightsFormatters } from "./useInsightsFormatters"
 
 export function CountTiles({ insights }: { insights: Insights }): ReactElement {
   const { t } = useTranslation()
+  const isLargeText = useIsLargeText()
   const { formatValue } = useInsightsFormatters()
   return (
     <View style={styles.grid}>
@@ -23,18 +25,18 @@ export function CountTiles({ insights }: { insights: Insights }): ReactElement {
             accessible
             role="group"
             aria-label={`${t(labelKey)}, ${count}`}
-            style={styles.tile}
+            style={[styles.tile, isLargeText && styles.fullWidth]}
           >
-            <IconTile
-              icon={EVENT_TYPES[type].icon}
-              tone={EVENT_TYPES[type].tone}
-            />
-            <View style={styles.labels}>
+            <View style={styles.count}>
+              <IconTile
+                icon={EVENT_TYPES[type].icon}
+                tone={EVENT_TYPES[type].tone}
+              />
               <Text variant="heading">{count}</Text>
-              <Text variant="caption" color="onSurfaceVariant">
-                {t(labelKey)}
-              </Text>
             </View>
+            <Text variant="caption" color="onSurfaceVariant">
+              {t(labelKey)}
+            </Text>
           </Card>
         )
       })}
@@ -44,15 +46,18 @@ export function CountTiles({ insights }: { insights: Insights }): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
-  // A long label wraps below the icon.
   tile: {
     flexGrow: 1,
     flexBasis: "40%",
+    gap: SPACING.sm,
+    padding: SPACING.md + 2,
+  },
+  fullWidth: {
+    flexBasis: "100%",
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    gap: SPACING.sm + 2,
-    padding: SPACING.md + 2,
+    justifyContent: "space-between",
   },
-  labels: { flexShrink: 1 },
+  count: { flexDirection: "row", alignItems: "center", gap: SPACING.sm + 2 },
 })

@@ -7,7 +7,7 @@ import { ErrorNotice } from "@/components/Ui/ErrorNotice"
 import { Notice } from "@/components/Ui/Notice"
 import { Text } from "@/components/Ui/Text"
 import { getFirstWeekday } from "@/utils/i18n/firstWeekday"
-import { SPACING } from "@/utils/theme"
+import { SPACING, useIsWideLayout } from "@/utils/theme"
 import { useNow } from "@/utils/useNow"
 import dayjs from "dayjs"
 import { useState, type ReactElement } from "react"
@@ -35,6 +35,7 @@ export function WeeklyInsights({
 }): ReactElement {
   const { t } = useTranslation()
   const { formatPeriod, formatPeriodWithYear } = useInsightsFormatters()
+  const isWide = useIsWideLayout()
   const nowMs = useNow(60_000)
   const stations = useStations().data ?? []
   const [chosenStationId, setChosenStationId] = useState<string | null>(null)
@@ -54,7 +55,7 @@ export function WeeklyInsights({
 
   return (
     <>
-      <View style={styles.filters}>
+      <View style={[styles.filters, isWide && styles.wideFilters]}>
         <StationFilterChip
           stations={stations}
           stationId={stationId}
@@ -84,20 +85,24 @@ export function WeeklyInsights({
         />
       )}
       {insights && hasMeasurements(insights) && (
-        <>
-          <CalmScoreCard insights={insights} />
-          <CountTiles insights={insights} />
-          <BarkPeakCard insights={insights} />
-          <ExportReportButton
-            insights={insights}
-            week={week}
-            stations={station ? [station] : stations}
-            onAddPet={onAddPet}
-          />
-          <Text variant="caption" color="onSurfaceVariant">
-            {t("insights.method")}
-          </Text>
-        </>
+        <View style={[styles.column, isWide && styles.columns]}>
+          <View style={isWide && styles.wideColumn}>
+            <CalmScoreCard insights={insights} />
+          </View>
+          <View style={[styles.column, isWide && styles.wideColumn]}>
+            <CountTiles insights={insights} />
+            <BarkPeakCard insights={insights} />
+            <ExportReportButton
+              insights={insights}
+              week={week}
+              stations={station ? [station] : stations}
+              onAddPet={onAddPet}
+            />
+            <Text variant="caption" color="onSurfaceVariant">
+              {t("insights.method")}
+            </Text>
+          </View>
+        </View>
       )}
     </>
   )
@@ -105,4 +110,8 @@ export function WeeklyInsights({
 
 const styles = StyleSheet.create({
   filters: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  wideFilters: { width: "50%", paddingEnd: SPACING.sm },
+  columns: { flexDirection: "row" },
+  column: { gap: SPACING.lg },
+  wideColumn: { flex: 1 },
 })

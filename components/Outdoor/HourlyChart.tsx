@@ -1,18 +1,15 @@
 import type { SafetyHour } from "@/api/schema"
 import { Icon } from "@/components/Ui/Icon"
 import { Text } from "@/components/Ui/Text"
-import { convertToWallMs } from "@/monitoring/schedules/utcOffset"
-import { useHourFormat } from "@/utils/i18n/useHourFormat"
 import { SPACING, TONES, useTheme } from "@/utils/theme"
+import { useIsLargeText } from "@/utils/useIsLargeText"
+import { useIsNarrowLayout } from "@/utils/useIsNarrowLayout"
 import type { ReactElement } from "react"
-import { useTranslation } from "react-i18next"
-import { StyleSheet, useWindowDimensions, View } from "react-native"
-import { useTemperatureFormatters } from "./useTemperatureFormatters"
-import { VERDICTS } from "./verdicts"
+import { StyleSheet, View } from "react-native"
+import { HourlyList } from "./HourlyList"
+import { useHourItems } from "./useHourItems"
 
 const MAX_HOUR_COUNT = 7
-/** A narrower window shows one hour less, so that "20:00" fits its column. */
-const MIN_FULL_WINDOW_WIDTH = 360
 const MIN_BAR_HEIGHT = 26
 const MAX_BAR_HEIGHT = 72
 /** A smaller range of temperatures is not stretched to the full height. */
@@ -27,66 +24,63 @@ export function HourlyChart({
   hours: SafetyHour[]
   timeZone: string
 }): ReactElement {
-  const { t } = useTranslation()
   const theme = useTheme()
-  const { formatDegrees, formatTemperature } = useTemperatureFormatters()
-  const formatHour = useHourFormat()
-  const isNarrow = useWindowDimensions().width < MIN_FULL_WINDOW_WIDTH
-  const shownHours = hours.slice(0, MAX_HOUR_COUNT - (isNarrow ? 1 : 0))
-  const temperatures = shownHours.map((hour) => hour.pavementTemperatureC)
-  const minC = Math.min(...temperatures)
-  const rangeC = Math.max(Math.max(...temperatures) - minC, MIN_RANGE_C)
+  const isLargeText = useIsLargeText()
+  // A narrow layout shows one hour less, so that "20:00" fits its column.
+  const hourCount = MAX_HOUR_COUNT - (useIsNarrowLayout() ? 1 : 0)
+  const items = useHourItems(hours.slice(0, hourCount), timeZone)
+  if (isLargeText) return <HourlyList items={items} />
 
+  const temperatures = items.map((item) => item.pavementTemperatureC)
+  const maxC = Math.max(...temperatures)
+  const rangeC = Math.max(maxC - Math.min(...temperatures), MIN_RANGE_C)
   return (
     <View style={styles.chart}>
-      {shownHours.map(({ startsAt, verdict, pavementTemperatureC }, index) => {
-        const { icon, tone, labelKey } = VERDICTS[verdict]
-        const { container, content } = TONES[tone]
-        const time =
-          index === 0 ?
-            t("outdoor.now")
-          : formatHour(convertToWallMs(timeZone, Date.parse(startsAt)))
-        const height =
-          MIN_BAR_HEIGHT +
-          ((pavementTemperatureC - minC) / rangeC) *
-            (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT)
-        return (
-          <View
-            key={startsAt}
-            accessible
-            role="img"
-            aria-label={`${time}, ${t(labelKey)}, ${formatTemperature(pavementTemperatureC)}`}
-            style={styles.column}
-          >
-            <View style={styles.plot}>
+      {items.map(
+        ({ key, time, pavementTemperatureC, degrees, label, icon, tone }) => {
+          const { container, content } = TONES[tone]
+          const height =
+            MAX_BAR_HEIGHT -
+            ((maxC - pavementTemperatureC) / rangeC) *
+              (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT)
+          return (
+            <View
+              key={key}
+              accessible
+              role="img"
+              aria-label={label}
+              style={styles.column}
+            >
+              <View style={styles.plot}>
+                <Text
+                  variant="caption"
+                  color={content}
+                  isCentered
+                  maxFontSizeMultiplier={1.1}
+                >
+                  {degrees}
+                </Text>
+                <View
+                  style={[
+                    styles.bar,
+                    { height, backgroundColor: theme[container] },
+                  ]}
+                >
+                  <Icon name={icon} size={14} color={content} />
+                </View>
+              </View>
               <Text
-                variant="caption"
-                color={content}
+                variant="tab"
+                color="onSurfaceVariant"
                 isCentered
                 maxFontSizeMultiplier={1.1}
               >
-                {formatDegrees(pavementTemperatureC)}
+                {time}
               </Text>
-              <View
-                style={[
-                  styles.bar,
-                  { height, backgroundColor: theme[container] },
-                ]}
-              >
-                <Icon name={icon} size={14} color={content} />
-              </View>
             </View>
-            <Text
-              variant="tab"
-              color="onSurfaceVariant"
-              isCentered
-              maxFontSizeMultiplier={1.1}
-            >
-              {time}
-            </Text>
-          </View>
-        )
-      })}
+          )
+        },
+      )}
     </View>
   )
 }

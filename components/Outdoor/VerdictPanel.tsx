@@ -3,6 +3,8 @@ import { Footnote } from "@/components/Ui/Footnote"
 import { Icon, type IconName } from "@/components/Ui/Icon"
 import { Text } from "@/components/Ui/Text"
 import { RADIUS, SPACING, TONES, useTheme } from "@/utils/theme"
+import { useIsLargeText } from "@/utils/useIsLargeText"
+import { useIsNarrowLayout } from "@/utils/useIsNarrowLayout"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
@@ -19,6 +21,8 @@ export function VerdictPanel({
 }): ReactElement {
   const { t } = useTranslation()
   const theme = useTheme()
+  const isLargeText = useIsLargeText()
+  const isNarrow = useIsNarrowLayout()
   const { icon, tone, labelKey } = VERDICTS[hour.verdict]
   const { container, content } = TONES[tone]
   return (
@@ -33,14 +37,14 @@ export function VerdictPanel({
             role="heading"
             variant="title"
             color={content}
-            maxFontSizeMultiplier={1.4}
+            style={isNarrow && !isLargeText && styles.narrowTitle}
           >
             {t(labelKey)}
           </Text>
         </View>
         <Text color={content}>{t(getReasonKey(hour, pet))}</Text>
       </View>
-      <View style={styles.readings}>
+      <View style={[styles.readings, isLargeText && styles.stackedReadings]}>
         <Reading
           icon="thermometer"
           label={t("outdoor.air")}
@@ -65,18 +69,17 @@ function Reading({
   label: string
   celsius: number
 }): ReactElement {
+  const isLargeText = useIsLargeText()
   const temperature = useTemperatureFormatters().formatTemperature(celsius)
   return (
     <View
       accessible
       role="group"
       aria-label={`${label}, ${temperature}`}
-      style={styles.reading}
+      style={!isLargeText && styles.reading}
     >
       <Footnote icon={icon} text={label} />
-      <Text variant="title" maxFontSizeMultiplier={1.4}>
-        {temperature}
-      </Text>
+      <Text variant="title">{temperature}</Text>
     </View>
   )
 }
@@ -89,6 +92,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: SPACING.sm,
   },
+  narrowTitle: { fontSize: 24, lineHeight: 32 },
   readings: { flexDirection: "row", gap: SPACING.sm },
+  stackedReadings: { flexDirection: "column" },
   reading: { flex: 1, justifyContent: "flex-end" },
 })

@@ -3,6 +3,7 @@ import type { Account } from "@/api/schema"
 import { StackHeader } from "@/components/Ui/Header"
 import { ScreenFrame, useScreenContentStyle } from "@/components/Ui/Screen"
 import type { ProductId } from "@/services/billing"
+import { useFontScale } from "@/utils/fontScale"
 import {
   CONTENT_WIDTH,
   SPACING,
@@ -11,7 +12,7 @@ import {
 } from "@/utils/theme"
 import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { ScrollView, StyleSheet, View } from "react-native"
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { OfferList } from "./OfferList"
 import { PlanComparison } from "./PlanComparison"
@@ -19,6 +20,9 @@ import { PurchaseBar } from "./PurchaseBar"
 import { RestoreButton } from "./RestoreButton"
 import { SunCard } from "./SunCard"
 import { usePlanSummary } from "./usePlanSummary"
+
+/** In a lower window, divided by the font scale, a pinned purchase bar would cover the offers. */
+const MIN_PINNED_BAR_HEIGHT = 540
 
 interface PaywallProps {
   account: Account
@@ -40,6 +44,9 @@ export function Paywall({
   const theme = useTheme()
   const insets = useSafeAreaInsets()
   const isWide = useIsWideLayout()
+  const fontScale = useFontScale()
+  const { height } = useWindowDimensions()
+  const isBarPinned = !isWide && height / fontScale >= MIN_PINNED_BAR_HEIGHT
   const width = isWide ? "wide" : "narrow"
   const contentStyle = useScreenContentStyle(width)
   const planSummary = usePlanSummary(account)
@@ -84,14 +91,14 @@ export function Paywall({
               onSelect={setSelectedId}
             />
           )}
-          {isWide && purchaseBar}
+          {!isBarPinned && purchaseBar}
         </View>
         <View style={[styles.column, isWide && styles.wideColumn]}>
           <PlanComparison />
           {offer && <RestoreButton variant="text" />}
         </View>
       </ScrollView>
-      {!isWide && purchaseBar && (
+      {isBarPinned && purchaseBar && (
         <View style={[styles.footer, footerStyle]}>
           <View style={styles.footerContent}>{purchaseBar}</View>
         </View>

@@ -3,13 +3,21 @@ import { Icon, type IconName } from "@/components/Ui/Icon"
 import { Text } from "@/components/Ui/Text"
 import { useFontScale } from "@/utils/fontScale"
 import { useFormatters } from "@/utils/i18n/useFormatters"
-import { RADIUS, SPACING, useTheme, type ColorRole } from "@/utils/theme"
+import {
+  CONTENT_WIDTH,
+  RADIUS,
+  SPACING,
+  useTheme,
+  type ColorRole,
+} from "@/utils/theme"
+import { MAX_FONT_SCALE } from "@/utils/typography"
+import { useIsLargeText } from "@/utils/useIsLargeText"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, useWindowDimensions, View } from "react-native"
 
 const COLUMN_WIDTH = 80
-/** Below this window width, divided by the font scale, a long word would not fit beside the columns. */
+/** Below this content width, divided by the font scale, a long word would not fit beside the columns. */
 const MIN_TABLE_WIDTH = 375
 
 /** An amount, or whether the plan includes the feature. */
@@ -64,19 +72,41 @@ function AllowanceCells({
   premium,
   isStacked,
 }: AllowanceCellsProps): ReactElement {
-  const renderCell = (allowance: Allowance, color: ColorRole): ReactElement => (
-    <View style={[styles.cell, isStacked && styles.stackedCell]}>
+  const theme = useTheme()
+  const fontScale = useFontScale()
+  const renderCell = (
+    allowance: Allowance,
+    color: ColorRole,
+    containerColor: ColorRole,
+  ): ReactElement => (
+    <View
+      style={[
+        styles.cell,
+        isStacked ?
+          [styles.stackedCell, { backgroundColor: theme[containerColor] }]
+        : { width: COLUMN_WIDTH * fontScale },
+      ]}
+    >
       {typeof allowance === "string" ?
         <Text variant="caption" color={color} isCentered>
           {allowance}
         </Text>
-      : <Icon name={allowance ? "check" : "minus"} size={18} color={color} />}
+      : <Icon
+          name={allowance ? "check" : "minus"}
+          size={18 * Math.min(fontScale, MAX_FONT_SCALE)}
+          color={color}
+        />
+      }
     </View>
   )
-  const freeCell = renderCell(free, "onSurfaceVariant")
-  const premiumCell = renderCell(premium, "onPrimaryContainer")
+  const freeCell = renderCell(free, "onSurfaceVariant", "surfaceContainer")
+  const premiumCell = renderCell(
+    premium,
+    "onPrimaryContainer",
+    "primaryContainer",
+  )
   return (
-    <View style={styles.cells}>
+    <View style={[styles.cells, isStacked && styles.stackedCells]}>
       {freeCell}
       {premiumCell}
     </View>
@@ -89,11 +119,10 @@ export function PlanComparison(): ReactElement {
   const features = useFeatures()
   const { width } = useWindowDimensions()
   const fontScale = useFontScale()
-  const isStacked = width / fontScale < MIN_TABLE_WIDTH
-  const stackedRowStyle = [
-    styles.stackedRow,
-    { borderColor: theme.outlineVariant },
-  ]
+  const isLargeText = useIsLargeText()
+  const isStacked =
+    isLargeText ||
+    Math.min(width, CONTENT_WIDTH.narrow) / fontScale < MIN_TABLE_WIDTH
 
   function describeAllowance(allowance: Allowance): string {
     if (typeof allowance === "string") return allowance
@@ -101,16 +130,19 @@ export function PlanComparison(): ReactElement {
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={isStacked ? styles.stackedCard : styles.card}>
       {!isStacked && (
         <View
           style={[
             styles.highlight,
-            { backgroundColor: theme.primaryContainer },
+            {
+              width: COLUMN_WIDTH * fontScale,
+              backgroundColor: theme.primaryContainer,
+            },
           ]}
         />
       )}
-      <View aria-hidden style={styles.header}>
+      <View aria-hidden style={!isStacked && styles.header}>
         <AllowanceCells
           free={t("compare.free")}
           premium={t("compare.premium")}
@@ -127,10 +159,12 @@ export function PlanComparison(): ReactElement {
             free: describeAllowance(free),
             premium: describeAllowance(premium),
           })}
-          style={isStacked ? stackedRowStyle : styles.row}
+          style={isStacked ? styles.stackedRow : styles.row}
         >
           <View style={styles.feature}>
-            <Icon name={icon} size={18} color="onSurfaceVariant" />
+            {!isLargeText && (
+              <Icon name={icon} size={18} color="onSurfaceVariant" />
+            )}
             <Text variant="caption">{name}</Text>
           </View>
           <AllowanceCells free={free} premium={premium} isStacked={isStacked} />
@@ -142,12 +176,12 @@ export function PlanComparison(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.sm, paddingStart: SPACING.lg },
+  stackedCard: { gap: SPACING.md, padding: SPACING.lg },
   highlight: {
     position: "absolute",
     top: SPACING.sm,
     bottom: SPACING.sm,
     end: SPACING.sm,
-    width: COLUMN_WIDTH,
     borderRadius: RADIUS.field,
   },
   header: { paddingVertical: SPACING.md },
@@ -158,11 +192,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     paddingVertical: SPACING.xs,
   },
-  stackedRow: {
-    gap: SPACING.xs,
-    paddingVertical: SPACING.sm,
-    borderTopWidth: 1,
-  },
+  stackedRow: { gap: SPACING.xs },
   feature: {
     flexShrink: 1,
     flexDirection: "row",
@@ -174,6 +204,12 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "flex-end",
   },
-  cell: { width: COLUMN_WIDTH, alignItems: "center", paddingHorizontal: 2 },
-  stackedCell: { width: "50%" },
+  stackedCells: { alignItems: "stretch", gap: SPACING.xs },
+  cell: { alignItems: "center", paddingHorizontal: 2 },
+  stackedCell: {
+    flex: 1,
+    justifyContent: "center",
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.tile,
+  },
 })

@@ -36,12 +36,7 @@ export function PurchaseBar({
     <View style={styles.bar}>
       {wasCancelled && <CancellationBanner />}
       <Button label={t(keys.action)} isLoading={isPending} onPress={onBuy} />
-      <Text
-        variant="caption"
-        color="onSurfaceVariant"
-        isCentered
-        maxFontSizeMultiplier={1.4}
-      >
+      <Text variant="caption" color="onSurfaceVariant" isCentered>
         {t(keys.terms, { price: offer.displayPrice })}
       </Text>
     </View>

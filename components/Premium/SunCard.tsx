@@ -1,6 +1,7 @@
 import { PetFace } from "@/components/Illustrations/PetFace"
 import { Text } from "@/components/Ui/Text"
 import { RADIUS, SPACING, ThemeContext, THEMES } from "@/utils/theme"
+import { useIsLargeText } from "@/utils/useIsLargeText"
 import { useId, type ReactElement, type ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg"
@@ -20,6 +21,7 @@ export function SunCard({
   captions,
   children,
 }: SunCardProps): ReactElement {
+  const isLargeText = useIsLargeText()
   // A browser resolves a shared id to the first gradient, which may be on a hidden screen.
   const gradientId = useId().replace(/\W/g, "")
   return (
@@ -47,7 +49,7 @@ export function SunCard({
               </Text>
             ))}
           </View>
-          <PetFace species="dog" size={56} />
+          {!isLargeText && <PetFace species="dog" size={56} />}
         </View>
         {children}
       </View>

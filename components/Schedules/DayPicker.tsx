@@ -2,15 +2,26 @@ import { FieldError } from "@/components/Ui/FieldError"
 import { Text } from "@/components/Ui/Text"
 import { Touchable } from "@/components/Ui/Touchable"
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme } from "@/utils/theme"
+import { useIsLargeText } from "@/utils/useIsLargeText"
+import { useIsNarrowLayout } from "@/utils/useIsNarrowLayout"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { StyleSheet, useWindowDimensions, View } from "react-native"
-import { useScheduleFormatters } from "./useScheduleFormatters"
+import { StyleSheet, View } from "react-native"
+import { useScheduleFormatters, type Weekday } from "./useScheduleFormatters"
 
-/** A narrower window has no room for seven touch targets, and shows rows of four and three. */
-const MIN_SINGLE_ROW_WIDTH = 7 * MIN_TOUCH_SIZE + 2 * SPACING.screen
-/** So do longer names, such as the Arabic ones. */
-const MAX_SINGLE_ROW_NAME_LENGTH = 5
+/** Longer names, such as the Arabic ones, need wider cells. */
+const MAX_SHORT_NAME_LENGTH = 5
+
+/** A narrow layout has no room for seven touch targets in a row. */
+function useColumnCount(weekdays: Weekday[]): number {
+  const isNarrow = useIsNarrowLayout()
+  const isLargeText = useIsLargeText()
+  const hasLongNames = weekdays.some(
+    ({ shortName }) => shortName.length > MAX_SHORT_NAME_LENGTH,
+  )
+  if (isLargeText) return hasLongNames ? 3 : 4
+  return isNarrow || hasLongNames ? 4 : 7
+}
 
 interface DayPickerProps {
   days: number[]
@@ -26,11 +37,8 @@ export function DayPicker({
   const { t } = useTranslation()
   const theme = useTheme()
   const { weekdays } = useScheduleFormatters()
-  const isSingleRow =
-    useWindowDimensions().width >= MIN_SINGLE_ROW_WIDTH &&
-    weekdays.every(
-      ({ shortName }) => shortName.length <= MAX_SINGLE_ROW_NAME_LENGTH,
-    )
+  // Rounded down, so that rounding errors cannot wrap the last cell of a row.
+  const cellPercent = Math.floor(10_000 / useColumnCount(weekdays)) / 100
   return (
     <View role="group" aria-label={t("schedules.days")} style={styles.field}>
       <Text variant="caption" color="onSurfaceVariant" style={styles.label}>
@@ -49,10 +57,7 @@ export function DayPicker({
               aria-checked={isSelected}
               label={name}
               onPress={() => onChange(isSelected ? otherDays : [...days, day])}
-              style={[
-                styles.cell,
-                { minWidth: isSingleRow ? "14.28%" : "25%" },
-              ]}
+              style={[styles.cell, { minWidth: `${cellPercent}%` }]}
             >
               <View style={[styles.day, { backgroundColor }]}>
                 <Text

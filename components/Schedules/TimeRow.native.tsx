@@ -1,4 +1,4 @@
-import { ButtonRow, Row } from "@/components/Ui/Row"
+import { ButtonRow } from "@/components/Ui/Row"
 import { getHourCycle } from "@/utils/i18n/device"
 import { useTheme } from "@/utils/theme"
 import DateTimePicker, {
@@ -6,7 +6,8 @@ import DateTimePicker, {
 } from "@react-native-community/datetimepicker"
 import dayjs from "dayjs"
 import type { ReactElement } from "react"
-import { Platform } from "react-native"
+import { Platform, StyleSheet } from "react-native"
+import { ControlRow } from "./ControlRow"
 import { convertTimeToDate } from "./timeOfDay"
 import type { TimeRowProps } from "./timeRowProps"
 import { useScheduleFormatters } from "./useScheduleFormatters"
@@ -41,17 +42,17 @@ export function TimeRow({
     )
   }
   return (
-    <Row
-      {...rowProps}
-      trailing={
-        <DateTimePicker
-          {...pickerProps}
-          display="compact"
-          accessibilityLabel={rowProps.title}
-          accentColor={theme.onPrimaryContainer}
-          themeVariant={theme.isDark ? "dark" : "light"}
-        />
-      }
-    />
+    <ControlRow {...rowProps}>
+      <DateTimePicker
+        {...pickerProps}
+        display="compact"
+        style={styles.picker}
+        accessibilityLabel={rowProps.title}
+        accentColor={theme.onPrimaryContainer}
+        themeVariant={theme.isDark ? "dark" : "light"}
+      />
+    </ControlRow>
   )
 }
+
+const styles = StyleSheet.create({ picker: { alignSelf: "flex-start" } })

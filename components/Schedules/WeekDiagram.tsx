@@ -9,16 +9,20 @@ import {
   listWeeklySpans,
   type ScheduleWindow,
 } from "@/monitoring/schedules/weeklySpans"
+import { HOUR_MS } from "@/utils/durations"
+import { useFontScale } from "@/utils/fontScale"
+import { useHourFormat } from "@/utils/i18n/useHourFormat"
 import { RADIUS, SPACING, useTheme } from "@/utils/theme"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 import { useScheduleFormatters } from "./useScheduleFormatters"
 
-const AXIS_TIMES = ["06:00", "12:00", "18:00"]
+const AXIS_HOURS = [6, 12, 18]
 const ROW_HEIGHT = 22
 const TRACK_HEIGHT = 12
-const MAX_FONT_SCALE = 1.2
+const MAX_FONT_SCALE = 1.5
+const MAX_AXIS_FONT_SCALE = 1.3
 
 const getDayPercent = (minutes: number): `${number}%` =>
   `${(minutes / DAY_MINUTES) * 100}%`
@@ -37,7 +41,9 @@ export function WeekDiagram({
 }: WeekDiagramProps): ReactElement {
   const { t } = useTranslation()
   const theme = useTheme()
-  const { weekdays, formatTimeOfDay } = useScheduleFormatters()
+  const { weekdays } = useScheduleFormatters()
+  const formatHour = useHourFormat()
+  const height = ROW_HEIGHT * Math.min(useFontScale(), MAX_FONT_SCALE)
   const weeklySpans = listWeeklySpans(windows)
   const currentMinute = getMinuteOfWeek(convertToWallMs(timeZone, nowMs))
   const today = Math.floor(currentMinute / DAY_MINUTES)
@@ -51,7 +57,7 @@ export function WeekDiagram({
     >
       <View>
         {weekdays.map(({ day, shortName }) => (
-          <View key={day} style={styles.row}>
+          <View key={day} style={[styles.row, { height }]}>
             <Text
               variant="caption"
               color={day === today ? "onSurface" : "onSurfaceVariant"}
@@ -64,7 +70,7 @@ export function WeekDiagram({
       </View>
       <View style={styles.tracks}>
         {weekdays.map(({ day }) => (
-          <View key={day} style={styles.row}>
+          <View key={day} style={[styles.row, { height }]}>
             <View
               style={[
                 styles.track,
@@ -99,16 +105,15 @@ export function WeekDiagram({
           </View>
         ))}
         <View style={styles.axis}>
-          {AXIS_TIMES.map((time) => (
-            <View key={time} style={styles.axisLabel}>
+          {AXIS_HOURS.map((hour) => (
+            <View key={hour} style={styles.axisLabel}>
               <Text
-                variant="caption"
+                variant="tab"
                 color="onSurfaceVariant"
                 isCentered
-                maxFontSizeMultiplier={1}
-                style={styles.axisText}
+                maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}
               >
-                {formatTimeOfDay(time)}
+                {formatHour(hour * HOUR_MS)}
               </Text>
             </View>
           ))}
@@ -121,7 +126,7 @@ export function WeekDiagram({
 const styles = StyleSheet.create({
   diagram: { flexDirection: "row", gap: SPACING.md, padding: SPACING.lg },
   tracks: { flex: 1 },
-  row: { height: ROW_HEIGHT, justifyContent: "center" },
+  row: { justifyContent: "center" },
   track: {
     height: TRACK_HEIGHT,
     borderRadius: RADIUS.full,
@@ -139,5 +144,4 @@ const styles = StyleSheet.create({
   // Three labels a quarter wide, centred as a group, are centred on the quarters of the day.
   axis: { flexDirection: "row", justifyContent: "center", marginTop: 2 },
   axisLabel: { width: "25%" },
-  axisText: { fontSize: 11 },
 })

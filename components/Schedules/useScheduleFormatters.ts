@@ -49,8 +49,9 @@ export function useScheduleFormatters(): ScheduleFormatters {
   const { t } = useTranslation()
   const { formatTime } = useFormatters()
   const weekdays = getWeekdays(useLocale())
+  // No-break spaces keep "PM" with its time when a range wraps.
   const formatTimeOfDay = (time: string): string =>
-    formatTime(convertTimeToDate(time).getTime())
+    formatTime(convertTimeToDate(time).getTime()).replace(/ /g, "\u00a0")
 
   return {
     weekdays,

@@ -19,6 +19,11 @@ function getLicenseText({ copyright, paragraphIndexes }: Package): string {
     .join("\n\n")
 }
 
+/** Adds a zero-width space after the scope, so that a long name wraps there and not inside a word. */
+function formatPackageName({ name }: Package): string {
+  return name.replace("/", "/\u200b")
+}
+
 function Credits(): ReactElement {
   const { t } = useTranslation()
   return (
@@ -66,7 +71,7 @@ export function LicenseList(): ReactElement {
             ]}
           >
             <ButtonRow
-              title={item.name}
+              title={formatPackageName(item)}
               description={item.license}
               onPress={() => {
                 setSelected(item)
@@ -77,7 +82,11 @@ export function LicenseList(): ReactElement {
         )}
       />
       {selected && (
-        <Sheet {...sheet} title={selected.name} description={selected.license}>
+        <Sheet
+          {...sheet}
+          title={formatPackageName(selected)}
+          description={selected.license}
+        >
           <Text selectable variant="caption" style={styles.licenseText}>
             {getLicenseText(selected)}
           </Text>

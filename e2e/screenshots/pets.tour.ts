@@ -58,6 +58,14 @@ test("pets and Outdoor Safety", async ({
   await expect(page.getByText("Marmalade")).toBeVisible()
   await capture(page, "pets")
 
+  await getRowButton(page, t("pets.editNamed", { name: "Marmalade" })).click()
+  await expect(getButton(page, t("pets.delete"))).toBeVisible()
+  await capture(page, "pet-form-edit")
+  await getButton(page, t("pets.delete")).click()
+  await capture(page, "pet-delete-sheet")
+  await confirmSheet(page, t("common.close"))
+  await getButton(page, t("common.back")).click()
+
   await openFromPetsTab(page, t("outdoor.title"), t)
   await capture(page, "outdoor-prompts")
   await getButton(page, t("location.set")).first().click()
@@ -69,6 +77,11 @@ test("pets and Outdoor Safety", async ({
   await capture(page, "outdoor-too-hot")
   await getRowButton(page, `Marmalade, ${t("outdoor.safe")}`).click()
   await capture(page, "outdoor-safe")
+
+  await setForecast(server, [{ temp: 28, solarRadiation: 800 }])
+  await page.reload()
+  await expect(getHeading(page, t("outdoor.caution"))).toBeVisible()
+  await capture(page, "outdoor-caution")
 
   await setForecast(server, [])
   await page.reload()

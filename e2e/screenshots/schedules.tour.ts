@@ -1,4 +1,4 @@
-import { getButton, getHeading } from "../support/flows"
+import { confirmSheet, getButton, getHeading } from "../support/flows"
 import { fillDailySchedule } from "../support/scheduleFlows"
 import { expect, test } from "./test"
 
@@ -31,6 +31,14 @@ test("schedules", async ({
   await saveButton.click()
   await expect(getHeading(viewerPage, t("schedules.title"))).toBeVisible()
   await capture(viewerPage, "schedules")
+
+  await viewerPage
+    .getByRole("button", { name: t("schedules.everyDay") })
+    .click()
+  await getButton(viewerPage, t("common.delete")).click()
+  await capture(viewerPage, "schedule-delete-sheet")
+  await confirmSheet(viewerPage, t("common.close"))
+  await getButton(viewerPage, t("common.back")).click()
 
   await server.setPlan(email, "free")
   await expect(viewerPage.getByText(t("schedules.paused"))).toBeVisible()

@@ -20,6 +20,10 @@ test("settings", async ({ tour, viewerPage }) => {
   await capture(viewerPage, "settings-data-saver-sheet")
   await confirmSheet(viewerPage, t("common.close"))
 
+  await getRowButton(viewerPage, t("temperature.title")).click()
+  await capture(viewerPage, "settings-temperature-sheet")
+  await confirmSheet(viewerPage, t("common.close"))
+
   await getButton(viewerPage, t("plan.upgrade")).click()
   await expect(viewerPage.getByText(t("offer.unavailable"))).toBeVisible()
   await capture(viewerPage, "upgrade-unavailable")

@@ -1,3 +1,4 @@
+import { LANDSCAPE_VIEWPORT } from "../support/chromium"
 import { getButton, getHeading, openTab } from "../support/flows"
 import { OwnerApi } from "../support/ownerApi"
 import { DEV_WEB_ROOT } from "../support/paths"
@@ -27,6 +28,8 @@ test("upgrade", async ({ tour: { t, capture }, viewerPage: page, server }) => {
   await openUpgrade(page, t)
   await expect(getButton(page, t("offer.subscribe"))).toBeVisible()
   await capture(page, "upgrade")
+  await page.setViewportSize(LANDSCAPE_VIEWPORT)
+  await capture(page, "upgrade")
 
   await startFoundersPurchase(page, t)
   await chooseStoreResult(page, "failed")
@@ -52,4 +55,10 @@ test("upgrade", async ({ tour: { t, capture }, viewerPage: page, server }) => {
   await captureAt(t("purchase.premiumTitle"), "upgrade-success")
   await getButton(page, t("common.done")).click()
   await captureAt(t("plan.premium"), "settings-premium")
+
+  await setFoundersSold(server, 1688)
+  await page.reload()
+  await getButton(page, t("plan.upgrade")).click()
+  await expect(getButton(page, t("offer.becomeFounder"))).toBeVisible()
+  await capture(page, "upgrade-subscriber")
 })
