@@ -51,7 +51,7 @@ test("moving footage creates one motion Event with a thumbnail", async ({
 
   const rows = getEventRows(viewerPage, "Motion")
   await expect(rows.getByRole("img")).toBeVisible()
-  await expect(rows).toContainText(/· \d+ s/)
+  await expect(rows).toContainText(/· \d+\ss/)
   await expect(rows).toHaveCount(1)
 })
 

@@ -105,7 +105,7 @@ test("repeated barks are one Event, which Live and Home also show", async ({
   await expect(getStationCard(viewerPage)).toContainText("Barking")
   await openTab(viewerPage, "Events")
   const rows = getEventRows(viewerPage, "Barking")
-  await expect(rows).toContainText(/· \d+ s/, {
+  await expect(rows).toContainText(/· \d+\ss/, {
     timeout: 5 * SOUND_PERIOD_SEC * 1000,
   })
   await expect(rows).toHaveCount(1)

@@ -89,6 +89,14 @@ describe("the list", () => {
     expect(getButton(/^Barking, .* · Kitchen · 40 s$/)).toBeOnTheScreen()
   })
 
+  test("joins a duration's number and unit with a no-break space", async () => {
+    serveEvents([bark])
+    await openEvents()
+    expect(getButton(/^Barking, /).props.accessibilityLabel).toMatch(
+      /40\u00a0s$/,
+    )
+  })
+
   test("filters by type", async () => {
     serveEvents([bark, motion])
     await openEvents()
