@@ -59,6 +59,15 @@ describe("in the foreground", () => {
     expect(queryToast()).toBeNull()
   })
 
+  test("the toast of an offline Station opens its details", async () => {
+    await receiveAlert({ type: "offline" })
+    await pressButton("Station details")
+    expect(getHeading("Kitchen")).toBeOnTheScreen()
+    expect(
+      screen.getByRole("switch", { name: /^Monitoring/ }),
+    ).toBeOnTheScreen()
+  })
+
   test("a push becomes a toast instead of a system banner", async () => {
     let behavior
     await runAndSettle(async () => {

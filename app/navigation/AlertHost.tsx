@@ -56,9 +56,18 @@ export function AlertHost({
   const rootNavigation = useNavigation()
   const isFocused = useIsFocused()
 
-  function openStation(stationId: string): void {
+  function focusViewerStack(): void {
     if (!rootNavigation.isFocused())
       rootNavigation.dispatch(StackActions.popToTop())
+  }
+
+  function openStationDetails(stationId: string): void {
+    focusViewerStack()
+    navigation.dispatch(CommonActions.navigate("StationDetails", { stationId }))
+  }
+
+  function openStation(stationId: string): void {
+    focusViewerStack()
     navigation.dispatch((current) => createOpenLiveAction(current, stationId))
   }
 
@@ -67,6 +76,7 @@ export function AlertHost({
     watchedStationId:
       isFocused ? getLiveStationId(state.routes[state.index]) : undefined,
     onOpenStation: openStation,
+    onOpenStationDetails: openStationDetails,
   })
   return children
 }

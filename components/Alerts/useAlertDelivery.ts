@@ -19,6 +19,7 @@ interface AlertDeliveryOptions {
   /** The Station whose Live is on screen. */
   watchedStationId: string | undefined
   onOpenStation(stationId: string): void
+  onOpenStationDetails(stationId: string): void
 }
 
 /** A notification's data can also come from a newer server, with a type that this app lacks. */
@@ -33,6 +34,7 @@ function isAlert(data: unknown): data is Alert {
 export function useAlertDelivery({
   watchedStationId,
   onOpenStation,
+  onOpenStationDetails,
 }: AlertDeliveryOptions): void {
   const { t } = useTranslation()
   const { socket } = useViewer()
@@ -46,10 +48,16 @@ export function useAlertDelivery({
     if (isWatched && alert.type !== "battery_low") return
     if (alert.mode === "update") return
     const { icon, tone } = EVENT_TYPES[alert.type]
-    const action = {
-      label: t("alerts.watch"),
-      onPress: () => onOpenStation(alert.stationId),
-    }
+    const action =
+      alert.type === "offline" ?
+        {
+          label: t("station.details"),
+          onPress: () => onOpenStationDetails(alert.stationId),
+        }
+      : {
+          label: t("alerts.watch"),
+          onPress: () => onOpenStation(alert.stationId),
+        }
     showToast(
       {
         tone,
