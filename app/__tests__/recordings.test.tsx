@@ -280,6 +280,47 @@ describe("an Event", () => {
     )
     expect(getPlayingPlayer().currentTime).toBeCloseTo(25, 0)
   })
+
+  test("stays paused if its segment arrives while another tab is open", async () => {
+    await openEvent(NOW_MS - 1000)
+    await pressControl("tab", "Home")
+    const [segment] = createSegments(NOW_MS - 31_000, 1, 5)
+    await runAndLoad(() =>
+      server.sendMessage({ type: "segment", stationId: station.id, segment }),
+    )
+    expect(getPlayingPlayer()).toBeUndefined()
+  })
+})
+
+describe("at the end of a day", () => {
+  const midnightMs = getDayRange(NOW_MS).startMs
+
+  async function playLastSegment(startMs) {
+    segments.unshift(...createSegments(startMs, 1, 0))
+    await openEvent(startMs + 10_000)
+    await runAndLoad(() =>
+      runAndSettle(() => getPlayingPlayer().emit("playToEnd")),
+    )
+  }
+
+  test("playback continues into the next day", async () => {
+    await playLastSegment(midnightMs - MINUTE_MS)
+    expect(screen.getByText("Today")).toBeOnTheScreen()
+    expect(getPlayingPlayer().source).toContain("segment-1")
+  })
+
+  test("playback skips a day without recordings", async () => {
+    await playLastSegment(midnightMs - DAY_MS - 120 * MINUTE_MS)
+    await runAndLoad(() => undefined)
+    expect(getPlayingPlayer().source).toContain("segment-1")
+  })
+
+  test("playback stops if no later day has a recording", async () => {
+    segments = []
+    await playLastSegment(midnightMs - 30_000)
+    expect(screen.getByText("Yesterday")).toBeOnTheScreen()
+    expect(getPlayingPlayer()).toBeUndefined()
+  })
 })
 
 describe("saving a clip", () => {

@@ -23,8 +23,9 @@ import { RecordingSwitchRow } from "./RecordingSwitchRow"
 import { SaveClipButton } from "./SaveClipButton"
 import { TIMELINE_HEIGHT, TimelineView } from "./TimelineView"
 import { TransportControls } from "./TransportControls"
-import { useInitialPosition } from "./useInitialPosition"
+import { useInitialPosition, type DaySelection } from "./useInitialPosition"
 import { usePlayback } from "./usePlayback"
+import { usePlaybackEnd } from "./usePlaybackEnd"
 import { useTimelineZoom } from "./useTimelineZoom"
 
 interface RecordingBrowserProps {
@@ -48,23 +49,29 @@ export function RecordingBrowser({
   const { t } = useTranslation()
   const queryClient = useQueryClient()
   const nowMs = useNow(30_000)
-  const [{ day, eventTimeMs }, setSelection] = useState(() => ({
+  const [selection, setSelection] = useState<DaySelection>(() => ({
     day: getDayRange(initialEventTimeMs ?? Date.now()),
     eventTimeMs: initialEventTimeMs,
   }))
+  const { day, eventTimeMs } = selection
   const [draft, setDraft] = useState<ClipDraft | null>(null)
   const { data: timeline, error, refetch } = useTimeline(station.id, day)
   const { playback, views } = usePlayback((segmentId, isRenewed) =>
     fetchSegmentUrl(queryClient, station.id, segmentId, isRenewed),
   )
   const zoom = useTimelineZoom(eventTimeMs !== undefined)
-  useInitialPosition(playback, timeline, day, eventTimeMs)
+  useInitialPosition(playback, timeline, selection)
+  usePlaybackEnd(playback, () => {
+    const playedUntilMs = Math.max(day.endMs, playback.store.getState().timeMs)
+    if ((timeline?.latestEndMs ?? 0) > playedUntilMs)
+      setSelection({ day: getDayRange(day.endMs), isContinuation: true })
+  })
 
   const latestMs = Math.max(nowMs, timeline?.latestEndMs ?? 0)
   const bounds = { startMs: day.startMs, endMs: clampTime(latestMs, day) }
 
   function showDay(timeMs: number): void {
-    setSelection({ day: getDayRange(timeMs), eventTimeMs: undefined })
+    setSelection({ day: getDayRange(timeMs) })
   }
 
   if (timeline?.latestEndMs === null) {

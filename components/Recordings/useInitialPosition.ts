@@ -8,6 +8,14 @@ import type { SegmentPlayback } from "@/streaming/playback/SegmentPlayback"
 import { useEffect, useEffectEvent } from "react"
 import { getEventStartMs } from "./eventRecording"
 
+export interface DaySelection {
+  day: TimeRange
+  /** The time of the Event to open. */
+  eventTimeMs?: number
+  /** True if playback reached `day` from an earlier one, and goes on from its playhead. */
+  isContinuation?: boolean
+}
+
 /** Today opens at its newest segment, and an earlier day at its first. */
 function getDefaultTimeMs({ segments }: Timeline, day: TimeRange): number {
   const nowMs = Date.now()
@@ -21,13 +29,16 @@ function getDefaultTimeMs({ segments }: Timeline, day: TimeRange): number {
 export function useInitialPosition(
   playback: SegmentPlayback,
   timeline: Timeline | undefined,
-  day: TimeRange,
-  eventTimeMs: number | undefined,
+  { day, eventTimeMs, isContinuation }: DaySelection,
 ): void {
   const segments = timeline?.segments
   useEffect(() => playback.setSegments(segments ?? []), [playback, segments])
 
   const placePlayhead = useEffectEvent(() => {
+    if (isContinuation) {
+      if (timeline) playback.resume()
+      return
+    }
     playback.pause()
     playback.seek(
       eventTimeMs ?? (timeline ? getDefaultTimeMs(timeline, day) : day.endMs),

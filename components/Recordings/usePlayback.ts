@@ -21,6 +21,8 @@ export function usePlayback(getSegmentUrl: GetSegmentUrl): MountedPlayback {
   )
   const isFocused = useIsFocused()
   const isForeground = useIsForeground()
+  // Playback can also start out of sight, when a timeline or a segment arrives.
+  const isPlaying = useStore(playback.store, (state) => state.isPlaying)
 
   useEffect(() => {
     playback.start()
@@ -28,8 +30,8 @@ export function usePlayback(getSegmentUrl: GetSegmentUrl): MountedPlayback {
   }, [playback])
 
   useEffect(() => {
-    if (!isFocused || !isForeground) playback.pause()
-  }, [playback, isFocused, isForeground])
+    if (isPlaying && !(isFocused && isForeground)) playback.pause()
+  }, [playback, isPlaying, isFocused, isForeground])
 
   return { playback, views: [first.view, second.view] }
 }

@@ -1,5 +1,6 @@
 import type { Segment } from "@/api/schema"
 import type { FilePlayer } from "@/media/filePlayerTypes"
+import mitt from "mitt"
 import { createStore } from "zustand/vanilla"
 import {
   containsTime,
@@ -24,8 +25,14 @@ export interface PlaybackState {
   visiblePlayerIndex: 0 | 1
 }
 
+type PlaybackEvents = {
+  /** Playback stopped because no segment follows the playhead. */
+  end: undefined
+}
+
 /** Plays segments as one video. The hidden player loads the next segment or the target of a seek. */
 export class SegmentPlayback {
+  readonly events = mitt<PlaybackEvents>()
   readonly store = createStore<PlaybackState>(() => ({
     timeMs: 0,
     frameTimeMs: null,
@@ -101,6 +108,11 @@ export class SegmentPlayback {
     if (!findPlayableSegment(segments, timeMs))
       timeMs = segments.at(-1)?.startMs ?? timeMs
     this.update({ timeMs, isPlaying: true, isScrubbing: false })
+  }
+
+  /** Plays from the playhead. Unlike `play`, it never rewinds. */
+  resume(): void {
+    this.update({ isPlaying: true })
   }
 
   pause(): void {
@@ -185,6 +197,7 @@ export class SegmentPlayback {
     const isLastFrameVisible = this.store.getState().frameTimeMs === timeMs
     if (!isAtEnd || !isLastFrameVisible)
       this.store.setState({ status: "gap", frameTimeMs: null })
+    if (stopsPlayback) this.events.emit("end")
   }
 
   private showError(): void {
