@@ -98,8 +98,15 @@ const config: ExpoConfig = {
     "@config-plugins/react-native-webrtc",
     "expo-asset",
     ["expo-audio", { enableBackgroundPlayback: false }],
-    // The debug manifest overrides this, so development builds reach plain HTTP.
-    ["expo-build-properties", { android: { usesCleartextTraffic: false } }],
+    [
+      "expo-build-properties",
+      {
+        // The debug manifest overrides this, so development builds reach plain HTTP.
+        android: { usesCleartextTraffic: false },
+        // Without the scene life cycle, a build from Xcode 27 crashes at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     "expo-camera",
     "expo-font",
     ["expo-localization", { supportedLocales }],

@@ -171,6 +171,14 @@ describe("prebuild", () => {
       ])
     })
 
+    test("adopts the scene life cycle, which Xcode 27 requires", () => {
+      assert.match(readInfoPlist(), /<string>EXExpoAppSceneDelegate<\/string>/)
+      assert.match(
+        readText(iosAppDirectory, "AppDelegate.swift"),
+        /class AppDelegate: .*ExpoReactNativeFactoryProvider/,
+      )
+    })
+
     test("asks for an approximate location", () => {
       assert.match(
         readInfoPlist(),
