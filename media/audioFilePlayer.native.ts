@@ -2,7 +2,10 @@ import { fileStore } from "@/services/fileStore"
 import { createAudioPlayer } from "expo-audio"
 import type { PlaybackOptions } from "./viewTypes"
 
-/** Plays a stored file to its end, or until `signal` aborts. Rejects if it cannot be played. */
+/**
+ * Plays a stored file to its end, or until `signal` aborts or the system pauses it.
+ * Rejects if it cannot be played.
+ */
 export async function playAudioFile(
   path: string,
   { signal, onStart }: PlaybackOptions,
@@ -17,9 +20,11 @@ export async function playAudioFile(
       signal.addEventListener("abort", () => resolve())
       player.addListener(
         "playbackStatusUpdate",
-        ({ playing, didJustFinish, error }) => {
+        ({ playing, isBuffering, didJustFinish, error }) => {
           if (error) return reject(new Error(error))
-          if (didJustFinish) return resolve()
+          // A call, a removed headset or a deactivated audio session pauses the player, possibly forever.
+          const isInterrupted = hasStarted && !playing && !isBuffering
+          if (didJustFinish || isInterrupted) return resolve()
           if (playing && !hasStarted && !signal.aborted) onStart?.()
           hasStarted ||= playing
         },

@@ -40,6 +40,19 @@ test("releases the player at the end", async () => {
   expect(audioPlayer.release).toHaveBeenCalled()
 })
 
+test("ends when the system pauses the player", async () => {
+  for (const playing of [true, false]) emitPlaybackStatus({ playing })
+  await jest.advanceTimersByTimeAsync(0)
+  expect(audioPlayer.release).toHaveBeenCalled()
+})
+
+test("continues while the player buffers", async () => {
+  emitPlaybackStatus({ playing: true })
+  emitPlaybackStatus({ playing: false, isBuffering: true })
+  await jest.advanceTimersByTimeAsync(0)
+  expect(audioPlayer.release).not.toHaveBeenCalled()
+})
+
 test("pauses on abort", async () => {
   abortController.abort()
   await playback

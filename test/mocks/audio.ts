@@ -20,6 +20,7 @@ export const createAudioPlayer = jest.fn(() => audioPlayer)
 export function emitPlaybackStatus(status) {
   statusListener({
     playing: false,
+    isBuffering: false,
     didJustFinish: false,
     error: null,
     ...status,
