@@ -71,11 +71,13 @@ async function closeCapture(): Promise<void> {
 }
 
 function deliverSamples(data: Uint8Array): void {
-  scheduleRestart(SAMPLE_TIMEOUT_MS)
   const samples = new Int16Array(
     data.buffer,
     data.byteOffset,
     data.byteLength / Int16Array.BYTES_PER_ELEMENT,
   )
+  // An iOS tap that has lost the microphone can deliver zeros, with no error, until it restarts.
+  if (Platform.OS !== "ios" || samples.some((sample) => sample !== 0))
+    scheduleRestart(SAMPLE_TIMEOUT_MS)
   for (const { onSamples } of subscribers) onSamples(samples)
 }

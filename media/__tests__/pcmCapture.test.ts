@@ -121,6 +121,15 @@ test("restarts the capture after 3 s without samples", async () => {
   expect(startAudioCapture).toHaveBeenCalledTimes(2)
 })
 
+test("restarts the capture after 3 s of zeros only on iOS", async () => {
+  await startCapture()
+  await jest.advanceTimersByTimeAsync(2000)
+  emitAudioSamples([0, 0])
+  await jest.advanceTimersByTimeAsync(1000)
+
+  expect(startAudioCapture).toHaveBeenCalledTimes(Platform.OS === "ios" ? 2 : 1)
+})
+
 test("retries a start that was rejected", async () => {
   suppressWarnings()
   startAudioCapture.mockRejectedValueOnce(new Error("A call is active"))
