@@ -30,7 +30,9 @@ const METER_INTERVAL_MS = 100
 /** A recorder that is stopped sooner has no audio to write. */
 const MIN_DURATION_MS = 500
 
-interface ClipRecorderCallbacks {
+interface ClipRecorderOptions {
+  /** False ends the clip: Live may have opened above the screen, and needs the audio session. */
+  isFocused: boolean
   onLevel(decibels: number): void
   onRecorded(clip: EncodedClip): void
   onError(error: unknown): void
@@ -43,12 +45,21 @@ export interface ClipRecorder {
   stopRecording(): Promise<void>
 }
 
+/** While iOS allows recording, it refuses the category that expo-video sets. Never rejects. */
+async function restorePlaybackMode(): Promise<void> {
+  await setAudioModeAsync({
+    allowsRecording: false,
+    playsInSilentMode: true,
+  }).catch(() => undefined)
+}
+
 /** Records one clip at a time, and stops by itself at MAX_CLIP_DURATION_SEC. Not for use during a Session. */
 export function useClipRecorder({
+  isFocused,
   onLevel,
   onRecorded,
   onError,
-}: ClipRecorderCallbacks): ClipRecorder {
+}: ClipRecorderOptions): ClipRecorder {
   const recorder = useAudioRecorder(RECORDING_OPTIONS)
   const [status, setStatus] = useState<ClipRecorder["status"]>("idle")
   const [elapsedMs, setElapsedMs] = useState(0)
@@ -70,6 +81,7 @@ export function useClipRecorder({
       if (isMountedRef.current) setStatus("recording")
       else await recorder.stop()
     } catch (error) {
+      void restorePlaybackMode()
       setStatus("idle")
       onError(error)
     }
@@ -81,10 +93,7 @@ export function useClipRecorder({
       await stopRecorder(recorder)
       // Read before any other await, during which an unmount would release the recorder.
       const uri = recorder.uri ?? ""
-      await setAudioModeAsync({
-        allowsRecording: false,
-        playsInSilentMode: true,
-      }).catch(() => undefined)
+      await restorePlaybackMode()
       if (elapsedMs < MIN_DURATION_MS)
         onError(new Error(`Interrupted at elapsedMs=${elapsedMs}`))
       else onRecorded(await encodeClip(uri, elapsedMs / 1000))
@@ -103,7 +112,7 @@ export function useClipRecorder({
     if (status !== "recording") return
     const { isRecording, durationMillis, metering } = recorder.getStatus()
     // An interruption, such as a phone call, ends the clip and may reset the duration.
-    if (!isRecording) return void finishRecording()
+    if (!isRecording || !isFocused) return void finishRecording()
     setElapsedMs(durationMillis)
     onLevel(metering ?? -Infinity)
     if (durationMillis >= MAX_CLIP_DURATION_SEC * 1000) void finishRecording()
@@ -120,7 +129,9 @@ export function useClipRecorder({
     isMountedRef.current = true
     return () => {
       isMountedRef.current = false
-      if (recorder.isRecording) recorder.stop().catch(() => undefined)
+      if (!recorder.isRecording) return
+      recorder.stop().catch(() => undefined)
+      void restorePlaybackMode()
     }
   }, [recorder])
 

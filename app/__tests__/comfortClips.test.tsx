@@ -22,8 +22,11 @@ import {
   RECORDED_BYTES,
   setAudioModeAsync,
 } from "@/test/mocks/audio"
+import { pressNotification } from "@/test/mocks/notifications"
 import { presentedSheets } from "@/test/mocks/trueSheet"
 import { screen } from "@testing-library/react-native"
+
+const PLAYBACK_MODE = { allowsRecording: false, playsInSilentMode: true }
 
 const openClips = () => openLibrary("Comfort clips")
 
@@ -89,6 +92,31 @@ describe("recording", () => {
     await recordFor(2000)
     await pressButton("Back")
     expect(audioRecorder.isRecording).toBe(false)
+  })
+
+  test("restores the playback mode when the screen is left", async () => {
+    await recordFor(2000)
+    await pressButton("Back")
+    expect(setAudioModeAsync).toHaveBeenLastCalledWith(PLAYBACK_MODE)
+  })
+
+  test("restores the playback mode when the recorder fails to start", async () => {
+    jest
+      .spyOn(audioRecorder, "prepareToRecordAsync")
+      .mockRejectedValue(new Error("The microphone is in use"))
+    await recordFor(0)
+    expect(setAudioModeAsync).toHaveBeenLastCalledWith(PLAYBACK_MODE)
+  })
+
+  test("ends the clip when an alert opens Live above it", async () => {
+    await recordFor(2000)
+    await runAndSettle(() =>
+      pressNotification({ stationId: "station-1", type: "bark" }),
+    )
+    await advanceTime(100)
+    expect(await listClips(ACCOUNT_ID)).toMatchObject([
+      { durationSec: expect.closeTo(2, 0) },
+    ])
   })
 
   test("keeps a clip whose screen is left just after the stop", async () => {

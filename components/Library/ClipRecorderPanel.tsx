@@ -18,6 +18,7 @@ import {
 import { useClipRecorder } from "@/media/useClipRecorder"
 import { useFormatters } from "@/utils/i18n/useFormatters"
 import { SPACING } from "@/utils/theme"
+import { useIsFocused } from "@react-navigation/native"
 import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet } from "react-native"
@@ -31,7 +32,9 @@ export function ClipRecorderPanel({
   const { formatTimer } = useFormatters()
   const [levels, setLevels] = useState(SILENT_LEVELS)
   const [error, setError] = useState<unknown>(null)
+  const isFocused = useIsFocused()
   const recorder = useClipRecorder({
+    isFocused,
     onLevel: (decibels) =>
       setLevels((previousLevels) => appendLevel(previousLevels, decibels)),
     onRecorded,
