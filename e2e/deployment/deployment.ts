@@ -1,7 +1,7 @@
 import { execFileSync } from "node:child_process"
 import { randomBytes } from "node:crypto"
 import { mkdtempSync, readdirSync, readFileSync, writeFileSync } from "node:fs"
-import { rm } from "node:fs/promises"
+import { cp, rm } from "node:fs/promises"
 import { tmpdir } from "node:os"
 import path from "node:path"
 import { BackgroundProcess } from "../support/backgroundProcess"
@@ -29,6 +29,9 @@ export class Deployment {
   private readonly processes: BackgroundProcess[] = []
   private readonly directory = mkdtempSync(path.join(tmpdir(), "sunpatch-"))
   private readonly python = path.join(this.directory, "venv/bin/python")
+  private readonly storageDirectory = path.join(this.directory, "storage")
+  private readonly storageBackup = path.join(this.directory, "storage-backup")
+  private readonly dumpPath = path.join(this.directory, "sunpatch.dump")
   private readonly database = new TestDatabase()
 
   async start(): Promise<void> {
@@ -36,7 +39,7 @@ export class Deployment {
     this.environment = {
       DATABASE_URL: this.database.getUrl(),
       TOKEN_SECRET: randomBytes(32).toString("hex"),
-      STORAGE_DIRECTORY: path.join(this.directory, "storage"),
+      STORAGE_DIRECTORY: this.storageDirectory,
       SMTP_HOST: LOOPBACK_ADDRESS,
       SMTP_PORT: `${await findFreePort()}`,
       SMTP_SECURITY: "none",
@@ -71,6 +74,34 @@ export class Deployment {
     await this.server.waitUntilReady(() =>
       this.server.output.includes("Uvicorn running"),
     )
+  }
+
+  /** Dumps the database, then copies the videos, while the server runs. */
+  async createBackup(): Promise<void> {
+    execFileSync("pg_dump", [
+      ...["--format", "custom", "--file", this.dumpPath],
+      ...["--dbname", this.database.getUrl()],
+    ])
+    await cp(this.storageDirectory, this.storageBackup, { recursive: true })
+  }
+
+  /** Stops the server, and deletes its database and its videos. */
+  async deleteData(): Promise<void> {
+    await this.server.stop()
+    await this.database.drop()
+    await rm(this.storageDirectory, { recursive: true })
+  }
+
+  /** Restores the backup into a new database, and starts the server. */
+  async restoreBackup(): Promise<void> {
+    await this.database.create()
+    execFileSync("pg_restore", [
+      ...["--single-transaction", "--dbname", this.database.getUrl()],
+      this.dumpPath,
+    ])
+    await cp(this.storageBackup, this.storageDirectory, { recursive: true })
+    this.runModule("sunpatch.migrate")
+    await this.startServer()
   }
 
   /** Returns the code of the newest mail to `email`. */

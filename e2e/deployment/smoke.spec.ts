@@ -1,51 +1,16 @@
-import { test as base, expect, type Page } from "@playwright/test"
+import { expect, type Page } from "@playwright/test"
 import { gzipSync } from "node:zlib"
-import { openDevicePage } from "../support/devicePage"
 import {
   getHeading,
   getStationCard,
   openTab,
-  getButton,
-  setUpStation,
-  showPairingCode,
   signIn,
   watchStation,
 } from "../support/flows"
-import { Deployment } from "./deployment"
+import { pairStation, test } from "./test"
 
-const INSTALL_TIMEOUT_MS = 300_000
 const MAX_FIRST_LOAD_BYTES = 700_000
 const REDEMPTIONS_PER_MINUTE = 10
-
-const test = base.extend<{ stationPage: Page }, { deployment: Deployment }>({
-  deployment: [
-    async ({}, provide) => {
-      const deployment = new Deployment()
-      try {
-        await deployment.start()
-        await provide(deployment)
-      } finally {
-        await deployment.dispose()
-      }
-    },
-    { scope: "worker", timeout: INSTALL_TIMEOUT_MS },
-  ],
-  baseURL: ({ deployment }, provide) => provide(deployment.url),
-  stationPage: async ({ browser }, provide) => {
-    const page = await openDevicePage(browser)
-    await provide(page)
-    await page.context().close()
-  },
-})
-
-async function pairStation(
-  viewerPage: Page,
-  stationPage: Page,
-  deployment: Deployment,
-): Promise<void> {
-  await setUpStation(stationPage, deployment, await showPairingCode(viewerPage))
-  await getButton(viewerPage, "Done").click()
-}
 
 const readToken = (page: Page, key: string): Promise<string> =>
   page.evaluate((name) => localStorage.getItem(name) ?? "", key)
