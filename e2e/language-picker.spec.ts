@@ -79,6 +79,15 @@ for (const locale of ["ar", "he"] as const) {
       )
     })
 
+    test("puts the side rail on the right", async ({ page, server, email }) => {
+      await page.setViewportSize({ width: 1280, height: 800 })
+      await signIn(page, server, email, t)
+
+      expect(await readLeftEdge(page.getByRole("tablist"))).toBeGreaterThan(
+        await readLeftEdge(getHeading(page, t("home.title"))),
+      )
+    })
+
     test("keeps the code's digits left to right", async ({
       page,
       server,

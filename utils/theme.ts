@@ -105,3 +105,18 @@ const WIDE_LAYOUT_MIN_WIDTH = 900
 export function useIsWideLayout(): boolean {
   return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH
 }
+
+const MAX_PHONE_LANDSCAPE_HEIGHT = 500
+
+/** True for a phone on its side. */
+export function useIsPhoneLandscape(): boolean {
+  const { width, height } = useWindowDimensions()
+  return width > height && height < MAX_PHONE_LANDSCAPE_HEIGHT
+}
+
+const MAX_SHORT_WINDOW_HEIGHT = 640
+
+/** True for a small phone, which has no height to spare for decoration. */
+export function useIsShortWindow(): boolean {
+  return useWindowDimensions().height < MAX_SHORT_WINDOW_HEIGHT
+}

@@ -62,6 +62,8 @@ export function getTextStyle(variant: TextVariant, locale: Locale): TextStyle {
       lineHeight: Math.round(lineHeight * SYSTEM_FONT_LINE_HEIGHT_SCALE),
       fontWeight: weight,
       textAlign,
+      // As on phones, an isolated Latin name at the start must not set the sentence's direction.
+      ...(isWeb && { unicodeBidi: "plaintext" }),
     }
   }
   const fontFamily = `Manrope${weight}`

@@ -78,6 +78,7 @@ describe("Use as Station", () => {
     device.hasCameraPermission = false
     await pressButton("Scan QR code")
     expect(screen.getByText(/Type the digits instead/)).toBeOnTheScreen()
+    expect(screen.queryByText(/will ask for the camera/)).toBeNull()
   })
 })
 

@@ -9,6 +9,8 @@ import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 import type { TabParamList } from "./routes"
 
+const RAIL_WIDTH = 104
+
 const TABS = {
   Home: { icon: "house", labelKey: "home.title" },
   Events: { icon: "activity", labelKey: "events.title" },
@@ -29,10 +31,24 @@ export function TabBar({
   const { t } = useTranslation()
   const theme = useTheme()
   const isRail = useIsWideLayout()
+  const sideInset = Math.max(insets.left, insets.right)
   const layoutStyle =
     isRail ?
-      [styles.rail, { paddingTop: insets.top + SPACING.lg }]
-    : [styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.xs) }]
+      [
+        styles.rail,
+        {
+          paddingTop: insets.top + SPACING.lg,
+          paddingStart: sideInset,
+          width: RAIL_WIDTH + sideInset,
+        },
+      ]
+    : [
+        styles.bar,
+        {
+          paddingBottom: Math.max(insets.bottom, SPACING.xs),
+          paddingHorizontal: Math.max(sideInset, SPACING.xs),
+        },
+      ]
 
   return (
     <View
@@ -85,12 +101,12 @@ export function TabBar({
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", borderTopWidth: 1 },
-  rail: { width: 104, gap: SPACING.sm, borderEndWidth: 1 },
+  rail: { gap: SPACING.sm, borderEndWidth: 1 },
   tab: { alignItems: "center", gap: SPACING.xs, paddingVertical: SPACING.sm },
   // A long label takes width from the short ones.
   barTab: { flexGrow: 1, flexShrink: 1 },
   indicator: {
-    width: 54,
+    width: 48,
     height: 30,
     alignItems: "center",
     justifyContent: "center",

@@ -6,8 +6,6 @@ import { HomeScreen } from "../screens/HomeScreen"
 import { deferScreen } from "./deferScreen"
 import type { TabParamList } from "./routes"
 import { TabBar } from "./TabBar"
-import { useLocale } from "@/utils/i18n/i18n"
-import { isRightToLeft } from "@/utils/i18n/locales"
 
 const Tab = createBottomTabNavigator<TabParamList>()
 
@@ -20,8 +18,8 @@ const SettingsScreen = deferScreen("SettingsScreen")
 const STANDBY_TABS = ["Home", "Events"]
 
 export function TabNavigator(): ReactElement {
-  const railPosition = isRightToLeft(useLocale()) ? "right" : "left"
-  const tabBarPosition = useIsWideLayout() ? railPosition : "bottom"
+  // "left" puts the rail first in a row, which a right-to-left layout mirrors.
+  const tabBarPosition = useIsWideLayout() ? "left" : "bottom"
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}

@@ -5,6 +5,7 @@ import { EmptyHome } from "@/components/Home/EmptyHome"
 import { HomeStatusBanners } from "@/components/Home/HomeStatusBanners"
 import { StationCard } from "@/components/Home/StationCard"
 import { StationCardSkeleton } from "@/components/Home/StationCardSkeleton"
+import { StationGrid } from "@/components/Home/StationGrid"
 import { useNeedsMicrophoneNotice } from "@/components/Live/MicrophoneNotice"
 import { ErrorNotice } from "@/components/Ui/ErrorNotice"
 import { TabHeader } from "@/components/Ui/Header"
@@ -12,17 +13,14 @@ import { IconButton } from "@/components/Ui/IconButton"
 import { Screen } from "@/components/Ui/Screen"
 import { ConnectionBanner } from "@/components/Viewer/ConnectionBanner"
 import { useViewer } from "@/components/Viewer/viewerContext"
-import { SPACING, useIsWideLayout } from "@/utils/theme"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { StyleSheet, View } from "react-native"
 import type { ScreenProps } from "../navigation/routes"
 
 export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   const { t } = useTranslation()
   const { client, socket } = useViewer()
   const { data: stations, isPending, error, refetch } = useStations()
-  const isWide = useIsWideLayout()
   const needsMicrophoneNotice = useNeedsMicrophoneNotice()
 
   async function watchStation(stationId: string): Promise<void> {
@@ -62,7 +60,11 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
 
   return (
     <Screen header={header} width="wide" onRefresh={refreshStations}>
-      {isPending && <StationCardSkeleton />}
+      {isPending && (
+        <StationGrid>
+          <StationCardSkeleton />
+        </StationGrid>
+      )}
       {!isPending && !stations && (
         <ErrorNotice
           title={t("home.errorTitle")}
@@ -72,34 +74,24 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
       )}
       {stations && <ConnectionBanner />}
       {stations && <HomeStatusBanners />}
-      {!!stations?.length && <AlertPermissionBanner />}
       {stations?.length === 0 && <EmptyHome onAddStation={addStation} />}
       {!!stations?.length && (
-        <View style={styles.grid}>
+        <StationGrid>
           {stations.map((station) => (
-            <View
+            <StationCard
               key={station.id}
-              style={[styles.cell, isWide && styles.wideCell]}
-            >
-              <StationCard
-                station={station}
-                onWatch={() => void watchStation(station.id)}
-                onOpenDetails={() =>
-                  navigation.navigate("StationDetails", {
-                    stationId: station.id,
-                  })
-                }
-              />
-            </View>
+              station={station}
+              onWatch={() => void watchStation(station.id)}
+              onOpenDetails={() =>
+                navigation.navigate("StationDetails", {
+                  stationId: station.id,
+                })
+              }
+            />
           ))}
-        </View>
+        </StationGrid>
       )}
+      {!!stations?.length && <AlertPermissionBanner />}
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", margin: -SPACING.sm },
-  cell: { width: "100%", padding: SPACING.sm },
-  wideCell: { width: "50%" },
-})

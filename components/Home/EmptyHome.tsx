@@ -4,6 +4,7 @@ import { Row } from "@/components/Ui/Row"
 import { Section } from "@/components/Ui/Section"
 import { Text } from "@/components/Ui/Text"
 import { CONTENT_WIDTH, SPACING } from "@/utils/theme"
+import { useIsLargeText } from "@/utils/useIsLargeText"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
@@ -14,6 +15,11 @@ export function EmptyHome({
   onAddStation(): void
 }): ReactElement {
   const { t } = useTranslation()
+  // With large text, the steps would push the button out of view.
+  const isLargeText = useIsLargeText()
+  const addButton = (
+    <Button icon="plus" label={t("pair.title")} onPress={onAddStation} />
+  )
   return (
     <View style={styles.empty}>
       <Hero />
@@ -25,6 +31,7 @@ export function EmptyHome({
           {t("home.empty.description")}
         </Text>
       </View>
+      {isLargeText && addButton}
       <Section>
         <Row
           icon="smartphone"
@@ -45,7 +52,7 @@ export function EmptyHome({
           description={t("home.empty.aimDescription")}
         />
       </Section>
-      <Button icon="plus" label={t("pair.title")} onPress={onAddStation} />
+      {!isLargeText && addButton}
     </View>
   )
 }

@@ -8,6 +8,7 @@ import { Text } from "@/components/Ui/Text"
 import { Touchable } from "@/components/Ui/Touchable"
 import { useIsDisconnected } from "@/components/Viewer/viewerContext"
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme } from "@/utils/theme"
+import { useIsLargeText } from "@/utils/useIsLargeText"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
@@ -26,12 +27,13 @@ export function StationCard({
 }: StationCardProps): ReactElement {
   const { t } = useTranslation()
   const theme = useTheme()
+  const isLargeText = useIsLargeText()
   const canWatch = !useIsDisconnected() && !station.locked
   const { name } = station
 
   // The watch button lies behind the content, so that screen readers reach the status and battery.
   return (
-    <Card role="group" aria-label={name}>
+    <Card role="group" aria-label={name} style={styles.card}>
       <Touchable
         label={t("home.watch", { name })}
         disabled={!canWatch}
@@ -56,30 +58,34 @@ export function StationCard({
           label={t("station.detailsNamed", { name })}
           onPress={onOpenDetails}
         />
-        <View
-          style={[
-            styles.playIcon,
-            styles.passive,
-            {
-              backgroundColor:
-                canWatch ? theme.primary : theme.surfaceContainer,
-            },
-          ]}
-        >
-          <Icon
-            name="play"
-            size={20}
-            color={canWatch ? "onPrimary" : "outline"}
-          />
-        </View>
+        {!isLargeText && (
+          <View
+            style={[
+              styles.playIcon,
+              styles.passive,
+              {
+                backgroundColor:
+                  canWatch ? theme.primary : theme.surfaceContainer,
+              },
+            ]}
+          >
+            <Icon
+              name="play"
+              size={20}
+              color={canWatch ? "onPrimary" : "outline"}
+            />
+          </View>
+        )}
       </View>
     </Card>
   )
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
   passive: { pointerEvents: "none" },
   footer: {
+    flexGrow: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.sm,

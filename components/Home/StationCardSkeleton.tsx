@@ -1,6 +1,6 @@
 import { Card } from "@/components/Ui/Card"
 import { Skeleton } from "@/components/Ui/Skeleton"
-import { CONTENT_WIDTH, SPACING } from "@/utils/theme"
+import { SPACING } from "@/utils/theme"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
@@ -8,12 +8,7 @@ import { StyleSheet, View } from "react-native"
 export function StationCardSkeleton(): ReactElement {
   const { t } = useTranslation()
   return (
-    <Card
-      accessible
-      role="progressbar"
-      aria-label={t("common.loading")}
-      style={styles.card}
-    >
+    <Card accessible role="progressbar" aria-label={t("common.loading")}>
       <Skeleton style={styles.picture} />
       <View style={styles.labels}>
         <Skeleton style={styles.name} />
@@ -24,7 +19,6 @@ export function StationCardSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { maxWidth: CONTENT_WIDTH.narrow },
   picture: { aspectRatio: 16 / 9, borderRadius: 0 },
   labels: { gap: SPACING.sm, padding: SPACING.lg },
   name: { width: "45%", height: 20 },

@@ -1,14 +1,15 @@
-import { RADIUS } from "@/utils/theme"
+import { RADIUS, useIsShortWindow } from "@/utils/theme"
+import { useIsLargeText } from "@/utils/useIsLargeText"
 import type { ReactElement } from "react"
-import { StyleSheet, useWindowDimensions, View } from "react-native"
+import { StyleSheet, View } from "react-native"
 import { RoomScene } from "./RoomScene"
-
-/** In a shorter window, the illustration would push the screen's main button out of view. */
-const MIN_WINDOW_HEIGHT = 640
 
 /** The opening illustration of a screen. It takes the height that the content leaves free. */
 export function Hero(): ReactElement | null {
-  if (useWindowDimensions().height < MIN_WINDOW_HEIGHT) return null
+  const isShortWindow = useIsShortWindow()
+  const isLargeText = useIsLargeText()
+  // The illustration would push the screen's main button out of view.
+  if (isShortWindow || isLargeText) return null
   return (
     <View style={styles.hero}>
       <RoomScene />

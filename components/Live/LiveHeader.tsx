@@ -5,10 +5,15 @@ import { IconButton } from "@/components/Ui/IconButton"
 import { Text } from "@/components/Ui/Text"
 import { useFormatters } from "@/utils/i18n/useFormatters"
 import { SPACING } from "@/utils/theme"
+import { useIsLargeText } from "@/utils/useIsLargeText"
 import { useNow } from "@/utils/useNow"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet, useWindowDimensions, View } from "react-native"
+
+/** Larger text would take the height of the picture and the talk button. */
+const MAX_FONT_SCALE = 1.3
+const NARROW_WINDOW_WIDTH = 380
 
 interface LiveHeaderProps {
   station: Station
@@ -27,12 +32,22 @@ export function LiveHeader({
   const { t } = useTranslation()
   const { formatTimer } = useFormatters()
   const nowMs = useNow(500)
+  const { width } = useWindowDimensions()
+  // The subtitle then takes a line of its own, and the battery chip stays beside the name.
+  const isNarrow = useIsLargeText() || width < NARROW_WINDOW_WIDTH
   const subtitle =
     startedAtMs === null ?
       t("live.encrypted")
     : t("live.encryptedTimer", {
         time: formatTimer(Math.max(0, nowMs - startedAtMs)),
       })
+  const footnote = (
+    <Footnote
+      icon="lock"
+      text={subtitle}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    />
+  )
 
   return (
     <View style={styles.header}>
@@ -43,14 +58,19 @@ export function LiveHeader({
       />
       <View style={styles.summary}>
         <View style={styles.labels}>
-          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
+          <Text
+            role="heading"
+            variant="heading"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {station.name}
           </Text>
-          <Footnote icon="lock" text={subtitle} />
+          {!isNarrow && footnote}
         </View>
         {station.lastHeartbeat !== null && (
           <BatteryChip battery={station} tone="neutral" />
         )}
+        {isNarrow && <View style={styles.fullLine}>{footnote}</View>}
       </View>
       <IconButton
         icon="ellipsis"
@@ -76,8 +96,9 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
-    gap: SPACING.xs,
+    columnGap: SPACING.xs,
     paddingStart: SPACING.xs,
   },
+  fullLine: { width: "100%" },
   labels: { flexShrink: 1 },
 })

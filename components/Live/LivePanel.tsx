@@ -4,7 +4,8 @@ import { FaceCamAction } from "@/components/Presence/FaceCamAction"
 import { TalkButton } from "@/components/Presence/TalkButton"
 import { TalkCaption } from "@/components/Presence/TalkCaption"
 import { Footnote } from "@/components/Ui/Footnote"
-import { SPACING, useIsWideLayout } from "@/utils/theme"
+import { CONTENT_WIDTH, SPACING, useIsWideLayout } from "@/utils/theme"
+import { useIsLargeText } from "@/utils/useIsLargeText"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import {
@@ -37,7 +38,8 @@ export function LivePanel({
   const { t } = useTranslation()
   const isWide = useIsWideLayout()
   const { height } = useWindowDimensions()
-  const isCompact = !isWide && height < COMPACT_WINDOW_HEIGHT
+  const isLargeText = useIsLargeText()
+  const isCompact = !isWide && (height < COMPACT_WINDOW_HEIGHT || isLargeText)
   const { live, presence, snapshot, canTalk, isEnhanced, setEnhanced } =
     controls
   const { link } = live.session
@@ -104,6 +106,9 @@ export function LivePanel({
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
+    width: "100%",
+    maxWidth: CONTENT_WIDTH.narrow,
+    alignSelf: "center",
     justifyContent: "space-evenly",
     gap: SPACING.md,
     paddingHorizontal: SPACING.xs,

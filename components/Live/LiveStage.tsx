@@ -8,7 +8,14 @@ import { BatteryChip } from "@/components/Station/BatteryChip"
 import { IconButton } from "@/components/Ui/IconButton"
 import { showErrorMessage } from "@/components/Ui/Toast"
 import type { VideoSize } from "@/media/viewTypes"
-import { MEDIA_COLORS, RADIUS, SPACING, useIsWideLayout } from "@/utils/theme"
+import {
+  MEDIA_COLORS,
+  RADIUS,
+  SPACING,
+  useIsShortWindow,
+  useIsWideLayout,
+} from "@/utils/theme"
+import { useIsLargeText } from "@/utils/useIsLargeText"
 import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import {
@@ -28,8 +35,11 @@ const CONTROL_BANDS_HEIGHT = 132
 const MAX_WINDOW_HEIGHT_RATIO = 0.44
 /** Fits the not-live message. */
 const MIN_HEIGHT = 200
-/** Fits the explanation and the button of an ended Session. */
-const ENDED_HEIGHT = 350
+/** Fit the explanation and the button of a Session that is ended, refused or offline. */
+const EXPLANATION_HEIGHT = 350
+const LARGE_TEXT_EXPLANATION_HEIGHT = 520
+/** The header and the panel. A window taller than a phone's gives the rest to the picture. */
+const RESERVED_HEIGHT = 520
 
 /** The state that the stage and the panel share. */
 export interface LiveControls {
@@ -62,6 +72,8 @@ export function LiveStage({
   const { t } = useTranslation()
   const window = useWindowDimensions()
   const isWide = useIsWideLayout()
+  const isLargeText = useIsLargeText()
+  const isShortWindow = useIsShortWindow()
   const [aspectRatio, setAspectRatio] = useState(16 / 9)
   const {
     live,
@@ -73,6 +85,9 @@ export function LiveStage({
     setEnhanced,
   } = controls
   const { confirmedSnapshot } = snapshot
+  // On a small phone, the not-live message reaches the bottom of the picture.
+  const hasRoomForEvent =
+    live.status === "connected" || fullScreen.isActive || !isShortWindow
   const hasTalkCaption =
     fullScreen.isActive &&
     (presence.talkStatus !== "idle" || remainingTalkSec === 0)
@@ -89,16 +104,30 @@ export function LiveStage({
   function getLayoutStyle(): ViewStyle {
     if (fullScreen.isActive) return styles.fill
     if (isWide) return styles.wide
-    if (live.status === "ended") return { height: ENDED_HEIGHT }
+    const isStopped =
+      live.status === "ended" ||
+      live.status === "offline" ||
+      live.refusalCode !== null
+    const explanationHeight =
+      isLargeText ? LARGE_TEXT_EXPLANATION_HEIGHT : EXPLANATION_HEIGHT
+    return {
+      height: Math.max(getPortraitHeight(), isStopped ? explanationHeight : 0),
+    }
+  }
+
+  function getPortraitHeight(): number {
     const pictureHeight = window.width / aspectRatio
-    const maxHeight = window.height * MAX_WINDOW_HEIGHT_RATIO
+    const maxHeight = Math.max(
+      window.height * MAX_WINDOW_HEIGHT_RATIO,
+      window.height - RESERVED_HEIGHT,
+    )
     const bandedHeight = pictureHeight + CONTROL_BANDS_HEIGHT
     // Without room for the bands, the controls lie over the picture.
     const compactHeight = Math.min(
       maxHeight,
       Math.max(pictureHeight, MIN_HEIGHT),
     )
-    return { height: bandedHeight <= maxHeight ? bandedHeight : compactHeight }
+    return bandedHeight <= maxHeight ? bandedHeight : compactHeight
   }
 
   return (
@@ -131,7 +160,7 @@ export function LiveStage({
         }
         bottomStart={
           <>
-            {!hasTalkCaption && !confirmedSnapshot && (
+            {hasRoomForEvent && !hasTalkCaption && !confirmedSnapshot && (
               <RecentEventChip stationId={station.id} />
             )}
             {hasTalkCaption && (

@@ -85,7 +85,13 @@ export function LiveVideo({
 
       <View style={[styles.controls, safeAreaStyle]}>
         <View style={[styles.row, styles.topRow]}>
-          <View style={[styles.row, styles.chips]}>
+          <View
+            style={[
+              styles.row,
+              styles.chips,
+              fullScreen.isActive && styles.fullScreenChips,
+            ]}
+          >
             <LiveBadge status={live.status} />
             {isEnhanced && isConnected && (
               <Chip icon="moon-star" label={t("nightEnhance.label")} />
@@ -93,22 +99,26 @@ export function LiveVideo({
           </View>
           {topEnd}
         </View>
+        {isConnected && sound.isBlocked && (
+          <View style={styles.unmute}>
+            <Button
+              icon="volume-2"
+              label={t("live.unmute")}
+              onPress={sound.toggleMuted}
+            />
+          </View>
+        )}
         <View style={[styles.row, styles.bottomRow]}>
           {bottomStart}
           <Spacer />
-          {isConnected &&
-            (sound.isBlocked ?
-              <Button
-                icon="volume-2"
-                label={t("live.unmute")}
-                onPress={sound.toggleMuted}
-              />
-            : <IconButton
-                variant="media"
-                icon={sound.isMuted ? "volume-x" : "volume-2"}
-                label={sound.isMuted ? t("live.unmute") : t("live.mute")}
-                onPress={sound.toggleMuted}
-              />)}
+          {isConnected && !sound.isBlocked && (
+            <IconButton
+              variant="media"
+              icon={sound.isMuted ? "volume-x" : "volume-2"}
+              label={sound.isMuted ? t("live.unmute") : t("live.mute")}
+              onPress={sound.toggleMuted}
+            />
+          )}
           {fullScreen.canToggle && (isConnected || fullScreen.isActive) && (
             <IconButton
               variant="media"
@@ -138,6 +148,9 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: "row", gap: SPACING.sm, pointerEvents: "box-none" },
   chips: { flex: 1, flexWrap: "wrap" },
+  // Level with the battery chip, which is centred on the close button.
+  fullScreenChips: { paddingTop: 7 },
+  unmute: { alignSelf: "center", maxWidth: "100%" },
   topRow: { alignItems: "flex-start" },
   bottomRow: { alignItems: "center" },
 })

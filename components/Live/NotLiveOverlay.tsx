@@ -2,11 +2,19 @@ import type { Station } from "@/api/schema"
 import { Button } from "@/components/Ui/Button"
 import { Icon } from "@/components/Ui/Icon"
 import { Text } from "@/components/Ui/Text"
-import { MEDIA_COLORS, SPACING, useTheme } from "@/utils/theme"
+import {
+  MEDIA_COLORS,
+  SPACING,
+  useIsShortWindow,
+  useTheme,
+} from "@/utils/theme"
 import type { ReactElement } from "react"
 import { ActivityIndicator, ScrollView, StyleSheet } from "react-native"
 import type { Live } from "./useLiveSession"
 import { useNotLiveExplanation } from "./useNotLiveExplanation"
+
+/** The message has to fit on the picture. */
+const MAX_FONT_SCALE = 1.5
 
 /** Dims the last frame and says why the picture is not live. */
 export function NotLiveOverlay({
@@ -17,6 +25,7 @@ export function NotLiveOverlay({
   live: Live
 }): ReactElement {
   const theme = useTheme()
+  const isShortWindow = useIsShortWindow()
   const { icon, title, description, action } = useNotLiveExplanation(
     station,
     live,
@@ -25,13 +34,17 @@ export function NotLiveOverlay({
   return (
     <ScrollView style={styles.overlay} contentContainerStyle={styles.content}>
       {icon ?
-        <Icon name={icon} size={34} />
+        !isShortWindow && <Icon name={icon} size={34} />
       : <ActivityIndicator aria-hidden size="large" color={theme.primary} />}
-      <Text variant="heading" isCentered>
+      <Text variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE} isCentered>
         {title}
       </Text>
       {description !== undefined && (
-        <Text isCentered style={styles.description}>
+        <Text
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          isCentered
+          style={styles.description}
+        >
           {description}
         </Text>
       )}
@@ -49,7 +62,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.xl,
     paddingTop: 52,
-    paddingBottom: SPACING.xl,
+    paddingBottom: SPACING.md,
   },
   description: { maxWidth: 420, marginBottom: SPACING.xs, opacity: 0.85 },
 })

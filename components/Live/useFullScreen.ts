@@ -1,9 +1,6 @@
 import { setFullScreen } from "@/media/fullScreen"
+import { useIsPhoneLandscape } from "@/utils/theme"
 import { useEffect, useState } from "react"
-import { useWindowDimensions } from "react-native"
-
-/** Below this height, a landscape window is a phone on its side. */
-const MAX_PHONE_LANDSCAPE_HEIGHT = 500
 
 export interface FullScreen {
   isActive: boolean
@@ -13,9 +10,8 @@ export interface FullScreen {
 }
 
 export function useFullScreen(): FullScreen {
-  const { width, height } = useWindowDimensions()
   const [isRequested, setRequested] = useState(false)
-  const isPhoneLandscape = width > height && height < MAX_PHONE_LANDSCAPE_HEIGHT
+  const isPhoneLandscape = useIsPhoneLandscape()
 
   useEffect(() => {
     if (!isRequested) return

@@ -5,7 +5,14 @@ import { IconTile } from "@/components/Ui/IconTile"
 import { Text } from "@/components/Ui/Text"
 import { QrScanner } from "@/media/QrScanner"
 import { parsePairingLink } from "@/utils/codes"
-import { MEDIA_COLORS, RADIUS, SPACING, useTheme } from "@/utils/theme"
+import {
+  MEDIA_COLORS,
+  RADIUS,
+  SPACING,
+  useIsShortWindow,
+  useTheme,
+} from "@/utils/theme"
+import { useIsLargeText } from "@/utils/useIsLargeText"
 import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
@@ -19,6 +26,8 @@ export function ScannerPanel({
 }): ReactElement {
   const { t } = useTranslation()
   const theme = useTheme()
+  const isShortWindow = useIsShortWindow()
+  const isLargeText = useIsLargeText()
   const [state, setState] = useState<ScannerState>("idle")
 
   function handleScan(text: string): void {
@@ -52,15 +61,17 @@ export function ScannerPanel({
 
   return (
     <Card style={styles.card}>
-      <View style={styles.explanation}>
-        <IconTile icon="scan-qr-code" size="large" />
-        <Text variant="caption" color="onSurfaceVariant" isCentered>
-          {t("scanner.explanation")}
-        </Text>
-      </View>
-      {state === "failed" && (
+      {state === "failed" ?
         <Banner tone="warning" icon="camera-off" title={t("scanner.failed")} />
-      )}
+      : <View style={styles.explanation}>
+          {!isShortWindow && !isLargeText && (
+            <IconTile icon="scan-qr-code" size="large" />
+          )}
+          <Text variant="caption" color="onSurfaceVariant" isCentered>
+            {t("scanner.explanation")}
+          </Text>
+        </View>
+      }
       <Button
         variant="secondary"
         icon="scan-line"

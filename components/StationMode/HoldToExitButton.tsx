@@ -2,6 +2,7 @@ import { Icon } from "@/components/Ui/Icon"
 import { Text } from "@/components/Ui/Text"
 import { playPressHaptic, playSuccessHaptic } from "@/utils/haptics"
 import { RADIUS, SPACING, useTheme } from "@/utils/theme"
+import { useIsLargeText } from "@/utils/useIsLargeText"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { Pressable, StyleSheet } from "react-native"
@@ -20,6 +21,7 @@ const RELEASE_DURATION_MS = 150
 export function HoldToExitButton({ onExit }: { onExit(): void }): ReactElement {
   const { t } = useTranslation()
   const theme = useTheme()
+  const isLargeText = useIsLargeText()
   const progress = useSharedValue(0)
   const fillStyle = useAnimatedStyle(() => ({
     width: `${progress.get() * 100}%`,
@@ -61,7 +63,7 @@ export function HoldToExitButton({ onExit }: { onExit(): void }): ReactElement {
           fillStyle,
         ]}
       />
-      <Icon name="log-out" size={20} />
+      {!isLargeText && <Icon name="log-out" size={20} />}
       <Text variant="label" isCentered selectable={false}>
         {t("stationMode.holdToExit")}
       </Text>
@@ -77,7 +79,8 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: SPACING.sm,
     paddingHorizontal: SPACING.xl,
-    borderRadius: RADIUS.full,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.button,
     overflow: "hidden",
   },
   fill: { position: "absolute", top: 0, bottom: 0, start: 0 },

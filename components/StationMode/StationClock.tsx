@@ -69,6 +69,7 @@ export function StationClock({
 const styles = StyleSheet.create({
   clock: {
     flexGrow: 1,
+    flexShrink: 1,
     alignItems: "center",
     justifyContent: "center",
     gap: SPACING.xs,

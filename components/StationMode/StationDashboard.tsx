@@ -7,7 +7,12 @@ import { Banner } from "@/components/Ui/Banner"
 import { Card } from "@/components/Ui/Card"
 import { useWakeLock } from "@/media/useWakeLock"
 import { VideoView } from "@/media/VideoView"
-import { CONTENT_WIDTH, MEDIA_COLORS, SPACING } from "@/utils/theme"
+import {
+  CONTENT_WIDTH,
+  MEDIA_COLORS,
+  SPACING,
+  useIsPhoneLandscape,
+} from "@/utils/theme"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView, StyleSheet, View } from "react-native"
@@ -41,6 +46,7 @@ export function StationDashboard({
   const { talkerStream, faceCamStream } = useStore(runtime.uplink.store)
   const isClipPlaying = useStore(runtime.clips.isPlayingStore)
   const soundStatus = useStore(runtime.monitor.sound.statusStore)
+  const isPhoneLandscape = useIsPhoneLandscape()
   useWakeLock()
 
   if (socketStatus === "replaced") {
@@ -78,68 +84,76 @@ export function StationDashboard({
             />
             {battery && <BatteryChip battery={battery} />}
           </View>
-          <StationClock
-            stationName={station.name}
-            watcherNames={watcherNames}
-          />
-          <View style={styles.controls}>
-            <StationRecordingStatus station={station} {...recorderState} />
-            {talkerStream && (
-              <Banner
-                tone="success"
-                icon="mic"
-                title={t("stationMode.talking")}
-              />
-            )}
-            {isClipPlaying && (
-              <Banner
-                tone="success"
-                icon="music"
-                title={t("stationMode.clipPlaying")}
-              />
-            )}
-            {station.locked && (
-              <Banner
-                tone="info"
-                icon="lock"
-                title={t("station.lockedDescription")}
-              />
-            )}
-            {cameraStatus === "unavailable" && (
-              <Banner
-                tone="warning"
-                icon="video-off"
-                title={t("stationMode.cameraUnavailable")}
-              />
-            )}
-            {capture?.audioTrack === null && (
-              <Banner
-                tone="warning"
-                icon="mic-off"
-                title={t("stationMode.noMicrophone")}
-              />
-            )}
-            {soundStatus === "unavailable" && (
-              <Banner
-                tone="warning"
-                icon="mic-off"
-                title={t("stationMode.cannotHear")}
-              />
-            )}
-            {battery?.batteryPct != null && !battery.charging && (
-              <Banner
-                tone="primary"
-                icon="plug-zap"
-                title={t("stationMode.unplugged")}
-              />
-            )}
-            <Card>
-              <MonitoringSwitch
-                isOn={station.monitoring}
-                onChange={(isOn) => scheduleRunner.setMonitoring(isOn)}
-              />
-            </Card>
-            <HoldToExitButton onExit={onExit} />
+          <View style={[styles.body, isPhoneLandscape && styles.landscapeBody]}>
+            {" "}
+            <StationClock
+              stationName={station.name}
+              watcherNames={watcherNames}
+            />
+            <View
+              style={[
+                styles.controls,
+                isPhoneLandscape && styles.landscapeControls,
+              ]}
+            >
+              <StationRecordingStatus station={station} {...recorderState} />
+              {talkerStream && (
+                <Banner
+                  tone="success"
+                  icon="mic"
+                  title={t("stationMode.talking")}
+                />
+              )}
+              {isClipPlaying && (
+                <Banner
+                  tone="success"
+                  icon="music"
+                  title={t("stationMode.clipPlaying")}
+                />
+              )}
+              {station.locked && (
+                <Banner
+                  tone="info"
+                  icon="lock"
+                  title={t("station.lockedDescription")}
+                />
+              )}
+              {cameraStatus === "unavailable" && (
+                <Banner
+                  tone="warning"
+                  icon="video-off"
+                  title={t("stationMode.cameraUnavailable")}
+                />
+              )}
+              {capture?.audioTrack === null && (
+                <Banner
+                  tone="warning"
+                  icon="mic-off"
+                  title={t("stationMode.noMicrophone")}
+                />
+              )}
+              {soundStatus === "unavailable" && (
+                <Banner
+                  tone="warning"
+                  icon="mic-off"
+                  title={t("stationMode.cannotHear")}
+                />
+              )}
+              {battery?.batteryPct != null && !battery.charging && (
+                <Banner
+                  tone="primary"
+                  icon="plug-zap"
+                  title={t("stationMode.unplugged")}
+                />
+              )}
+              <Card>
+                <MonitoringSwitch
+                  isOn={station.monitoring}
+                  onChange={(isOn) => scheduleRunner.setMonitoring(isOn)}
+                />
+              </Card>
+              <HoldToExitButton onExit={onExit} />
+            </View>
           </View>
         </ScrollView>
       </SafeAreaView>
@@ -160,6 +174,9 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: SPACING.sm,
   },
+  body: { flexGrow: 1, gap: SPACING.lg },
+  landscapeBody: { flexDirection: "row" },
+  landscapeControls: { width: "50%" },
   controls: {
     width: "100%",
     maxWidth: CONTENT_WIDTH.narrow,

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
     paddingVertical: SPACING.md,
   },
-  labels: { flexGrow: 1, flexBasis: "55%" },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
   fullWidth: { flexBasis: "100%" },
   // The negative margin keeps the touch target from adding to the banner's height.
   action: {

@@ -1,4 +1,5 @@
 import { RADIUS, SPACING, useTheme, type ColorRole } from "@/utils/theme"
+import { useIsLargeText } from "@/utils/useIsLargeText"
 import type { ReactElement } from "react"
 import { ActivityIndicator, StyleSheet } from "react-native"
 import { Icon, type IconName } from "./Icon"
@@ -18,6 +19,7 @@ export interface ButtonProps {
   label: string
   onPress(): void
   variant?: keyof typeof VARIANTS
+  /** Omitted with large text, which needs its width. */
   icon?: IconName
   isDisabled?: boolean
   isLoading?: boolean
@@ -32,6 +34,7 @@ export function Button({
   isLoading = false,
 }: ButtonProps): ReactElement {
   const theme = useTheme()
+  const isLargeText = useIsLargeText()
   const { container, content } = VARIANTS[variant]
   const contentColor = isDisabled ? "onSurfaceVariant" : content
   const containerColor =
@@ -49,7 +52,9 @@ export function Button({
     >
       {isLoading ?
         <ActivityIndicator aria-hidden color={theme[contentColor]} />
-      : icon && <Icon name={icon} size={20} color={contentColor} />}
+      : icon &&
+        !isLargeText && <Icon name={icon} size={20} color={contentColor} />
+      }
       <Text variant="label" color={contentColor} isCentered isTabular>
         {label}
       </Text>

@@ -8,6 +8,7 @@ interface FootnoteProps {
   icon: IconName
   text: string
   isCentered?: boolean
+  maxFontSizeMultiplier?: number
 }
 
 /** A small icon with a line of secondary text. */
@@ -15,11 +16,17 @@ export function Footnote({
   icon,
   text,
   isCentered,
+  maxFontSizeMultiplier,
 }: FootnoteProps): ReactElement {
   return (
     <View style={[styles.footnote, isCentered && styles.centered]}>
       <Icon name={icon} size={15} color="onSurfaceVariant" />
-      <Text variant="caption" color="onSurfaceVariant" isTabular>
+      <Text
+        variant="caption"
+        color="onSurfaceVariant"
+        isTabular
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+      >
         {text}
       </Text>
     </View>

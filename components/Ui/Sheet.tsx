@@ -91,7 +91,9 @@ export function Sheet({
           <IconButton icon="x" label={t("common.close")} onPress={onClose} />
         </View>
         {description !== undefined && (
-          <Text color="onSurfaceVariant">{description}</Text>
+          <Text color="onSurfaceVariant" style={styles.description}>
+            {description}
+          </Text>
         )}
         {children}
       </ScrollView>
@@ -103,4 +105,5 @@ const styles = StyleSheet.create({
   content: { gap: SPACING.md, padding: SPACING.screen },
   header: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   title: { flex: 1 },
+  description: { marginBottom: SPACING.sm },
 })

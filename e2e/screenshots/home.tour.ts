@@ -1,5 +1,12 @@
 import type { Route } from "@playwright/test"
-import { getButton, getHeading, getStationCard, signIn } from "../support/flows"
+import { LANDSCAPE_VIEWPORT } from "../support/chromium"
+import {
+  getButton,
+  getHeading,
+  getStationCard,
+  openStationDetails,
+  signIn,
+} from "../support/flows"
 import { OwnerApi } from "../support/ownerApi"
 import { visitStationScreens } from "./coreScreens"
 import { expect, test } from "./test"
@@ -18,6 +25,15 @@ test("home", async ({ tour, viewerPage, stationPage, server, email }) => {
   const lockedCard = getStationCard(viewerPage, t("rooms.kitchen"))
   await expect(lockedCard).toContainText(t("home.locked"))
   await capture(viewerPage, "home-three-stations")
+  await viewerPage.setViewportSize(LANDSCAPE_VIEWPORT)
+  await capture(viewerPage, "home-three-stations")
+
+  await openStationDetails(viewerPage, t("rooms.kitchen"), t)
+  await expect(
+    viewerPage.getByText(t("station.lockedDescription")),
+  ).toBeVisible()
+  await capture(viewerPage, "station-details-locked")
+  await getButton(viewerPage, t("common.back")).click()
 
   await viewerPage.context().setOffline(true)
   await expect(getButton(viewerPage, t("common.retry"))).toBeVisible()

@@ -24,6 +24,8 @@ test("live after losing the Station", async ({
   await exitStationMode(stationPage, t)
   await expect(getBadge(viewerPage)).toContainText(t("status.offline"))
   await capture(viewerPage, "live-offline")
+  await viewerPage.setViewportSize(LANDSCAPE_VIEWPORT)
+  await capture(viewerPage, "live-offline")
 })
 
 test("live until the Session ends", async ({

@@ -18,6 +18,7 @@ import {
   takeSnapshot,
 } from "../support/presenceFlows"
 import { expect, test } from "./test"
+import { waitForStableLayout } from "./tour"
 
 test("talk", async ({
   tour: { t, capture },
@@ -71,8 +72,9 @@ test("snapshot and comfort clips", async ({
 }) => {
   await seedClips(viewerPage, server, ["Good boy, Miso", "Back soon"])
   await watchStation(viewerPage, STATION_NAME, t)
-  await takeSnapshot(viewerPage, t)
-  await capture(viewerPage, "live-snapshot-saved")
+  await capture(viewerPage, "live-snapshot-saved", () =>
+    takeSnapshot(viewerPage, t),
+  )
 
   await getButton(viewerPage, t("comfort.action")).click()
   await getSheetRow(viewerPage, "Back soon").click()
@@ -98,7 +100,12 @@ test("denied inputs", async ({
   await capture(page, "live-microphone-denied")
   await closeSheet(page, t)
 
-  await startFaceCam(page, "glimpse", t)
+  await getButton(page, t("faceCam.title")).click()
+  await getSheetRow(page, t("faceCam.glimpse")).click()
+  await expect(getSheet(page, t("permissions.camera.allow"))).toBeVisible()
+  // A click during the opening animation scrolls the sheet's container.
+  await waitForStableLayout(page)
+  await confirmSheet(page, t("common.continue"))
   await expect(getSheet(page, t("permissions.camera.denied"))).toBeVisible()
   await capture(page, "live-camera-denied")
 

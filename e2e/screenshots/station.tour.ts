@@ -1,9 +1,11 @@
 import { emulateBattery } from "../support/browserState"
+import { LANDSCAPE_VIEWPORT } from "../support/chromium"
 import {
   confirmSheet,
   exitStationMode,
   getBadge,
   getButton,
+  getField,
   getHeading,
   getRowButton,
   openStationDetails,
@@ -21,6 +23,8 @@ test("Station mode", async ({ tour: { t, capture }, stationPage }) => {
   await expect(getBadge(stationPage)).toContainText(t("status.connected"))
   await stationPage.context().setOffline(true)
   await expect(getBadge(stationPage)).toContainText(t("status.reconnecting"))
+  await capture(stationPage, "station-mode-unplugged")
+  await stationPage.setViewportSize(LANDSCAPE_VIEWPORT)
   await capture(stationPage, "station-mode-unplugged")
 
   await stationPage.context().setOffline(false)
@@ -49,6 +53,14 @@ test("camera denied", async ({
   await getButton(stationPage, t("scanner.start")).click()
   await expect(stationPage.getByText(t("scanner.failed"))).toBeVisible()
   await capture(stationPage, "use-as-station-camera-denied")
+
+  await getField(stationPage, t("stationPair.codeLabel")).fill("482913")
+  await expect(
+    stationPage.getByText(t("errors.invalidPairingCode")),
+  ).toBeVisible()
+  await capture(stationPage, "use-as-station-code-refused", () =>
+    stationPage.getByRole("alert").scrollIntoViewIfNeeded(),
+  )
 
   const code = await showPairingCode(viewerPage, t)
   await setUpStation(stationPage, server, code, STATION_NAME, t)

@@ -79,10 +79,11 @@ export const test = base.extend<{ tour: Tour }>({
       throw new Error(`SCREENSHOT_LOCALES has an unknown locale: ${locale}`)
     await provide({
       t: createTranslator(locale),
-      async capture(page, name) {
+      async capture(page, name, restoreState) {
         const { width, height } = page.viewportSize() ?? PHONE_VIEWPORT
         for (const variant of width > height ? [LANDSCAPE_VARIANT] : VARIANTS) {
           await applyVariant(page, variant)
+          await restoreState?.()
           await page.screenshot({
             path: path.join(
               OUTPUT_DIRECTORY,

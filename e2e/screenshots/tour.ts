@@ -4,8 +4,12 @@ import type { Translate } from "../support/translator"
 /** What a walk through the screens needs in order to run in any language. */
 export interface Tour {
   t: Translate
-  /** Called with `page` showing the screen or state `name`. */
-  capture(page: Page, name: string): Promise<void>
+  /** Called with `page` showing the screen or state `name`. `restoreState` shows a transient state again for each variant. */
+  capture(
+    page: Page,
+    name: string,
+    restoreState?: () => Promise<void>,
+  ): Promise<void>
 }
 
 /** Waits for the fonts, the pending renders and every animation that has an end. */

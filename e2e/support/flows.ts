@@ -118,16 +118,19 @@ export async function pairStation(
   name = STATION_NAME,
   t = translateToEnglish,
 ): Promise<void> {
-  // The fake microphone barks, and the toast would cover the header at an arbitrary moment.
+  // The fake microphone barks, and the toast would cover the content at an arbitrary moment.
   const ownerApi = await OwnerApi.create(server, viewerPage)
   await ownerApi.disableAlerts(["bark", "meow", "crash"])
 
   const code = await showPairingCode(viewerPage, t)
   await setUpStation(stationPage, server, code, name, t)
   await getButton(viewerPage, t("common.done")).click()
-  await expect(getStationCard(viewerPage, name)).toContainText(
-    t("status.online"),
-  )
+  // In some languages, the word for offline contains the word for online.
+  await expect(
+    getStationCard(viewerPage, name).getByText(t("status.online"), {
+      exact: true,
+    }),
+  ).toBeVisible()
 }
 
 export async function watchStation(

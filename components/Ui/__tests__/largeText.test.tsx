@@ -1,5 +1,6 @@
 import { runAndSettle, setWindowSize } from "@/test/app"
 import { render, screen } from "@testing-library/react-native"
+import { Button } from "../Button"
 import { Icon } from "../Icon"
 import { Row } from "../Row"
 import { SegmentedControl } from "../SegmentedControl"
@@ -17,6 +18,12 @@ test.each([
     expect(screen.UNSAFE_queryAllByType(Icon)).toHaveLength(iconCount)
   },
 )
+
+test("a button omits its icon with large text", () => {
+  setWindowSize(390, 844, 2)
+  render(<Button icon="plus" label="Add" onPress={jest.fn()} />)
+  expect(screen.UNSAFE_queryByType(Icon)).toBeNull()
+})
 
 test("segments wrap with large text", () => {
   setWindowSize(390, 844, 2)
