@@ -1,8 +1,9 @@
-import { File, Paths } from "expo-file-system"
+import { File } from "expo-file-system"
 import { composeAsync, isAvailableAsync } from "expo-mail-composer"
 import { printToFileAsync } from "expo-print"
 import { shareAsync } from "expo-sharing"
 import { PAGE_SIZE, type PdfDelivery, type PdfMail } from "./mailPdfTypes"
+import { withSharedCopy } from "./sharedCopies.native"
 
 /** Opens the mail composer with the PDF attached, or the share sheet on a phone without mail. */
 export async function mailPdf({
@@ -12,17 +13,17 @@ export async function mailPdf({
   body,
 }: PdfMail): Promise<PdfDelivery> {
   const { uri } = await printToFileAsync({ html, ...PAGE_SIZE })
-  const file = new File(Paths.cache, fileName)
-  await new File(uri).move(file, { overwrite: true })
-
-  if (await isAvailableAsync()) {
-    await composeAsync({ subject, body, attachments: [file.uri] })
-  } else {
-    await shareAsync(file.uri, {
-      mimeType: "application/pdf",
-      UTI: "com.adobe.pdf",
-      dialogTitle: subject,
-    })
-  }
+  await withSharedCopy(fileName, async (copy) => {
+    await new File(uri).move(copy)
+    if (await isAvailableAsync()) {
+      await composeAsync({ subject, body, attachments: [copy.uri] })
+    } else {
+      await shareAsync(copy.uri, {
+        mimeType: "application/pdf",
+        UTI: "com.adobe.pdf",
+        dialogTitle: subject,
+      })
+    }
+  })
   return { kind: "attached" }
 }

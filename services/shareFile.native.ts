@@ -1,7 +1,8 @@
-import { File, Paths } from "expo-file-system"
+import { File } from "expo-file-system"
 import { shareAsync } from "expo-sharing"
 import { fileStore } from "./fileStore"
 import { getMimeType } from "./fileStoreTypes"
+import { withSharedCopy } from "./sharedCopies.native"
 
 /** Opens the share sheet with a copy named `sharedName`, so that the stored name stays private. */
 export async function shareFile(
@@ -9,7 +10,8 @@ export async function shareFile(
   sharedName: string,
 ): Promise<void> {
   const { uri } = await fileStore.openUri(path)
-  const copy = new File(Paths.cache, sharedName)
-  await new File(uri).copy(copy, { overwrite: true })
-  await shareAsync(copy.uri, { mimeType: getMimeType(path) })
+  await withSharedCopy(sharedName, async (copy) => {
+    await new File(uri).copy(copy)
+    await shareAsync(copy.uri, { mimeType: getMimeType(path) })
+  })
 }

@@ -17,7 +17,7 @@ import { shareAsync } from "expo-sharing"
 
 jest.mock("@/utils/i18n/firstWeekday", () => ({ getFirstWeekday: () => 0 }))
 
-const REPORT_URI = "file:///cache/sunpatch-report-2026-03-08.pdf"
+const REPORT_FILE_NAME = "sunpatch-report-2026-03-08.pdf"
 
 async function openInsights({ premium = true, pets = [createPet()] } = {}) {
   server.account = createAccount({
@@ -39,7 +39,11 @@ async function createReport() {
 }
 
 const getLatestParams = () => server.getRequests("GET /insights").at(-1).params
-const readReport = () => device.files.get(REPORT_URI).toString()
+const findReportUri = () =>
+  [...device.files.keys()].findLast((uri) =>
+    uri.endsWith(`/${REPORT_FILE_NAME}`),
+  )
+const readReport = () => device.files.get(findReportUri()).toString()
 
 test("is locked on Free", async () => {
   await openInsights({ premium: false })
@@ -113,7 +117,7 @@ describe("the wellness report", () => {
     expect(composeAsync).toHaveBeenCalledWith({
       subject: "Wellness report: Mochi",
       body: "Here is the Sunpatch wellness report for Mochi (Mar 8, 2026 – Mar 14, 2026).",
-      attachments: [REPORT_URI],
+      attachments: [findReportUri()],
     })
   })
 
@@ -122,7 +126,7 @@ describe("the wellness report", () => {
     await openInsights()
     await createReport()
     expect(shareAsync).toHaveBeenCalledWith(
-      REPORT_URI,
+      findReportUri(),
       expect.objectContaining({ mimeType: "application/pdf" }),
     )
     expect(composeAsync).not.toHaveBeenCalled()
