@@ -19,6 +19,7 @@ const WIDE_LAYOUT_HEIGHT = 260
 const MAX_FONT_SCALE = 1.5
 /** Some locales, such as Arabic, have no abbreviation that fits a column. */
 const MAX_WEEKDAY_LENGTH = 4
+const MAX_LARGE_WEEKDAY_LENGTH = 2
 
 /** The drawing is decorative: the row below it gives each day's score as text. */
 export function CalmChart({ days }: { days: InsightsDay[] }): ReactElement {
@@ -30,9 +31,11 @@ export function CalmChart({ days }: { days: InsightsDay[] }): ReactElement {
   const isLargeText = useIsLargeText()
   const height = useIsWideLayout() ? WIDE_LAYOUT_HEIGHT : HEIGHT
   const [width, setWidth] = useState(DEFAULT_WIDTH)
-  const needsInitials =
-    isLargeText ||
-    days.some(({ date }) => formatWeekday(date).length > MAX_WEEKDAY_LENGTH)
+  const maxWeekdayLength =
+    isLargeText ? MAX_LARGE_WEEKDAY_LENGTH : MAX_WEEKDAY_LENGTH
+  const needsInitials = days.some(
+    ({ date }) => formatWeekday(date).length > maxWeekdayLength,
+  )
   const layout = computeCalmChartLayout(
     days.map(({ calmScore }) => calmScore),
     { width, height },

@@ -5,6 +5,7 @@ import { IconTile } from "@/components/Ui/IconTile"
 import { Text } from "@/components/Ui/Text"
 import { SPACING } from "@/utils/theme"
 import { useIsLargeText } from "@/utils/useIsLargeText"
+import { useIsNarrowLayout } from "@/utils/useIsNarrowLayout"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
@@ -13,8 +14,9 @@ import { useInsightsFormatters } from "./useInsightsFormatters"
 
 export function CountTiles({ insights }: { insights: Insights }): ReactElement {
   const { t } = useTranslation()
-  const isLargeText = useIsLargeText()
   const { formatValue } = useInsightsFormatters()
+  const isLargeText = useIsLargeText()
+  const isNarrow = useIsNarrowLayout()
   return (
     <View style={styles.grid}>
       {COUNT_TYPES.map(({ type, labelKey }) => {
@@ -25,18 +27,21 @@ export function CountTiles({ insights }: { insights: Insights }): ReactElement {
             accessible
             role="group"
             aria-label={`${t(labelKey)}, ${count}`}
-            style={[styles.tile, isLargeText && styles.fullWidth]}
+            style={[
+              styles.tile,
+              isLargeText ? styles.fullWidth : isNarrow && styles.stacked,
+            ]}
           >
-            <View style={styles.count}>
-              <IconTile
-                icon={EVENT_TYPES[type].icon}
-                tone={EVENT_TYPES[type].tone}
-              />
+            <IconTile
+              icon={EVENT_TYPES[type].icon}
+              tone={EVENT_TYPES[type].tone}
+            />
+            <View style={styles.labels}>
               <Text variant="heading">{count}</Text>
+              <Text variant="caption" color="onSurfaceVariant">
+                {t(labelKey)}
+              </Text>
             </View>
-            <Text variant="caption" color="onSurfaceVariant">
-              {t(labelKey)}
-            </Text>
           </Card>
         )
       })}
@@ -46,18 +51,21 @@ export function CountTiles({ insights }: { insights: Insights }): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
+  // A long label wraps below the icon.
   tile: {
     flexGrow: 1,
     flexBasis: "40%",
-    gap: SPACING.sm,
-    padding: SPACING.md + 2,
-  },
-  fullWidth: {
-    flexBasis: "100%",
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "space-between",
+    gap: SPACING.sm + 2,
+    padding: SPACING.md + 2,
   },
-  count: { flexDirection: "row", alignItems: "center", gap: SPACING.sm + 2 },
+  stacked: {
+    flexDirection: "column",
+    flexWrap: "nowrap",
+    alignItems: "flex-start",
+  },
+  fullWidth: { flexBasis: "100%" },
+  labels: { flexShrink: 1 },
 })

@@ -14,5 +14,5 @@ export function InsightsSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   score: { height: 330, borderRadius: RADIUS.card },
-  counts: { height: 200, borderRadius: RADIUS.card },
+  counts: { height: 156, borderRadius: RADIUS.card },
 })

@@ -37,7 +37,10 @@ export function HourlyChart({
   return (
     <View style={styles.chart}>
       {items.map(
-        ({ key, time, pavementTemperatureC, degrees, label, icon, tone }) => {
+        (
+          { key, time, pavementTemperatureC, degrees, label, icon, tone },
+          index,
+        ) => {
           const { container, content } = TONES[tone]
           const height =
             MAX_BAR_HEIGHT -
@@ -49,7 +52,12 @@ export function HourlyChart({
               accessible
               role="img"
               aria-label={label}
-              style={styles.column}
+              style={[
+                styles.column,
+                index === 0 ?
+                  { minWidth: `${90 / items.length}%` }
+                : styles.equalColumn,
+              ]}
             >
               <View style={styles.plot}>
                 <Text
@@ -87,7 +95,9 @@ export function HourlyChart({
 
 const styles = StyleSheet.create({
   chart: { flexDirection: "row", gap: SPACING.xs },
-  column: { flex: 1, gap: SPACING.xs },
+  column: { gap: SPACING.xs },
+  // The first column takes its width from "Now", which is a long word in some locales.
+  equalColumn: { flex: 1 },
   plot: {
     height: MAX_BAR_HEIGHT + LABEL_HEIGHT,
     justifyContent: "flex-end",

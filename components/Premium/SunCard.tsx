@@ -26,7 +26,7 @@ export function SunCard({
   const gradientId = useId().replace(/\W/g, "")
   return (
     <ThemeContext value={THEMES.light}>
-      <View style={styles.card}>
+      <View style={[styles.card, isLargeText && styles.largeTextCard]}>
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <Svg width="100%" height="100%">
             <Defs>
@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     backgroundColor: GRADIENT_END_COLOR,
   },
+  largeTextCard: { paddingHorizontal: SPACING.md },
   summary: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   labels: { flex: 1, gap: 2 },
 })
