@@ -36,6 +36,8 @@ type Timer = ReturnType<typeof setTimeout> | undefined
 export class SocketClient implements Signalling {
   readonly events = mitt<SignallingEvents>()
   readonly statusStore = createStore<SocketStatus>(() => "connecting")
+  /** The server's time minus this device's. It is low by the latency, and 0 before the first message. */
+  readonly clockOffsetMsStore = createStore<number>(() => 0)
   iceServers: RTCIceServer[] = []
 
   private socket: WebSocket | null = null
@@ -128,6 +130,8 @@ export class SocketClient implements Signalling {
       this.isSessionActive ? SESSION_PING_INTERVAL_MS : IDLE_PING_INTERVAL_MS,
     )
     if (message.type === "ice_servers") this.storeIceServers(message)
+    if ("serverTimeMs" in message)
+      this.clockOffsetMsStore.setState(message.serverTimeMs - Date.now(), true)
     if (!this.isOpen) {
       this.failureCount = 0
       this.statusStore.setState("open", true)

@@ -8,6 +8,7 @@ import {
   server,
 } from "@/test/app"
 import { createSchedule, createStation } from "@/test/fixtures"
+import { HOUR_MS } from "@/utils/durations"
 import { screen } from "@testing-library/react-native"
 
 const kitchen = createStation({
@@ -73,6 +74,36 @@ test("claims no quiet from the stored Stations after their request fails", async
   expect(queryQuietBanner()).toBeNull()
 })
 
+test("claims no quiet for a stored Station after news of another", async () => {
+  await launchSignedIn([kitchen, hallway])
+  await advanceTime(2000)
+  server.refuseRoute("GET /stations", 500, "internal_error")
+  await relaunchApp()
+  await runAndSettle(() => server.publishStation({ ...kitchen, batteryPct: 9 }))
+  expect(queryQuietBanner()).toBeNull()
+})
+
+test("counts the quiet on the server's clock when this device's is ahead", async () => {
+  server.clockOffsetMs = -HOUR_MS
+  await launchSignedIn([{ ...kitchen, quietSince: "2026-03-14T08:20:00Z" }])
+  expect(screen.getByText("All quiet for 10 min")).toBeOnTheScreen()
+})
+
+test("corrects the quiet after this device's clock is set forward", async () => {
+  await launchSignedIn([{ ...kitchen, quietSince: "2026-03-14T09:20:00Z" }])
+  jest.setSystemTime(Date.now() + HOUR_MS)
+  server.clockOffsetMs = -HOUR_MS
+  await advanceTime(20_000)
+  expect(screen.getByText("All quiet for 10 min")).toBeOnTheScreen()
+})
+
+test("reports a recent sound although this device's clock is ahead", async () => {
+  jest.setSystemTime(Date.now() + HOUR_MS)
+  server.clockOffsetMs = -HOUR_MS
+  await launchSignedIn([{ ...kitchen, ...recentBark }])
+  expect(screen.getByText("Kitchen heard something just now")).toBeOnTheScreen()
+})
+
 test("does not report the start of listening as a sound", async () => {
   await launchSignedIn([{ ...kitchen, quietSince: null }])
   await advanceTime(3000)
@@ -108,6 +139,13 @@ test("switches monitoring on from the banner", async () => {
 
 test("shows a Station's last Event on its card", async () => {
   const lastEvent = { type: "bark", occurredAt: "2026-03-14T08:48:00Z" }
+  await launchSignedIn([{ ...kitchen, lastEvent }])
+  expect(screen.getByText("Barking · 42 minutes ago")).toBeOnTheScreen()
+})
+
+test("dates the last Event on the server's clock", async () => {
+  server.clockOffsetMs = -HOUR_MS
+  const lastEvent = { type: "bark", occurredAt: "2026-03-14T07:48:00Z" }
   await launchSignedIn([{ ...kitchen, lastEvent }])
   expect(screen.getByText("Barking · 42 minutes ago")).toBeOnTheScreen()
 })

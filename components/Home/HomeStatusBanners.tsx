@@ -3,7 +3,10 @@ import { useStations, useUpdateStation } from "@/api/stations"
 import { useNextChangeText } from "@/components/Schedules/useNextChangeText"
 import { Banner, type BannerProps } from "@/components/Ui/Banner"
 import { useErrorToast } from "@/components/Ui/Toast"
-import { useSocketStatus } from "@/components/Viewer/viewerContext"
+import {
+  useClockOffsetMs,
+  useSocketStatus,
+} from "@/components/Viewer/viewerContext"
 import { useFormatDuration } from "@/utils/i18n/useFormatDuration"
 import { useNow } from "@/utils/useNow"
 import type { ParseKeys } from "i18next"
@@ -89,7 +92,8 @@ function QuietBanner({
   const { t } = useTranslation()
   const formatDuration = useFormatDuration()
   // A time from before the update would put the start of listening in the future.
-  const nowMs = Math.max(useNow(REFRESH_INTERVAL_MS), updatedAtMs)
+  const nowMs =
+    Math.max(useNow(REFRESH_INTERVAL_MS), updatedAtMs) + useClockOffsetMs()
   const quietSinceMs = getQuietSinceMs(stations)
   if (quietSinceMs === null)
     return <Banner tone="neutral" icon="ear" title={t("homeStatus.starting")} />

@@ -1,6 +1,7 @@
 import type { Station } from "@/api/schema"
 import { EVENT_TYPES } from "@/components/Events/eventTypes"
 import { Footnote } from "@/components/Ui/Footnote"
+import { useClockOffsetMs } from "@/components/Viewer/viewerContext"
 import { useFormatters } from "@/utils/i18n/useFormatters"
 import { useNow } from "@/utils/useNow"
 import type { ReactElement } from "react"
@@ -11,7 +12,7 @@ export function LastEventNote({
 }: Pick<Station, "lastEvent">): ReactElement {
   const { t } = useTranslation()
   const { formatRelativeTime } = useFormatters()
-  const nowMs = useNow(10_000)
+  const nowMs = useNow(10_000) + useClockOffsetMs()
   if (!lastEvent) return <Footnote icon="activity" text={t("home.noEvents")} />
 
   const { icon, labelKey } = EVENT_TYPES[lastEvent.type]

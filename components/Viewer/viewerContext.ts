@@ -25,3 +25,8 @@ export function useIsDisconnected(): boolean {
   const status = useSocketStatus()
   return status === "unreachable" || status === "replaced"
 }
+
+/** Returns what to add to this device's time before comparing it with a time from the server. */
+export function useClockOffsetMs(): number {
+  return useStore(useViewer().socket.clockOffsetMsStore)
+}

@@ -32,7 +32,9 @@ export class SocketProxy {
     pageSocket.onMessage((message) => {
       if (!this.isServerHidden) serverSocket.send(message)
       else if (JSON.parse(String(message)).type === "ping") {
-        pageSocket.send(JSON.stringify({ type: "pong" }))
+        pageSocket.send(
+          JSON.stringify({ type: "pong", serverTimeMs: Date.now() }),
+        )
       }
     })
     serverSocket.onMessage((message) => {

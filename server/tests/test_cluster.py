@@ -115,8 +115,8 @@ async def test_downgrade_locks_remote_station(server, other_server, owner, viewe
 async def test_broadcast_reaches_remote_account(server, other_server, owner):
     socket = await other_server.connect(await server.sign_in("other@example.com"))
     async with lock_account(server.context, UUID(owner.user_id)) as transaction:
-        transaction.broadcast(Role.VIEWER, PongMessage())
-    assert await socket.receive() == {"type": "pong"}
+        transaction.broadcast(Role.VIEWER, PongMessage(server_time_ms=0))
+    assert await socket.receive() == {"type": "pong", "serverTimeMs": 0}
 
 
 async def test_mailbox_limit_holds_for_concurrent_requests(server, other_server):

@@ -24,7 +24,20 @@ async def test_server_selects_sunpatch_subprotocol(viewer_socket):
 
 async def test_authorization_header_is_accepted(server, owner):
     socket = await server.open_socket(additional_headers=owner.headers)
-    assert await socket.receive() == {"type": "ice_servers", "iceServers": [], "expiresInSec": 3600}
+    assert await socket.receive() == {
+        "type": "ice_servers",
+        "iceServers": [],
+        "expiresInSec": 3600,
+        "serverTimeMs": pytest.approx(server.context.clock.now().timestamp() * 1000, abs=10_000),
+    }
+
+
+async def test_pong_has_server_time(server, viewer_socket):
+    await viewer_socket.drain()
+    await viewer_socket.send("ping")
+    expected_time_ms = server.context.clock.now().timestamp() * 1000
+    pong = await viewer_socket.receive("pong")
+    assert pong["serverTimeMs"] == pytest.approx(expected_time_ms, abs=10_000)
 
 
 async def test_station_receives_access_status_and_allowance_on_connect(server, station):

@@ -18,12 +18,14 @@ export class FakeServer {
   stations = []
   pets = []
   isReachable = true
+  /** The server's time minus the device's. */
+  clockOffsetMs = 0
   requests = []
   /** A test may replace or add a handler. One that never settles causes a timeout. */
   routes = createRoutes(this)
   /** The reply to each type of socket message. A test may replace or add one. */
   replies = {
-    ping: () => ({ type: "pong" }),
+    ping: () => ({ type: "pong", serverTimeMs: this.getTimeMs() }),
     session_start: ({ sessionId, stationId }) => ({
       type: "session_started",
       sessionId,
@@ -82,13 +84,20 @@ export class FakeServer {
     setTimeout(() => socket?.receiveMessage(message), LATENCY_MS)
   }
 
+  private getTimeMs() {
+    return Date.now() + this.clockOffsetMs
+  }
+
   private handleSocket(socket) {
     socket.handleSend = (message) => {
       const reply = this.isReachable && this.replies[message.type]?.(message)
       if (reply) this.sendMessage(reply)
     }
     setTimeout(
-      () => (this.isReachable ? socket.accept() : socket.closeFromServer()),
+      () =>
+        this.isReachable ?
+          socket.accept([], 3600, this.getTimeMs())
+        : socket.closeFromServer(),
       LATENCY_MS,
     )
   }

@@ -35,9 +35,14 @@ export class FakeWebSocket {
   }
 
   /** Completes the handshake and sends the server's first message. */
-  accept(iceServers = [], expiresInSec = 3600) {
+  accept(iceServers = [], expiresInSec = 3600, serverTimeMs = Date.now()) {
     this.onopen?.({})
-    this.receiveMessage({ type: "ice_servers", iceServers, expiresInSec })
+    this.receiveMessage({
+      type: "ice_servers",
+      iceServers,
+      expiresInSec,
+      serverTimeMs,
+    })
   }
 
   receiveMessage(message) {

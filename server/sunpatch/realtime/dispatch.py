@@ -37,6 +37,7 @@ from sunpatch.realtime.schemas import (
     StationStopMessage,
     TalkbackUsageMessage,
 )
+from sunpatch.recordings.schemas import get_epoch_ms
 from sunpatch.schedules.monitoring_changes import record_monitoring_change
 from sunpatch.sessions.service import set_session_state, start_session
 from sunpatch.stations import presence
@@ -120,9 +121,9 @@ async def dispatch_message(
         case OfferMessage() | AnswerMessage() | IceMessage():
             await relay_message(context.bus, connection, message)
         case PingMessage():
-            connection.send(PongMessage())
+            connection.send(PongMessage(server_time_ms=get_epoch_ms(context.clock.now())))
         case IceServersRequestMessage():
-            connection.send(create_ice_servers_message(context.settings, identity.device_id))
+            connection.send(create_ice_servers_message(context, identity.device_id))
         case HeartbeatMessage():
             await presence.record_heartbeat(context, identity, message)
         case IntervalReportMessage():

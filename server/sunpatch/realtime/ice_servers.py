@@ -3,12 +3,14 @@ import hmac
 import time
 from uuid import UUID
 
+from sunpatch.context import Context
 from sunpatch.realtime.schemas import IceServer, IceServersMessage
-from sunpatch.settings import Settings
+from sunpatch.recordings.schemas import get_epoch_ms
 
 
-def create_ice_servers_message(settings: Settings, device_id: UUID) -> IceServersMessage:
+def create_ice_servers_message(context: Context, device_id: UUID) -> IceServersMessage:
     """List the STUN and TURN servers, with credentials for coturn's `use-auth-secret`."""
+    settings = context.settings
     ice_servers = []
     if settings.stun_urls:
         ice_servers.append(IceServer(urls=settings.stun_urls, username=None, credential=None))
@@ -21,5 +23,7 @@ def create_ice_servers_message(settings: Settings, device_id: UUID) -> IceServer
             IceServer(urls=settings.turn_urls, username=username, credential=credential)
         )
     return IceServersMessage(
-        ice_servers=ice_servers, expires_in_sec=settings.turn_credential_ttl_sec
+        ice_servers=ice_servers,
+        expires_in_sec=settings.turn_credential_ttl_sec,
+        server_time_ms=get_epoch_ms(context.clock.now()),
     )

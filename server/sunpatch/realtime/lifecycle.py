@@ -74,7 +74,7 @@ async def record_connect(
     if identity.role is Role.STATION:
         await presence.mark_connected(transaction, transaction.get_station(device.id))
     transaction.register_socket(device.id, connection.id)
-    transaction.send_to_device(device.id, create_ice_servers_message(context.settings, device.id))
+    transaction.send_to_device(device.id, create_ice_servers_message(context, device.id))
     for locked_station in filter(transaction.is_locked, transaction.stations):
         transaction.set_socket_locked(locked_station.id, True)
     if identity.role is Role.STATION:

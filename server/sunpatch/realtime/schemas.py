@@ -169,10 +169,12 @@ class IceServersMessage(ApiModel):
     type: Literal["ice_servers"] = "ice_servers"
     ice_servers: list[IceServer]
     expires_in_sec: int
+    server_time_ms: int
 
 
 class PongMessage(ApiModel):
     type: Literal["pong"] = "pong"
+    server_time_ms: int
 
 
 class PeerHelloMessage(ApiModel):
