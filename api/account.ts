@@ -6,6 +6,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query"
+import { replaceQueryData } from "./cacheUpdates"
 import { sendRequest } from "./client"
 import type { Account, AccountUpdate, TalkbackAllowance } from "./schema"
 
@@ -19,9 +20,7 @@ export function useAccount(): UseQueryResult<Account> {
 }
 
 export function cacheAccount(queryClient: QueryClient, account: Account): void {
-  // A response that is in flight may predate this change and would overwrite it.
-  void queryClient.cancelQueries({ queryKey: ACCOUNT_KEY })
-  queryClient.setQueryData(ACCOUNT_KEY, account)
+  replaceQueryData(queryClient, ACCOUNT_KEY, account)
 }
 
 export function cacheTalkback(

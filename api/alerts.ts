@@ -6,6 +6,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query"
+import { replaceQueryData } from "./cacheUpdates"
 import { sendRequest } from "./client"
 import type {
   AlertSettings,
@@ -14,7 +15,7 @@ import type {
   PushRegistration,
 } from "./schema"
 
-const ALERT_SETTINGS_KEY = ["alertSettings"]
+export const ALERT_SETTINGS_KEY = ["alertSettings"]
 
 export function useAlertSettings(): UseQueryResult<AlertSettings> {
   return useQuery({
@@ -28,12 +29,7 @@ export function cacheAlertSettings(
   queryClient: QueryClient,
   settings: AlertSettings,
 ): void {
-  // A response that is in flight may predate this change and would overwrite it.
-  void queryClient.cancelQueries(
-    { queryKey: ALERT_SETTINGS_KEY },
-    { revert: false },
-  )
-  queryClient.setQueryData(ALERT_SETTINGS_KEY, settings)
+  replaceQueryData(queryClient, ALERT_SETTINGS_KEY, settings)
 }
 
 export function useSetAlertToggle(): UseMutationResult<

@@ -2,7 +2,7 @@ import { getServices } from "@/services/services"
 import { pairingActions } from "@/stores/pairing"
 import { getToken, tokenActions, type Role } from "@/stores/tokens"
 import axios, { type AxiosRequestConfig } from "axios"
-import { convertToApiError } from "./errors"
+import { convertToApiError, hasErrorCode } from "./errors"
 
 const REQUEST_TIMEOUT_MS = 10_000
 
@@ -36,5 +36,14 @@ export async function sendRequest<Response = void>(
       handleUnauthorized(role, token)
     }
     throw error
+  }
+}
+
+/** Deletes as the owner. It also succeeds if another device or a timed-out attempt has already deleted `url`. */
+export async function deleteResource(url: string): Promise<void> {
+  try {
+    await sendRequest("owner", { method: "DELETE", url })
+  } catch (error) {
+    if (!hasErrorCode(error, "not_found")) throw error
   }
 }

@@ -5,8 +5,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query"
-import { sendRequest } from "./client"
-import { hasErrorCode } from "./errors"
+import { deleteResource, sendRequest } from "./client"
 import type { SignedInDevice } from "./schema"
 
 const DEVICES_KEY = ["devices"]
@@ -21,17 +20,10 @@ export function useSignedInDevices(): UseQueryResult<SignedInDevice[]> {
   })
 }
 
-/** A device that has already signed out counts as a success. */
 export function useSignOutDevice(): UseMutationResult<void, Error, string> {
   const queryClient = useQueryClient()
   return useMutation({
-    mutationFn: (deviceId) =>
-      sendRequest("owner", {
-        method: "DELETE",
-        url: `/account/devices/${deviceId}`,
-      }).catch((error) => {
-        if (!hasErrorCode(error, "not_found")) throw error
-      }),
+    mutationFn: (deviceId) => deleteResource(`/account/devices/${deviceId}`),
     onSuccess: (_, deviceId) =>
       queryClient.setQueryData<SignedInDevice[]>(DEVICES_KEY, (devices) =>
         devices?.filter(({ id }) => id !== deviceId),

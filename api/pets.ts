@@ -7,7 +7,8 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query"
 import { useState } from "react"
-import { sendRequest } from "./client"
+import { upsertById } from "./cacheUpdates"
+import { deleteResource, sendRequest } from "./client"
 import type { Pet, PetCreation, PetFields } from "./schema"
 
 const PETS_KEY = ["pets"]
@@ -47,20 +48,14 @@ export function useSavePet(
           }
         : { method: "PUT", url: `/pets/${petId}`, data: fields },
       ),
-    onSuccess: (pet) =>
-      updateCachedPets((pets) =>
-        pets.some(({ id }) => id === pet.id) ?
-          pets.map((other) => (other.id === pet.id ? pet : other))
-        : [...pets, pet],
-      ),
+    onSuccess: (pet) => updateCachedPets((pets) => upsertById(pets, pet)),
   })
 }
 
 export function useDeletePet(): UseMutationResult<void, Error, string> {
   const updateCachedPets = useUpdateCachedPets()
   return useMutation({
-    mutationFn: (petId) =>
-      sendRequest("owner", { method: "DELETE", url: `/pets/${petId}` }),
+    mutationFn: (petId) => deleteResource(`/pets/${petId}`),
     onSuccess: (_, petId) =>
       updateCachedPets((pets) => pets.filter(({ id }) => id !== petId)),
   })

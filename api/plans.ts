@@ -2,6 +2,7 @@ import type { Offer } from "@/services/billing"
 import { getServices } from "@/services/services"
 import { useQuery, type QueryClient } from "@tanstack/react-query"
 import { useAccount } from "./account"
+import { replaceQueryData } from "./cacheUpdates"
 import { sendRequest } from "./client"
 import type { Catalog, Plan, ProductId } from "./schema"
 
@@ -28,8 +29,7 @@ export function fetchCatalog(): Promise<Catalog> {
 }
 
 export function cacheCatalog(queryClient: QueryClient, catalog: Catalog): void {
-  void queryClient.cancelQueries({ queryKey: CATALOG_KEY })
-  queryClient.setQueryData(CATALOG_KEY, catalog)
+  replaceQueryData(queryClient, CATALOG_KEY, catalog)
 }
 
 export function refreshCatalog(queryClient: QueryClient): Promise<void> {

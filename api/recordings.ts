@@ -8,7 +8,8 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query"
-import { sendRequest } from "./client"
+import { patchQueries } from "./cacheUpdates"
+import { deleteResource, sendRequest } from "./client"
 import type {
   Clip,
   Event,
@@ -54,20 +55,11 @@ function updateTimelines(
   stationId: string,
   update: (timeline: Timeline, range: TimeRange) => Timeline,
 ): void {
-  const filters = { queryKey: [TIMELINE_KEY, stationId] }
-  for (const query of queryClient.getQueryCache().findAll(filters)) {
-    const { queryKey, state } = query
-    queryClient.setQueryData<Timeline>(
-      queryKey,
-      (timeline) => timeline && update(timeline, queryKey[2] as TimeRange),
-    )
-    // A response that is in flight may predate this change. A stale query must stay stale.
-    if (state.fetchStatus === "fetching" || state.isInvalidated) {
-      void queryClient
-        .cancelQueries({ queryKey }, { revert: false })
-        .then(() => queryClient.invalidateQueries({ queryKey }))
-    }
-  }
+  patchQueries<Timeline>(
+    queryClient,
+    [TIMELINE_KEY, stationId],
+    (timeline, queryKey) => update(timeline, queryKey[2] as TimeRange),
+  )
 }
 
 export function cacheSegment(
@@ -184,8 +176,7 @@ export function useSaveClip(): UseMutationResult<
 export function useDeleteClip(): UseMutationResult<void, Error, Clip> {
   const queryClient = useQueryClient()
   return useMutation({
-    mutationFn: (clip) =>
-      sendRequest("owner", { method: "DELETE", url: getClipPath(clip) }),
+    mutationFn: (clip) => deleteResource(getClipPath(clip)),
     onSuccess: (_, clip) =>
       void queryClient.setQueryData<Clip[]>(CLIPS_KEY, (clips) =>
         clips?.filter(({ id }) => id !== clip.id),

@@ -5,7 +5,7 @@ import {
   type UseMutationResult,
 } from "@tanstack/react-query"
 import { useState } from "react"
-import { sendRequest } from "./client"
+import { deleteResource, sendRequest } from "./client"
 import type { Schedule, ScheduleCreation, ScheduleRequest } from "./schema"
 import { STATIONS_KEY } from "./stations"
 
@@ -39,11 +39,7 @@ export function useSaveSchedule(
 
 export function useDeleteSchedule(): UseMutationResult<void, Error, string> {
   return useMutation({
-    mutationFn: (scheduleId) =>
-      sendRequest("owner", {
-        method: "DELETE",
-        url: `/schedules/${scheduleId}`,
-      }),
+    mutationFn: (scheduleId) => deleteResource(`/schedules/${scheduleId}`),
     onSuccess: useRefetchStations(),
   })
 }

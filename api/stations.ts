@@ -6,7 +6,8 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query"
-import { sendRequest } from "./client"
+import { patchQueries, upsertById } from "./cacheUpdates"
+import { deleteResource, sendRequest } from "./client"
 import { invalidateEvents, invalidateSummaries } from "./events"
 import { getPictureKey } from "./pictures"
 import type { Station, StationUpdate } from "./schema"
@@ -24,27 +25,9 @@ export function useStation(stationId: string): Station | undefined {
   return useStations().data?.find(({ id }) => id === stationId)
 }
 
-function updateCachedStations(
-  queryClient: QueryClient,
-  update: (stations: Station[]) => Station[],
-): void {
-  queryClient.setQueryData<Station[]>(
-    STATIONS_KEY,
-    (stations) => stations && update(stations),
-  )
-  // A response that is in flight may predate this change and would overwrite it.
-  if (queryClient.isFetching({ queryKey: STATIONS_KEY })) {
-    void queryClient
-      .cancelQueries({ queryKey: STATIONS_KEY }, { revert: false })
-      .then(() => queryClient.invalidateQueries({ queryKey: STATIONS_KEY }))
-  }
-}
-
 export function cacheStation(queryClient: QueryClient, station: Station): void {
-  updateCachedStations(queryClient, (stations) =>
-    stations.some(({ id }) => id === station.id) ?
-      stations.map((other) => (other.id === station.id ? station : other))
-    : [...stations, station],
+  patchQueries<Station[]>(queryClient, STATIONS_KEY, (stations) =>
+    upsertById(stations, station),
   )
 }
 
@@ -52,7 +35,7 @@ export function evictStation(
   queryClient: QueryClient,
   stationId: string,
 ): void {
-  updateCachedStations(queryClient, (stations) =>
+  patchQueries<Station[]>(queryClient, STATIONS_KEY, (stations) =>
     stations.filter(({ id }) => id !== stationId),
   )
   queryClient.removeQueries({ queryKey: getPictureKey(stationId) })
@@ -96,8 +79,7 @@ export function useUpdateStations(
 export function useDeleteStation(): UseMutationResult<void, Error, string> {
   const queryClient = useQueryClient()
   return useMutation({
-    mutationFn: (stationId) =>
-      sendRequest("owner", { method: "DELETE", url: `/stations/${stationId}` }),
+    mutationFn: (stationId) => deleteResource(`/stations/${stationId}`),
     onSuccess: (_, stationId) => evictStation(queryClient, stationId),
   })
 }

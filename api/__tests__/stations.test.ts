@@ -56,3 +56,16 @@ test("does not let an older response overwrite a socket message", async () => {
   unsubscribe()
   expect(getStations()).toEqual([kitchen, hallway])
 })
+
+test("reports no error when a socket message supersedes a request", async () => {
+  const observer = new QueryObserver(queryClient, {
+    queryKey: STATIONS_KEY,
+    queryFn: () => createDeferred().promise,
+  })
+  const unsubscribe = observer.subscribe(() => undefined)
+  void observer.refetch()
+  cacheStation(queryClient, hallway)
+  await jest.advanceTimersByTimeAsync(100)
+  expect(observer.getCurrentResult().error).toBeNull()
+  unsubscribe()
+})

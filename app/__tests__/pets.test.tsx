@@ -136,6 +136,16 @@ test("deletes a pet with unsaved edits after one question", async () => {
   expect(getHeading("Who’s at home?")).toBeOnTheScreen()
 })
 
+test("removes a pet that another device has already deleted", async () => {
+  await openPets([createPet()])
+  server.pets = []
+  server.refuseRoute("DELETE /pets/:id", 404, "not_found")
+  await pressButton("Edit Mochi")
+  await pressButton("Delete pet")
+  await pressSheetButton("Delete")
+  expect(getHeading("Who’s at home?")).toBeOnTheScreen()
+})
+
 test("shows a known breed in the active language, not as it was saved", async () => {
   await openPets([createPet({ breed: "Mops", breedId: "pug" })])
   expect(screen.getByText("Pug · Small")).toBeOnTheScreen()
