@@ -1,5 +1,5 @@
 import { signInActions } from "@/stores/signIn"
-import { getToken, tokenActions } from "@/stores/tokens"
+import { tokenActions } from "@/stores/tokens"
 import { describeDevice, getTimeZone } from "@/utils/device"
 import { getActiveLocale } from "@/utils/i18n/i18n"
 import { useMutation, type UseMutationResult } from "@tanstack/react-query"
@@ -50,18 +50,6 @@ export function useVerifyCode(): UseMutationResult<
     onSuccess: ({ token }) => {
       tokenActions.storeToken("owner", token)
       signInActions.clearSentCode()
-    },
-  })
-}
-
-/** Signs out even without a connection: the token is then erased here instead of revoked. */
-export function useSignOut(): UseMutationResult<void, Error, void> {
-  const token = getToken("owner")
-  return useMutation({
-    mutationFn: () =>
-      sendRequest("owner", { method: "POST", url: "/auth/sign-out" }),
-    onSettled: () => {
-      if (token !== null) tokenActions.discardToken("owner", token)
     },
   })
 }

@@ -1,4 +1,5 @@
 import { createQueryClient } from "@/api/queryClient"
+import { useSignOutRetries } from "@/api/signOut"
 import { ToastHost } from "@/components/Ui/Toast"
 import { ThemeContext, THEMES } from "@/utils/theme"
 import { TrueSheetProvider } from "@lodev09/react-native-true-sheet"
@@ -19,6 +20,7 @@ export function App(): ReactElement | null {
   const isReady = useAppResources()
   // For requests made outside an account; ViewerProvider has the account's own client.
   const [queryClient] = useState(createQueryClient)
+  useSignOutRetries()
 
   if (!isReady) return null
   return (

@@ -3,7 +3,7 @@ import { listClips } from "@/stores/comfortClips"
 import { pairingActions } from "@/stores/pairing"
 import { listSnapshots, saveSnapshot } from "@/stores/snapshots"
 import { accountStorage } from "@/stores/storage"
-import { getToken } from "@/stores/tokens"
+import { getToken, tokenActions } from "@/stores/tokens"
 import {
   advanceTime,
   getButton,
@@ -12,6 +12,7 @@ import {
   pressButton,
   pressControl,
   pressSheetButton,
+  relaunchApp,
   runAndSettle,
   server,
 } from "@/test/app"
@@ -24,6 +25,7 @@ const QUERY_CACHE_KEY = "REACT_QUERY_OFFLINE_CACHE"
 const DEVICES_ROUTE = "GET /account/devices"
 const DEVICE_ROUTE = "DELETE /account/devices/:id"
 const DELETION_ROUTE = "DELETE /account"
+const SIGN_OUT_ROUTE = "POST /auth/sign-out"
 const UNAUTHORIZED_CLOSE_CODE = 4401
 const DEVICES = [
   {
@@ -113,7 +115,7 @@ describe("signing out", () => {
 
   test("revokes the token, closes the socket and returns to Sign-in", async () => {
     await signOut()
-    expect(server.getRequests("POST /auth/sign-out")).toMatchObject([
+    expect(server.getRequests(SIGN_OUT_ROUTE)).toMatchObject([
       { token: OWNER_TOKEN },
     ])
     expect(server.socket.isClosed).toBe(true)
@@ -132,6 +134,46 @@ describe("signing out", () => {
     server.isReachable = false
     await signOut()
     expect(getToken("owner")).toBeNull()
+  })
+
+  describe("without a connection", () => {
+    beforeEach(async () => {
+      server.isReachable = false
+      await signOut()
+    })
+
+    test("revokes the token once, when the server is reachable again", async () => {
+      await advanceTime(60_000)
+      server.isReachable = true
+      await advanceTime(60_000)
+      expect(server.getRequests(SIGN_OUT_ROUTE)).toMatchObject([
+        { token: OWNER_TOKEN },
+      ])
+    })
+
+    test("revokes the token at the next launch", async () => {
+      server.isReachable = true
+      await relaunchApp()
+      expect(server.getRequests(SIGN_OUT_ROUTE)).toMatchObject([
+        { token: OWNER_TOKEN },
+      ])
+    })
+
+    test("stops retrying a token that the server has already revoked", async () => {
+      server.isReachable = true
+      server.refuseRoute(SIGN_OUT_ROUTE, 401, "unauthorized")
+      await advanceTime(60_000)
+      expect(server.getRequests(SIGN_OUT_ROUTE)).toHaveLength(1)
+    })
+
+    test("does not revoke the token of a later sign-in", async () => {
+      await runAndSettle(() => tokenActions.storeToken("owner", "later-token"))
+      server.isReachable = true
+      await advanceTime(60_000)
+      expect(server.getRequests(SIGN_OUT_ROUTE)).toMatchObject([
+        { token: OWNER_TOKEN },
+      ])
+    })
   })
 })
 

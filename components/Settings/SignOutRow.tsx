@@ -1,4 +1,4 @@
-import { useSignOut } from "@/api/auth"
+import { useSignOut } from "@/api/signOut"
 import { ConfirmSheet } from "@/components/Ui/ConfirmSheet"
 import { ButtonRow } from "@/components/Ui/Row"
 import { useSheet } from "@/components/Ui/Sheet"
