@@ -19,6 +19,7 @@ import { RoomMonitor, type RoomMonitorDependencies } from "./RoomMonitor"
 
 /** Polled, because Android reports level changes only at its low and okay thresholds. */
 const BATTERY_POLL_INTERVAL_MS = 5000
+const UNKNOWN_BATTERY: BatteryStatus = { batteryPct: null, charging: false }
 const PICTURE_OPTIONS: JpegOptions = { maxDimension: 800, quality: 0.6 }
 const THUMBNAIL_OPTIONS: JpegOptions = { maxDimension: 320, quality: 0.6 }
 
@@ -125,10 +126,11 @@ export class StationRuntime {
   }
 
   private async pollBattery(): Promise<void> {
-    this.batteryStore.setState(
-      await this.dependencies.readBatteryStatus(),
-      true,
-    )
+    // Heartbeats wait for the first reading, and a browser's permissions policy can refuse it.
+    const battery = await this.dependencies
+      .readBatteryStatus()
+      .catch(() => UNKNOWN_BATTERY)
+    this.batteryStore.setState(battery, true)
   }
 
   private updateHealth(): void {

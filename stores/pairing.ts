@@ -63,8 +63,17 @@ export const getPairedStation = (): Station | null =>
 export const useIsStationModeActive = (): boolean =>
   usePairingStore(({ isStationModeActive }) => isStationModeActive)
 
+function eraseStationData(): void {
+  stationStorage.clear()
+  fileStore.removeDirectory(STATION_DIRECTORY).catch((error: unknown) => {
+    console.warn(`Removing directory=${STATION_DIRECTORY} failed`, error)
+  })
+}
+
 export const pairingActions = {
   storePairing(token: string, station: Station): void {
+    // An earlier pairing's data outlives a lost token, and could reach another account.
+    eraseStationData()
     tokenActions.storeToken("station", token)
     usePairingStore.setState({ station })
   },
@@ -74,8 +83,7 @@ export const pairingActions = {
     if (getToken("station") !== token) return
     tokenActions.discardToken("station", token)
     usePairingStore.setState(UNPAIRED_STATE)
-    stationStorage.clear()
-    void fileStore.removeDirectory(STATION_DIRECTORY)
+    eraseStationData()
   },
 
   updateStation(station: Station): void {

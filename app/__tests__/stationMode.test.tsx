@@ -33,6 +33,7 @@ jest.mock("@/media/frameCapture", () => ({
   captureJpeg: async () => Uint8Array.of(1, 2, 3),
 }))
 
+const REPLACED_CLOSE_CODE = 4409
 const station = createStation()
 
 const getCameraStream = () =>
@@ -94,6 +95,14 @@ describe("while running", () => {
     expect(server.socket.getSentMessages("event")).toMatchObject([
       { eventType: "bark" },
     ])
+  })
+
+  test("reports no bark from the time in which another tab had taken over", async () => {
+    await runAndSettle(() => server.socket.closeFromServer(REPLACED_CLOSE_CODE))
+    microphone.startBarking()
+    await advanceTime(2000)
+    await pressButton("Use here")
+    expect(server.socket.getSentMessages("event")).toEqual([])
   })
 
   test("says when it cannot listen", async () => {

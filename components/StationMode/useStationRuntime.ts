@@ -26,6 +26,7 @@ import {
 import { createTokenStorage } from "@/stores/tokens"
 import { ClipCache } from "@/streaming/station/ClipCache"
 import { useEffect, useState } from "react"
+import { useStore } from "zustand"
 
 export interface RunningStation {
   socket: SocketClient
@@ -83,10 +84,12 @@ export function useStationRuntime(
 
   useEffect(() => runtime.camera.start(cameraFacing), [runtime, cameraFacing])
 
+  // A tab that another has replaced would report the same Events again.
+  const isReplaced = useStore(socket.statusStore) === "replaced"
   useEffect(() => {
-    const isEnabled = monitoring && !locked
+    const isEnabled = monitoring && !locked && !isReplaced
     runtime.monitor.applySettings({ isEnabled, motionSensitivity })
-  }, [runtime, monitoring, locked, motionSensitivity])
+  }, [runtime, monitoring, locked, isReplaced, motionSensitivity])
 
   return station
 }

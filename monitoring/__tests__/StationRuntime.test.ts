@@ -66,6 +66,13 @@ test("sends no heartbeat while the camera is starting", () => {
   expect(getHeartbeat()).toBeUndefined()
 })
 
+test("reports an unknown battery when the reading fails", async () => {
+  await startCamera()
+  readBatteryStatus.mockRejectedValue(new Error("NotAllowedError"))
+  await advanceTime(5000)
+  expect(getHeartbeat()).toMatchObject({ batteryPct: null, charging: false })
+})
+
 test("sends hello before the heartbeat on a new socket", async () => {
   await startCamera()
   signalling.sentMessages = []

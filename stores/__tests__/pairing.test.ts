@@ -1,8 +1,9 @@
+import { fileStore } from "@/services/fileStore"
 import { createStation } from "@/test/fixtures"
 import { resetState } from "@/test/resetState"
-import { pairingActions } from "../pairing"
-import { deviceStorage } from "../storage"
-import { getToken } from "../tokens"
+import { pairingActions, STATION_SEGMENT_DIRECTORY } from "../pairing"
+import { deviceStorage, stationStorage } from "../storage"
+import { getToken, tokenActions } from "../tokens"
 
 const station = createStation()
 
@@ -32,6 +33,21 @@ test("keeps the pairing when the token of an earlier pairing is refused", () => 
   pairingActions.erasePairing("earlier-token")
   expect(getToken("station")).toBe("station-token")
   expect(getPersistedState()).toEqual({ station, isStationModeActive: true })
+})
+
+test("a new pairing inherits no reports or segments of one whose token was lost", async () => {
+  stationStorage.setItem("reportQueue", "[]")
+  await fileStore.writeFile(
+    `${STATION_SEGMENT_DIRECTORY}/1_a_1.mp4`,
+    Uint8Array.of(1),
+  )
+  tokenActions.discardToken("station", "station-token")
+
+  pairingActions.storePairing("later-token", station)
+  await jest.advanceTimersByTimeAsync(0)
+
+  expect(stationStorage.getItem("reportQueue")).toBeNull()
+  expect(await fileStore.listFiles(STATION_SEGMENT_DIRECTORY)).toEqual([])
 })
 
 test("opens a pairing that version 1 stored", () => {
