@@ -9,7 +9,6 @@ const TRANSPILED_PACKAGES = [
   "@lodev09",
   "@formatjs",
   "@iconify-icons",
-  "lucide-static",
   "uuid",
 ]
 

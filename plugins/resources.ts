@@ -14,7 +14,7 @@ export const TEXT_FONT_PATHS = [
   "@expo-google-fonts/manrope/800ExtraBold/Manrope_800ExtraBold.ttf",
 ].map((name) => require.resolve(name))
 
-export const ICON_FONT_PATH = require.resolve("lucide-static/font/lucide.ttf")
+export const ICON_FONT_PATH = require.resolve("../assets/icons/lucide.ttf")
 
 type WidgetStrings = typeof englishCatalog.widget
 

@@ -1,7 +1,7 @@
+import codePoints from "@/assets/icons/codepoints.json"
 import type { ChipProps } from "@/components/Ui/Chip"
 import type { IconName } from "@/components/Ui/Icon"
 import { THEMES, TONES, type Theme, type Tone } from "@/utils/theme"
-import codePoints from "lucide-static/font/codepoints.json"
 import type { SFSymbol } from "sf-symbols-typescript"
 import type { GlanceItem, HexColor, ItemColors } from "./summary"
 

@@ -1,17 +1,18 @@
+import codePoints from "@/assets/icons/codepoints.json"
 import { useLocale } from "@/utils/i18n/i18n"
 import { isRightToLeft } from "@/utils/i18n/locales"
 import { useTheme, type ColorRole } from "@/utils/theme"
 import createIconSet from "@expo/vector-icons/createIconSet"
-import codePoints from "lucide-static/font/codepoints.json"
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
 
+/** To use another Lucide icon, add it to assets/icons/names.json and run `npm run generate:icons`. */
 export type IconName = keyof typeof codePoints
 
 const LucideIcon = createIconSet<IconName, "lucide">(
   codePoints,
   "lucide",
-  require("lucide-static/font/lucide.ttf"),
+  require("@/assets/icons/lucide.ttf"),
 )
 
 export const ICON_FONT_FILES = LucideIcon.font
