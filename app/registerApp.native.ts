@@ -3,6 +3,7 @@ import { getToken, subscribeToTokens } from "@/stores/tokens"
 import { startGlance } from "@/widgets/startGlance"
 import { registerRootComponent } from "expo"
 import type { ComponentType } from "react"
+import { startSignOutTask } from "./startSignOutTask"
 
 /** Deletes the copies that the previous launch left, and the account's at sign-out. */
 function startSharedCopyCleanup(): void {
@@ -16,5 +17,6 @@ function startSharedCopyCleanup(): void {
 export function registerApp(rootComponent: ComponentType): void {
   startSharedCopyCleanup()
   startGlance()
+  startSignOutTask()
   registerRootComponent(rootComponent)
 }

@@ -12,6 +12,7 @@ import { shareAsync } from "expo-sharing"
 import { registerApp } from "../registerApp"
 
 jest.mock("@/widgets/startGlance", () => ({ startGlance: jest.fn() }))
+jest.mock("../startSignOutTask", () => ({ startSignOutTask: jest.fn() }))
 
 const BYTES = Uint8Array.of(1, 2, 3)
 
