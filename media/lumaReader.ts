@@ -5,7 +5,7 @@ import { createTrackVideo, getScaledSize } from "./trackVideo"
 /** The 8-bit formats whose first plane is the luma. */
 const YUV_FORMAT_PATTERN = /^(I4\d\dA?|NV12)$/
 
-function convertToLuma(rgba: Uint8ClampedArray): Uint8Array {
+function convertToLuma(rgba: Uint8Array | Uint8ClampedArray): Uint8Array {
   const luma = new Uint8Array(rgba.length / 4)
   for (let index = 0; index < luma.length; index++) {
     const offset = index * 4
@@ -17,7 +17,7 @@ function convertToLuma(rgba: Uint8ClampedArray): Uint8Array {
   return luma
 }
 
-/** Resolves to null without WebCodecs, and for a frame that is not YUV. */
+/** Resolves to null without WebCodecs, and for a frame that the browser cannot convert. */
 function createPlaneReader(
   maxDimension: number,
 ): (video: HTMLVideoElement) => Promise<LumaFrame | null> {
@@ -26,16 +26,24 @@ function createPlaneReader(
     if (typeof VideoFrame === "undefined") return null
     const frame = new VideoFrame(video)
     try {
-      if (!YUV_FORMAT_PATTERN.test(frame.format ?? "")) return null
-      const byteLength = frame.allocationSize()
+      const isYuv = YUV_FORMAT_PATTERN.test(frame.format ?? "")
+      const options: VideoFrameCopyToOptions = isYuv ? {} : { format: "RGBA" }
+      const byteLength = frame.allocationSize(options)
       if (buffer.length !== byteLength) buffer = new Uint8Array(byteLength)
-      const { offset, stride } = (await frame.copyTo(buffer))[0]!
+      const { offset, stride } = (await frame.copyTo(buffer, options))[0]!
       const { width, height } = frame.visibleRect!
-      const isFullRange = frame.colorSpace.fullRange ?? false
+      const bytes = buffer.subarray(offset)
+      const plane =
+        isYuv ?
+          { bytes, stride, isFullRange: frame.colorSpace.fullRange ?? false }
+        : { bytes: convertToLuma(bytes), stride: stride / 4, isFullRange: true }
       return downscaleLumaPlane(
-        { bytes: buffer.subarray(offset), width, height, stride, isFullRange },
+        { ...plane, width, height },
         getScaledSize({ videoWidth: width, videoHeight: height }, maxDimension),
       )
+    } catch (error) {
+      if ((error as DOMException).name === "NotSupportedError") return null
+      throw error
     } finally {
       frame.close()
     }
