@@ -3,6 +3,8 @@ import { ScriptedStation } from "../support/alerts"
 import { getButton, getHeading, openTab } from "../support/flows"
 import { expect, test } from "./test"
 
+const OFFLINE_ALERT_DELAY_SEC = 125
+
 /** Null removes the API, as in a phone's browser. */
 async function emulatePermission(
   page: Page,
@@ -27,6 +29,10 @@ test("alerts", async ({ tour, server, viewerPage, openDevice }) => {
   // Waits for the toast to stop moving.
   await getButton(viewerPage, t("alerts.watch")).click({ trial: true })
   await capture(viewerPage, "alert-toast")
+
+  await server.advanceClock(OFFLINE_ALERT_DELAY_SEC)
+  await getButton(viewerPage, t("station.details")).click({ trial: true })
+  await capture(viewerPage, "alert-toast-offline")
 
   await viewerPage.goto("/settings/alerts")
   await expect(viewerPage.getByRole("switch")).toHaveCount(7)

@@ -1,3 +1,4 @@
+import { LANDSCAPE_VIEWPORT } from "../support/chromium"
 import { getEventRows, setMonitoring } from "../support/eventFlows"
 import {
   getButton,
@@ -63,6 +64,12 @@ test("events", async ({
     getEventRows(viewerPage, t("eventType.motion")).first().getByRole("img"),
   ).toBeVisible()
   await capture(viewerPage, "events")
+  await viewerPage.setViewportSize(LANDSCAPE_VIEWPORT)
+  await capture(viewerPage, "events")
+
+  await getRowButton(viewerPage, t("events.station")).click()
+  await capture(viewerPage, "events-station-sheet")
+  await closeSheet(viewerPage, t)
 
   await getOption(viewerPage, t("eventType.meow")).click()
   await expect(getHeading(viewerPage, t("events.noMatchTitle"))).toBeVisible()

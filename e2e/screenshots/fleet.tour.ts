@@ -11,6 +11,18 @@ test.use({
     provide(createLaunchOptions({ videoPath: prepareSmallFakeVideo() })),
 })
 
+test("fleet without Stations", async ({
+  tour: { t, capture },
+  viewerPage,
+  server,
+  email,
+}) => {
+  await server.setPlan(email, "premium")
+  await viewerPage.goto("/fleet")
+  await expect(viewerPage.getByText(t("fleet.needsStations"))).toBeVisible()
+  await capture(viewerPage, "fleet-empty")
+})
+
 test("fleet", async ({
   tour: { t, capture },
   viewerPage,

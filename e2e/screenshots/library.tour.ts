@@ -30,6 +30,8 @@ test("snapshots", async ({ tour: { t, capture }, viewerPage, server }) => {
   const firstTile = getSnapshotTiles(viewerPage, t).first()
   await expect(firstTile.locator("img")).toBeVisible()
   await capture(viewerPage, "snapshots")
+  await viewerPage.setViewportSize(LANDSCAPE_VIEWPORT)
+  await capture(viewerPage, "snapshots")
 
   await firstTile.click()
   await expect(getButton(viewerPage, t("common.share"))).toBeVisible()
@@ -47,11 +49,29 @@ test("snapshots", async ({ tour: { t, capture }, viewerPage, server }) => {
   await capture(viewerPage, "snapshot-missing")
 })
 
+test("clip recorder without the microphone", async ({
+  tour: { t, capture },
+  viewerPage,
+}) => {
+  await viewerPage.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException("", "NotAllowedError"))
+  })
+  await viewerPage.goto("/library/record")
+  await getButton(viewerPage, t("clips.startRecording")).click()
+  await expect(
+    getHeading(viewerPage, t("permissions.microphone.denied")),
+  ).toBeVisible()
+  await capture(viewerPage, "clip-recorder-denied")
+})
+
 test("comfort clips", async ({ tour: { t, capture }, viewerPage, server }) => {
   await seedClips(viewerPage, server, CLIP_NAMES)
   await openTab(viewerPage, t("library.title"))
   await openTab(viewerPage, t("clips.title"))
   await expect(getButton(viewerPage, t("clips.record"))).toBeVisible()
+  await capture(viewerPage, "clips")
+  await viewerPage.setViewportSize(LANDSCAPE_VIEWPORT)
   await capture(viewerPage, "clips")
 
   await getButton(viewerPage, t("clips.record")).click()

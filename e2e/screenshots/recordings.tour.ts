@@ -1,4 +1,5 @@
 import { openAsBlob } from "node:fs"
+import { LANDSCAPE_VIEWPORT } from "../support/chromium"
 import {
   confirmSheet,
   getButton,
@@ -78,13 +79,21 @@ test("recordings and clips", async ({
     page.getByText(t("eventType.bark"), { exact: true }),
   ).toBeVisible()
   await capture(page, "recordings")
+  await page.setViewportSize(LANDSCAPE_VIEWPORT)
+  await capture(page, "recordings")
 
   await getButton(page, t("savedClips.create")).click()
   await expect(getSlider(page, t("savedClips.start"))).toBeVisible()
   await capture(page, "recordings-trim")
+  await page.setViewportSize(LANDSCAPE_VIEWPORT)
+  await capture(page, "recordings-trim")
   await getButton(page, t("savedClips.save")).click()
   await expect(getButton(page, t("common.share"))).toBeVisible()
+  await expect(page.getByText(t("savedClips.saved"))).toBeInViewport()
+  await page.getByText(t("savedClips.saved")).click()
   await expect(page.getByText(t("savedClips.saved"))).not.toBeInViewport()
+  await capture(page, "saved-clip")
+  await page.setViewportSize(LANDSCAPE_VIEWPORT)
   await capture(page, "saved-clip")
   await getButton(page, t("common.back")).click()
   await getRowButton(page, t("savedClips.title")).click()
@@ -96,6 +105,17 @@ test("recordings and clips", async ({
   await confirmSheet(page, t("common.delete"))
   await expect(getHeading(page, t("savedClips.emptyTitle"))).toBeVisible()
   await capture(page, "saved-clips-empty")
+
+  await page.route("**/video.mp4*", (route) => route.abort())
+  await page.goto("/library?section=recordings")
+  await expect(page.getByText(t("recordings.playFailed"))).toBeVisible()
+  await capture(page, "recordings-play-failed")
+
+  await page.route("**/timeline*", (route) => route.abort())
+  await getButton(page, t("recordings.previousDay")).click()
+  await expect(getHeading(page, t("recordings.errorTitle"))).toBeVisible()
+  await capture(page, "recordings-error")
+  await page.unrouteAll()
 
   await uploadSegment(server, pairing, new Blob(["damaged"]), nowMs)
   await page.goto(

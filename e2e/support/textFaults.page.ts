@@ -15,6 +15,8 @@ const TOLERANCE_PX = 1.5
 const DEFAULT_ROOT_FONT_SIZE_PX = 16
 /** The share of a phone's width that a row with a trailing control leaves to its text. */
 const MIN_TEXT_WIDTH_RATIO = 0.65
+/** A timeline's labels slide under its edges, and a dismissed toast slides out of the window. */
+const SLIDING_TEXT_SELECTOR = "[role=slider], [aria-hidden=true] [aria-live]"
 const ICON_FONT_FAMILY = "lucide"
 /** These scripts may wrap inside a word, as may a word with a soft hyphen. */
 const BREAKABLE_WORD_PATTERN =
@@ -79,7 +81,8 @@ function findLayoutFaults(node: Text): TextFault[] {
       faults.push({ kind: "broken_word", text: segment })
     }
   }
-  if (overflowsAncestor(node, wordRects))
+  const isSliding = node.parentElement?.closest(SLIDING_TEXT_SELECTOR)
+  if (!isSliding && overflowsAncestor(node, wordRects))
     faults.push({ kind: "overflow", text: node.data })
   return faults
 }
