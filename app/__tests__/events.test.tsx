@@ -7,6 +7,7 @@ import {
   relaunchApp,
   runAndSettle,
   server,
+  setWindowSize,
   advanceTime,
 } from "@/test/app"
 import { createDeferred } from "@/test/deferred"
@@ -95,6 +96,17 @@ describe("the list", () => {
     expect(getButton(/^Barking, /).props.accessibilityLabel).toMatch(
       /40\u00a0s$/,
     )
+  })
+
+  test("keeps the Station sheet open when the window widens", async () => {
+    await launchSignedIn([
+      createStation(),
+      createStation({ id: "station-2", name: "Hallway" }),
+    ])
+    await pressControl("tab", "Events")
+    await pressButton("Station, All Stations")
+    await runAndSettle(() => setWindowSize(820, 1180))
+    expect(screen.getByRole("radio", { name: "Hallway" })).toBeOnTheScreen()
   })
 
   test("filters by type", async () => {
@@ -220,6 +232,19 @@ describe("the summary", () => {
     serveSummary(overrides)
     await openEvents()
     expect(getHeading(headline)).toBeOnTheScreen()
+  })
+
+  test.each([
+    ["is hidden by a type filter on a phone", 390, 0],
+    ["stays beside a filtered list on a wide screen", 1280, 1],
+  ])("%s", async (_, width, headingCount) => {
+    setWindowSize(width, 844)
+    serveSummary()
+    await openEvents()
+    await pressControl("radio", "Barking")
+    expect(
+      screen.queryAllByRole("heading", { name: "Settled after 6 min" }),
+    ).toHaveLength(headingCount)
   })
 
   test("states the quiet share of the monitored time", async () => {

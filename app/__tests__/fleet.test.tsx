@@ -7,6 +7,7 @@ import {
   pressElement,
   runAndSettle,
   server,
+  setWindowSize,
 } from "@/test/app"
 import { FakePeerConnection } from "@/test/fakes/FakePeerConnection"
 import { createErrorMessage, createStation } from "@/test/fixtures"
@@ -68,6 +69,15 @@ test.each([
   await launchSignedIn(stations)
   expect(screen.queryByRole("button", { name: "Fleet View" })).toBeNull()
 })
+
+test.each([1, 2])(
+  "shows its hint once at a font scale of %d",
+  async (fontScale) => {
+    setWindowSize(390, 844, fontScale)
+    await openFleet()
+    expect(screen.getAllByText("Tap a room to listen and talk")).toHaveLength(1)
+  },
+)
 
 test.each([
   ["viewer_limit_reached", "Three devices are watching"],

@@ -9,6 +9,7 @@ import {
   pressSheetButton,
   runAndSettle,
   server,
+  setWindowSize,
   testOnAndroid,
 } from "@/test/app"
 import { changeAppState } from "@/test/fakes/appState"
@@ -254,6 +255,15 @@ describe("an Event", () => {
     await openEvent(START_MS + 90_000)
     await leave()
     expect(getPlayingPlayer()).toBeUndefined()
+  })
+
+  test("keeps playing, with its controls, when the phone turns on its side", async () => {
+    await openEvent(START_MS + 90_000)
+    const player = getPlayingPlayer()
+    await runAndSettle(() => setWindowSize(844, 390))
+    expect(getPlayingPlayer()).toBe(player)
+    expect(getButton("Pause")).toBeOnTheScreen()
+    expect(getButton("Previous day")).toBeOnTheScreen()
   })
 
   test("can be muted", async () => {

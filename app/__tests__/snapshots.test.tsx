@@ -6,7 +6,9 @@ import {
   pressButton,
   pressElement,
   pressSheetButton,
+  runAndSettle,
   server,
+  setWindowSize,
 } from "@/test/app"
 import { createAccount } from "@/test/fixtures"
 import { ACCOUNT_ID, openLibrary, storeSnapshot } from "@/test/library"
@@ -68,6 +70,13 @@ describe("the viewer", () => {
     expect(getButton("Newer snapshot")).toBeDisabled()
     await pressButton("Older snapshot")
     expect(getButton("Older snapshot")).toBeDisabled()
+  })
+
+  test("keeps its controls when the phone turns on its side", async () => {
+    await runAndSettle(() => setWindowSize(844, 390))
+    await pressButton("Older snapshot")
+    expect(getButton("Newer snapshot")).toBeEnabled()
+    expect(getButton("Share")).toBeOnTheScreen()
   })
 
   test("shares the snapshot under a dated name", async () => {

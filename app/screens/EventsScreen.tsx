@@ -3,9 +3,12 @@ import type { Event } from "@/api/schema"
 import { useStations } from "@/api/stations"
 import { EventFilters } from "@/components/Events/EventFilters"
 import { EventList } from "@/components/Events/EventList"
+import { SummaryCard } from "@/components/Events/SummaryCard"
 import { TabHeader } from "@/components/Ui/Header"
 import { ScreenFrame } from "@/components/Ui/Screen"
-import { SPACING } from "@/utils/theme"
+import { SIDEBAR_WIDTH, useHasSidebar } from "@/components/Ui/SidebarLayout"
+import { CONTENT_WIDTH, SPACING } from "@/utils/theme"
+import { useIsLargeText } from "@/utils/useIsLargeText"
 import { useState, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
@@ -15,6 +18,9 @@ export function EventsScreen({
   navigation,
 }: ScreenProps<"Events">): ReactElement {
   const { t } = useTranslation()
+  const hasSidebar = useHasSidebar()
+  // The sidebar does not scroll, so a summary in large text stays in the list.
+  const isSummaryBeside = !useIsLargeText() && hasSidebar
   const stations = useStations().data ?? []
   const [selection, setSelection] = useState<EventFilter>({
     stationId: null,
@@ -45,15 +51,37 @@ export function EventsScreen({
     </View>
   )
   return (
-    <ScreenFrame header={header}>
-      <EventList
-        key={`${filter.stationId} ${filter.type}`}
-        stations={stations}
-        filter={filter}
-        onOpenRecording={openRecording}
-      />
+    <ScreenFrame header={header} width="wide">
+      <View style={styles.columns}>
+        <EventList
+          key={`${filter.stationId} ${filter.type}`}
+          stations={stations}
+          filter={filter}
+          hasSummary={!isSummaryBeside && filter.type === null}
+          onOpenRecording={openRecording}
+        />
+        {isSummaryBeside && (
+          <SummaryCard stationId={filter.stationId} style={styles.summary} />
+        )}
+      </View>
     </ScreenFrame>
   )
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACING.md } })
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+  columns: {
+    flex: 1,
+    flexDirection: "row",
+    width: "100%",
+    maxWidth: CONTENT_WIDTH.wide,
+    alignSelf: "center",
+  },
+  summary: {
+    width: SIDEBAR_WIDTH,
+    maxWidth: "42%",
+    alignSelf: "flex-start",
+    marginTop: SPACING.xs,
+    marginEnd: SPACING.screen,
+  },
+})

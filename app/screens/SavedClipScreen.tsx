@@ -60,7 +60,7 @@ export function SavedClipScreen({
     </StackHeader>
   )
   return (
-    <Screen header={header}>
+    <Screen header={header} width="wide">
       {renderContent()}
       <ConfirmSheet
         {...deleteSheet}

@@ -1,8 +1,8 @@
 import type { EventFilter } from "@/api/events"
 import type { EventType, Station } from "@/api/schema"
 import { StationFilterChip } from "@/components/Station/StationFilterChip"
-import { ChoiceChip, ChoiceChips } from "@/components/Ui/ChoiceChip"
-import { CONTENT_WIDTH, SPACING } from "@/utils/theme"
+import { ChoiceChip } from "@/components/Ui/ChoiceChip"
+import { CONTENT_WIDTH, SPACING, useIsPhoneLandscape } from "@/utils/theme"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView, StyleSheet, useWindowDimensions } from "react-native"
@@ -23,8 +23,16 @@ export function EventFilters({
 }: EventFiltersProps): ReactElement {
   const { t } = useTranslation()
   const isWide = useWindowDimensions().width > CONTENT_WIDTH.narrow
-  const chips = (
-    <>
+  const isPhoneLandscape = useIsPhoneLandscape()
+  // A mouse cannot drag the row, so it wraps wherever the window has the room.
+  const isWrapping = isWide && !isPhoneLandscape
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={[styles.chips, isWrapping && styles.wrapping]}
+    >
       <StationFilterChip
         stations={stations}
         stationId={filter.stationId}
@@ -38,18 +46,6 @@ export function EventFilters({
           onPress={() => onChange({ ...filter, type })}
         />
       ))}
-    </>
-  )
-  // The row scrolls only where it reaches the window's edges; a mouse could not drag it.
-  if (isWide) return <ChoiceChips>{chips}</ChoiceChips>
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
-    >
-      {chips}
     </ScrollView>
   )
 }
@@ -57,4 +53,5 @@ export function EventFilters({
 const styles = StyleSheet.create({
   scroller: { marginHorizontal: -SPACING.screen },
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.screen },
+  wrapping: { width: "100%", flexWrap: "wrap" },
 })

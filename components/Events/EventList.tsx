@@ -20,17 +20,19 @@ import { SummaryCard } from "./SummaryCard"
 interface EventListProps {
   stations: Station[]
   filter: EventFilter
+  hasSummary: boolean
   onOpenRecording(event: Event): void
 }
 
 export function EventList({
   stations,
   filter,
+  hasSummary,
   onOpenRecording,
 }: EventListProps): ReactElement {
   const { t } = useTranslation()
   const getErrorMessage = useErrorMessage()
-  const contentStyle = useScreenContentStyle()
+  const contentStyle = useScreenContentStyle("wide")
   const query = useEvents(filter)
   const refreshControl = useRefreshControl(query.refetch)
 
@@ -106,12 +108,13 @@ export function EventList({
       windowSize={5}
       onEndReached={loadNextPage}
       refreshControl={refreshControl}
+      style={styles.list}
       // A virtualized list measures its rows, and a container gap would offset the measurements.
       contentContainerStyle={[contentStyle, styles.content]}
       ListHeaderComponent={
         <View style={styles.header}>
           {query.data && <ConnectionBanner />}
-          {filter.type === null && <SummaryCard stationId={filter.stationId} />}
+          {hasSummary && <SummaryCard stationId={filter.stationId} />}
         </View>
       }
       ListEmptyComponent={renderEmptyState()}
@@ -122,6 +125,7 @@ export function EventList({
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   content: { gap: 0 },
   header: { gap: SPACING.lg },
   day: { paddingTop: SPACING.lg, paddingBottom: SPACING.md },

@@ -11,7 +11,7 @@ import { useNow } from "@/utils/useNow"
 import { useIsFocused } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet, View, type ViewStyle } from "react-native"
 import { NoiseChart } from "./NoiseChart"
 
 /** A shorter period has nothing to summarize. */
@@ -46,8 +46,10 @@ function useHeadline(): (summary: MonitoringSummary) => string {
 /** The latest monitoring period of `stationId`, or of any Station. Renders nothing without one. */
 export function SummaryCard({
   stationId,
+  style,
 }: {
   stationId: string | null
+  style?: ViewStyle
 }): ReactElement | null {
   const { t } = useTranslation()
   const { formatDateTime } = useFormatters()
@@ -66,7 +68,7 @@ export function SummaryCard({
     end: formatDateTime(Date.parse(summary.endedAt), nowMs),
   }
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, style]}>
       <View>
         <Text variant="caption" color="onSurfaceVariant">
           {summary.ongoing && !isDisconnected ?

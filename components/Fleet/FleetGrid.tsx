@@ -1,8 +1,11 @@
 import type { Station } from "@/api/schema"
+import { Footnote } from "@/components/Ui/Footnote"
 import { useWakeLock } from "@/media/useWakeLock"
 import { SPACING } from "@/utils/theme"
+import { useIsLargeText } from "@/utils/useIsLargeText"
 import { useState, type ReactElement } from "react"
-import { ScrollView, StyleSheet, useWindowDimensions } from "react-native"
+import { useTranslation } from "react-i18next"
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { FleetTile } from "./FleetTile"
 import { computeTileSize, TILE_GAP, type Size } from "./tileSize"
 
@@ -15,6 +18,8 @@ interface FleetGridProps {
 
 /** Watches every one of `stations` for as long as it is mounted. */
 export function FleetGrid({ stations, onWatch }: FleetGridProps): ReactElement {
+  const { t } = useTranslation()
+  const isLargeText = useIsLargeText()
   const window = useWindowDimensions()
   const [viewport, setViewport] = useState<Size>(window)
   const tileSize = computeTileSize(stations.length, {
@@ -39,6 +44,11 @@ export function FleetGrid({ stations, onWatch }: FleetGridProps): ReactElement {
           onWatch={() => onWatch(station.id)}
         />
       ))}
+      {isLargeText && (
+        <View style={styles.hint}>
+          <Footnote icon="volume-x" text={t("fleet.hint")} isCentered />
+        </View>
+      )}
     </ScrollView>
   )
 }
@@ -53,4 +63,5 @@ const styles = StyleSheet.create({
     gap: TILE_GAP,
     paddingBottom: MARGIN,
   },
+  hint: { width: "100%", paddingHorizontal: MARGIN },
 })

@@ -2,6 +2,7 @@ import { Footnote } from "@/components/Ui/Footnote"
 import { IconButton } from "@/components/Ui/IconButton"
 import { Text } from "@/components/Ui/Text"
 import { SPACING } from "@/utils/theme"
+import { useIsLargeText } from "@/utils/useIsLargeText"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
@@ -16,6 +17,8 @@ export function FleetHeader({
   onClose,
 }: FleetHeaderProps): ReactElement {
   const { t } = useTranslation()
+  // FleetGrid then shows the hint below the tiles, where it scrolls.
+  const isLargeText = useIsLargeText()
   return (
     <View style={styles.header}>
       <IconButton
@@ -24,10 +27,12 @@ export function FleetHeader({
         onPress={onClose}
       />
       <View style={styles.labels}>
-        <Text role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
+        <Text role="heading" variant="heading">
           {t("fleet.title")}
         </Text>
-        {hasTiles && <Footnote icon="volume-x" text={t("fleet.hint")} />}
+        {hasTiles && !isLargeText && (
+          <Footnote icon="volume-x" text={t("fleet.hint")} />
+        )}
       </View>
     </View>
   )

@@ -5,6 +5,7 @@ import { ErrorNotice } from "@/components/Ui/ErrorNotice"
 import { Notice } from "@/components/Ui/Notice"
 import { useScreenContentStyle } from "@/components/Ui/Screen"
 import { Section } from "@/components/Ui/Section"
+import { SidebarLayout } from "@/components/Ui/SidebarLayout"
 import { Skeleton } from "@/components/Ui/Skeleton"
 import { MAX_CLIP_COUNT } from "@/stores/comfortClips"
 import { RADIUS } from "@/utils/theme"
@@ -49,21 +50,23 @@ export function ClipList({
       )
     }
     return (
-      <>
+      <SidebarLayout
+        sidebar={
+          clips.length < MAX_CLIP_COUNT ?
+            recordButton
+          : <Banner
+              tone="neutral"
+              icon="info"
+              title={t("clips.limit", { count: MAX_CLIP_COUNT })}
+            />
+        }
+      >
         <Section footer={t("clips.footer")}>
           {clips.map((clip) => (
             <ClipRow key={clip.id} clip={clip} playback={playback} />
           ))}
         </Section>
-        {clips.length < MAX_CLIP_COUNT ?
-          recordButton
-        : <Banner
-            tone="neutral"
-            icon="info"
-            title={t("clips.limit", { count: MAX_CLIP_COUNT })}
-          />
-        }
-      </>
+      </SidebarLayout>
     )
   }
 

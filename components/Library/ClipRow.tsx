@@ -2,11 +2,13 @@ import { useLibraryMutation } from "@/api/library"
 import { Button } from "@/components/Ui/Button"
 import { ConfirmSheet } from "@/components/Ui/ConfirmSheet"
 import { IconButton } from "@/components/Ui/IconButton"
+import { IconTile } from "@/components/Ui/IconTile"
 import { NameForm } from "@/components/Ui/NameForm"
-import { Row } from "@/components/Ui/Row"
 import { Sheet, useSheet } from "@/components/Ui/Sheet"
+import { Text } from "@/components/Ui/Text"
+import { Touchable } from "@/components/Ui/Touchable"
 import { deleteClip, renameClip, type ComfortClip } from "@/stores/comfortClips"
-import { SPACING } from "@/utils/theme"
+import { MIN_TOUCH_SIZE, SPACING } from "@/utils/theme"
 import { useRef, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
@@ -47,30 +49,29 @@ export function ClipRow({
 
   return (
     <>
-      <Row
-        icon={isPlaying ? "volume-2" : "music"}
-        iconTone={isPlaying ? "success" : "primary"}
-        title={name}
-        description={formatClipDuration(clip)}
-        trailing={
-          <View style={styles.buttons}>
-            <IconButton
-              icon="ellipsis"
-              label={t("clips.editNamed", { name })}
-              onPress={openEditSheet}
-            />
-            <IconButton
-              icon={isPlaying ? "square" : "play"}
-              label={
-                isPlaying ? t("comfort.stop") : t("clips.playNamed", { name })
-              }
-              onPress={() =>
-                playback.setPlayingPath(isPlaying ? null : clip.path)
-              }
-            />
-          </View>
-        }
-      />
+      <View style={styles.row}>
+        <Touchable
+          label={isPlaying ? t("comfort.stop") : t("clips.playNamed", { name })}
+          onPress={() => playback.setPlayingPath(isPlaying ? null : clip.path)}
+          style={styles.playButton}
+        >
+          <IconTile
+            icon={isPlaying ? "square" : "play"}
+            tone={isPlaying ? "success" : "primary"}
+          />
+        </Touchable>
+        <View style={styles.labels}>
+          <Text variant="label">{name}</Text>
+          <Text variant="caption" color="onSurfaceVariant">
+            {formatClipDuration(clip)}
+          </Text>
+        </View>
+        <IconButton
+          icon="ellipsis"
+          label={t("clips.editNamed", { name })}
+          onPress={openEditSheet}
+        />
+      </View>
       <Sheet
         {...editSheet}
         onDismissed={confirmRequestedDeletion}
@@ -106,5 +107,18 @@ export function ClipRow({
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: "row", gap: SPACING.sm },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  playButton: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  labels: { flex: 1 },
 })

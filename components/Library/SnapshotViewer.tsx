@@ -12,7 +12,12 @@ import { deleteSnapshot, type Snapshot } from "@/stores/snapshots"
 import { useLocale } from "@/utils/i18n/i18n"
 import { isRightToLeft } from "@/utils/i18n/locales"
 import { useFormatters } from "@/utils/i18n/useFormatters"
-import { CONTENT_WIDTH, MEDIA_COLORS, SPACING } from "@/utils/theme"
+import {
+  CONTENT_WIDTH,
+  MEDIA_COLORS,
+  SPACING,
+  useIsPhoneLandscape,
+} from "@/utils/theme"
 import { useNow } from "@/utils/useNow"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
@@ -44,6 +49,7 @@ export function SnapshotViewer({
   const time = formatDateTime(snapshot.takenAtMs, useNow(60_000))
   const stationName = useStation(snapshot.stationId)?.name
   const olderDirection = isRightToLeft(useLocale()) ? "right" : "left"
+  const isPhoneLandscape = useIsPhoneLandscape()
   const showErrorToast = useErrorToast()
   const { open: openDeleteSheet, ...deleteSheet } = useSheet()
   const deletion = useLibraryMutation(() => deleteSnapshot(snapshot))
@@ -59,9 +65,38 @@ export function SnapshotViewer({
     else onClose()
   }
 
+  const controls = (
+    <>
+      {" "}
+      <IconButton
+        icon="chevron-left"
+        label={t("snapshots.newer")}
+        isDisabled={!newerSnapshot}
+        onPress={() => showSnapshot(newerSnapshot)}
+      />
+      <View style={!isPhoneLandscape && styles.fill}>
+        <Button
+          icon="share"
+          label={t("common.share")}
+          onPress={() =>
+            void shareFile(snapshot.path, getSharedName(snapshot)).catch(
+              showErrorToast,
+            )
+          }
+        />
+      </View>
+      <IconButton
+        icon="chevron-right"
+        label={t("snapshots.older")}
+        isDisabled={!olderSnapshot}
+        onPress={() => showSnapshot(olderSnapshot)}
+      />
+    </>
+  )
+
   return (
     <SafeAreaView style={styles.viewer}>
-      <View style={styles.bar}>
+      <View style={[styles.bar, isPhoneLandscape && styles.compactBar]}>
         <IconButton icon="x" label={t("common.close")} onPress={onClose} />
         <View style={styles.fill}>
           <Text role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
@@ -71,6 +106,7 @@ export function SnapshotViewer({
             {time}
           </Text>
         </View>
+        {isPhoneLandscape && controls}
         <IconButton
           icon="trash-2"
           label={t("common.delete")}
@@ -94,31 +130,9 @@ export function SnapshotViewer({
           <StoredImage path={snapshot.path} fit="contain" />
         </ZoomView>
       </View>
-      <View style={[styles.bar, styles.footer]}>
-        <IconButton
-          icon="chevron-left"
-          label={t("snapshots.newer")}
-          isDisabled={!newerSnapshot}
-          onPress={() => showSnapshot(newerSnapshot)}
-        />
-        <View style={styles.fill}>
-          <Button
-            icon="share"
-            label={t("common.share")}
-            onPress={() =>
-              void shareFile(snapshot.path, getSharedName(snapshot)).catch(
-                showErrorToast,
-              )
-            }
-          />
-        </View>
-        <IconButton
-          icon="chevron-right"
-          label={t("snapshots.older")}
-          isDisabled={!olderSnapshot}
-          onPress={() => showSnapshot(olderSnapshot)}
-        />
-      </View>
+      {!isPhoneLandscape && (
+        <View style={[styles.bar, styles.footer]}>{controls}</View>
+      )}
       <ConfirmSheet
         {...deleteSheet}
         title={t("snapshots.deleteTitle")}
@@ -143,6 +157,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.lg,
   },
+  compactBar: { paddingVertical: SPACING.sm },
   footer: {
     width: "100%",
     maxWidth: CONTENT_WIDTH.narrow,

@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 import { useStore } from "zustand"
 import { getTrackOffset, TrackHandle } from "./TrackHandle"
+import { useTransportDirection } from "./useTransportDirection"
 
 interface ClipProgressProps {
   playback: SegmentPlayback
@@ -21,6 +22,7 @@ export function ClipProgress({
   const { t } = useTranslation()
   const theme = useTheme()
   const { formatTimer } = useFormatters()
+  const flexDirection = useTransportDirection()
   const [layoutWidth, setLayoutWidth] = useState(0)
   const timeMs = useStore(playback.store, (state) =>
     clampTime(state.timeMs, bounds),
@@ -35,7 +37,7 @@ export function ClipProgress({
   }
 
   return (
-    <View style={styles.progress}>
+    <View style={[styles.progress, { flexDirection }]}>
       <View
         onLayout={({ nativeEvent }) => setLayoutWidth(nativeEvent.layout.width)}
         style={styles.track}
@@ -68,7 +70,7 @@ export function ClipProgress({
 }
 
 const styles = StyleSheet.create({
-  progress: { flex: 1, flexDirection: "row", alignItems: "center" },
+  progress: { flex: 1, alignItems: "center" },
   track: {
     flex: 1,
     height: MIN_TOUCH_SIZE,

@@ -45,4 +45,4 @@ export function DaySwitcher({
   )
 }
 
-const styles = StyleSheet.create({ stepper: { maxWidth: "70%" } })
+const styles = StyleSheet.create({ stepper: { maxWidth: "100%" } })

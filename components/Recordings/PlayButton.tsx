@@ -7,6 +7,8 @@ import { useTranslation } from "react-i18next"
 import { StyleSheet } from "react-native"
 import { useStore } from "zustand"
 
+export const PLAY_BUTTON_SIZE = 64
+
 interface PlayButtonProps {
   playback: SegmentPlayback
   isDisabled?: boolean
@@ -38,8 +40,8 @@ export function PlayButton({
 
 const styles = StyleSheet.create({
   button: {
-    width: 64,
-    height: 64,
+    width: PLAY_BUTTON_SIZE,
+    height: PLAY_BUTTON_SIZE,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADIUS.full,

@@ -3,7 +3,13 @@ import { Chip } from "@/components/Ui/Chip"
 import { DarkTheme } from "@/components/Ui/DarkTheme"
 import { IconButton } from "@/components/Ui/IconButton"
 import { useFormatters } from "@/utils/i18n/useFormatters"
-import { MEDIA_COLORS, RADIUS, SPACING, THEMES } from "@/utils/theme"
+import {
+  MEDIA_COLORS,
+  RADIUS,
+  SPACING,
+  THEMES,
+  useIsPhoneLandscape,
+} from "@/utils/theme"
 import { useEffect, useState, type ReactElement, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import {
@@ -19,6 +25,8 @@ import type { MountedPlayback } from "./usePlayback"
 const ASPECT_RATIO = 16 / 9
 /** Leaves room for the timeline below. */
 const MAX_WINDOW_HEIGHT_RATIO = 0.48
+/** The timeline is beside the picture. */
+const PHONE_LANDSCAPE_HEIGHT_RATIO = 0.6
 /** A shorter wait, as at each seek, shows no spinner. */
 const SPINNER_DELAY_MS = 400
 
@@ -64,7 +72,11 @@ export function PlaybackStage({
     ({ frameTimeMs }) => frameTimeMs && frameTimeMs - (frameTimeMs % 1000),
   )
   const [width, setWidth] = useState(0)
-  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO
+  const heightRatio =
+    useIsPhoneLandscape() ?
+      PHONE_LANDSCAPE_HEIGHT_RATIO
+    : MAX_WINDOW_HEIGHT_RATIO
+  const maxHeight = useWindowDimensions().height * heightRatio
   // A minimum, so that a long message in large text can make the stage taller.
   const minHeight = Math.min(width / ASPECT_RATIO, maxHeight)
   const hasFrame = frameSecondMs !== null

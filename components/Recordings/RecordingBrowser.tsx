@@ -5,6 +5,7 @@ import { Section } from "@/components/Ui/Section"
 import { Skeleton } from "@/components/Ui/Skeleton"
 import { clampTime } from "@/streaming/playback/coverage"
 import { RADIUS, SPACING } from "@/utils/theme"
+import { useIsLargeText } from "@/utils/useIsLargeText"
 import { useNow } from "@/utils/useNow"
 import { useQueryClient } from "@tanstack/react-query"
 import { useState, type ReactElement, type ReactNode } from "react"
@@ -18,6 +19,7 @@ import { EventChip } from "./EventChip"
 import { GapMessage } from "./GapMessage"
 import { NoRecordingsNotice } from "./NoRecordingsNotice"
 import { PlaybackStage } from "./PlaybackStage"
+import { PLAY_BUTTON_SIZE } from "./PlayButton"
 import { RecordingLayout } from "./RecordingLayout"
 import { RecordingSwitchRow } from "./RecordingSwitchRow"
 import { SaveClipButton } from "./SaveClipButton"
@@ -48,6 +50,7 @@ export function RecordingBrowser({
 }: RecordingBrowserProps): ReactElement {
   const { t } = useTranslation()
   const queryClient = useQueryClient()
+  const isLargeText = useIsLargeText()
   const nowMs = useNow(30_000)
   const [selection, setSelection] = useState<DaySelection>(() => ({
     day: getDayRange(initialEventTimeMs ?? Date.now()),
@@ -88,28 +91,19 @@ export function RecordingBrowser({
     )
   }
 
-  function renderDay(): ReactElement {
-    if (timeline) {
-      const dayProps = { playback, timeline }
-      return (
-        <>
-          <TimelineView {...dayProps} day={day} bounds={bounds} zoom={zoom} />
-          <TransportControls {...dayProps} zoom={zoom} />
-        </>
-      )
-    }
-    if (!error) return <Skeleton style={styles.skeleton} />
+  function renderControls(): ReactElement | null {
+    if (!timeline) return error ? null : <Skeleton style={styles.skeleton} />
+    const dayProps = { playback, timeline }
     return (
-      <ErrorNotice
-        title={t("recordings.errorTitle")}
-        error={error}
-        onRetry={refetch}
-      />
+      <>
+        <TimelineView {...dayProps} day={day} bounds={bounds} zoom={zoom} />
+        <TransportControls {...dayProps} zoom={zoom} />
+      </>
     )
   }
 
   const events = timeline?.events ?? []
-  const sidebar =
+  const actions =
     draft ?
       <ClipEditor
         playback={playback}
@@ -136,35 +130,42 @@ export function RecordingBrowser({
         </Section>
       </>
 
+  const stage =
+    error && !timeline ?
+      <ErrorNotice
+        title={t("recordings.errorTitle")}
+        error={error}
+        onRetry={refetch}
+      />
+    : <PlaybackStage
+        playback={playback}
+        views={views}
+        caption={<EventChip playback={playback} events={events} />}
+      >
+        {timeline && (
+          <GapMessage
+            playback={playback}
+            station={station}
+            timeline={timeline}
+            eventTimeMs={eventTimeMs}
+            onShowDay={showDay}
+          />
+        )}
+      </PlaybackStage>
+  const pickers = (
+    <View style={isLargeText ? styles.stackedPickers : styles.pickers}>
+      {stationPicker}
+      <DaySwitcher day={day} nowMs={nowMs} onShowDay={showDay} />
+    </View>
+  )
+
   return (
-    <RecordingLayout sidebar={sidebar}>
-      {(timeline || !error) && (
-        <PlaybackStage
-          playback={playback}
-          views={views}
-          caption={<EventChip playback={playback} events={events} />}
-        >
-          {timeline && (
-            <GapMessage
-              playback={playback}
-              station={station}
-              timeline={timeline}
-              eventTimeMs={eventTimeMs}
-              onShowDay={showDay}
-            />
-          )}
-        </PlaybackStage>
-      )}
-      {!draft && (
-        <>
-          <View style={styles.pickers}>
-            {stationPicker}
-            <DaySwitcher day={day} nowMs={nowMs} onShowDay={showDay} />
-          </View>
-          {renderDay()}
-        </>
-      )}
-    </RecordingLayout>
+    <RecordingLayout
+      stage={stage}
+      pickers={!draft && pickers}
+      controls={!draft && renderControls()}
+      actions={actions}
+    />
   )
 }
 
@@ -174,5 +175,10 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: SPACING.sm,
   },
-  skeleton: { height: TIMELINE_HEIGHT, borderRadius: RADIUS.card },
+  stackedPickers: { gap: SPACING.sm },
+  // As tall as the controls, so that the pickers below them stay in place while a day loads.
+  skeleton: {
+    height: TIMELINE_HEIGHT + SPACING.lg + PLAY_BUTTON_SIZE,
+    borderRadius: RADIUS.card,
+  },
 })

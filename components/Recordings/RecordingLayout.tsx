@@ -1,29 +1,46 @@
-import { SPACING, useIsWideLayout } from "@/utils/theme"
+import { SidebarLayout, useHasSidebar } from "@/components/Ui/SidebarLayout"
+import { useIsPhoneLandscape } from "@/utils/theme"
+import { useIsLargeText } from "@/utils/useIsLargeText"
 import type { ReactElement, ReactNode } from "react"
-import { StyleSheet, View } from "react-native"
+import { useWindowDimensions } from "react-native"
+
+/** Below this window height, pickers above the controls would push the play button off screen. */
+const COMPACT_WINDOW_HEIGHT = 700
 
 interface RecordingLayoutProps {
-  children: ReactNode
-  /** Beside `children` on a wide screen, and below them otherwise. */
-  sidebar: ReactNode
+  stage: ReactNode
+  /** The Station and day pickers. */
+  pickers: ReactNode
+  /** The timeline and the play button. */
+  controls: ReactNode
+  actions: ReactNode
 }
 
+/** Arranges a player so that its picture and its controls are on screen together. */
 export function RecordingLayout({
-  children,
-  sidebar,
+  stage,
+  pickers,
+  controls,
+  actions,
 }: RecordingLayoutProps): ReactElement {
-  const isWide = useIsWideLayout()
+  const hasSidebar = useHasSidebar()
+  const isPhoneLandscape = useIsPhoneLandscape()
+  const isLargeText = useIsLargeText()
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT
+  const hasPickersFirst = !hasSidebar && !isCompact && !isLargeText
   return (
-    <View style={isWide ? styles.row : styles.column}>
-      <View style={[styles.column, isWide && styles.main]}>{children}</View>
-      <View style={[styles.column, isWide && styles.sidebar]}>{sidebar}</View>
-    </View>
+    <SidebarLayout
+      sidebar={
+        <>
+          {isPhoneLandscape && controls}
+          {!hasPickersFirst && pickers}
+          {actions}
+        </>
+      }
+    >
+      {stage}
+      {hasPickersFirst && pickers}
+      {!isPhoneLandscape && controls}
+    </SidebarLayout>
   )
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.xl },
-  column: { gap: SPACING.lg },
-  main: { flex: 1 },
-  sidebar: { width: 380, maxWidth: "42%" },
-})

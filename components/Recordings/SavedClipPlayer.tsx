@@ -3,6 +3,7 @@ import type { Clip } from "@/api/schema"
 import { Button } from "@/components/Ui/Button"
 import { Card } from "@/components/Ui/Card"
 import { Footnote } from "@/components/Ui/Footnote"
+import { SidebarLayout } from "@/components/Ui/SidebarLayout"
 import { useErrorToast } from "@/components/Ui/Toast"
 import { shareDownload } from "@/services/shareDownload"
 import { useFormatters } from "@/utils/i18n/useFormatters"
@@ -17,6 +18,7 @@ import { ClipProgress } from "./ClipProgress"
 import { PlaybackStage } from "./PlaybackStage"
 import { PlayButton } from "./PlayButton"
 import { usePlayback } from "./usePlayback"
+import { useTransportDirection } from "./useTransportDirection"
 
 /** Plays and shares one saved clip. Key it by the clip's id. */
 export function SavedClipPlayer({ clip }: { clip: Clip }): ReactElement {
@@ -25,6 +27,7 @@ export function SavedClipPlayer({ clip }: { clip: Clip }): ReactElement {
   const nowMs = useNow(60_000)
   const queryClient = useQueryClient()
   const showErrorToast = useErrorToast()
+  const flexDirection = useTransportDirection()
   const { id, startMs, endMs } = clip
   const { playback, views } = usePlayback((_, isRenewed) =>
     fetchClipUrl(queryClient, clip, isRenewed),
@@ -44,10 +47,9 @@ export function SavedClipPlayer({ clip }: { clip: Clip }): ReactElement {
     playback.play()
   }, [playback, id, startMs, endMs])
 
-  return (
+  const sidebar = (
     <>
-      <PlaybackStage playback={playback} views={views} />
-      <Card style={styles.controls}>
+      <Card style={[styles.controls, { flexDirection }]}>
         <PlayButton playback={playback} />
         <ClipProgress playback={playback} bounds={{ startMs, endMs }} />
       </Card>
@@ -63,13 +65,17 @@ export function SavedClipPlayer({ clip }: { clip: Clip }): ReactElement {
       />
     </>
   )
+  return (
+    <SidebarLayout sidebar={sidebar}>
+      <PlaybackStage playback={playback} views={views} />
+    </SidebarLayout>
+  )
 }
 
 const styles = StyleSheet.create({
   controls: {
-    flexDirection: "row",
     alignItems: "center",
-    padding: SPACING.md,
-    paddingEnd: SPACING.screen,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: SPACING.lg,
   },
 })

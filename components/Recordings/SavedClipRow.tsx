@@ -6,6 +6,7 @@ import { Text } from "@/components/Ui/Text"
 import { Touchable } from "@/components/Ui/Touchable"
 import { useFormatters } from "@/utils/i18n/useFormatters"
 import { MEDIA_COLORS, RADIUS, SPACING } from "@/utils/theme"
+import { useIsLargeText } from "@/utils/useIsLargeText"
 import { Image } from "expo-image"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
@@ -24,6 +25,7 @@ export function SavedClipRow({
 }: SavedClipRowProps): ReactElement {
   const { t } = useTranslation()
   const { formatDateTime, formatTimer } = useFormatters()
+  const isLargeText = useIsLargeText()
   const name = useStation(clip.stationId)?.name ?? t("recordings.station")
   const recordedText = t("recordings.recordedAt", {
     time: formatDateTime(clip.startMs, nowMs),
@@ -34,15 +36,15 @@ export function SavedClipRow({
       <Touchable
         label={[name, recordedText, durationText].join(", ")}
         onPress={onPress}
-        style={styles.row}
+        style={isLargeText ? styles.column : styles.row}
       >
         <Image
           accessibilityLabel=""
           source={clip.thumbnailUri}
           cachePolicy="memory"
-          style={styles.thumbnail}
+          style={[styles.thumbnail, isLargeText && styles.largeThumbnail]}
         />
-        <View style={styles.labels}>
+        <View style={!isLargeText && styles.labels}>
           <Text variant="label">{name}</Text>
           <Text variant="caption" color="onSurfaceVariant">
             {recordedText}
@@ -51,7 +53,9 @@ export function SavedClipRow({
             {durationText}
           </Text>
         </View>
-        <Icon name="chevron-right" size={18} color="onSurfaceVariant" />
+        {!isLargeText && (
+          <Icon name="chevron-right" size={18} color="onSurfaceVariant" />
+        )}
       </Touchable>
     </Card>
   )
@@ -64,11 +68,13 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.md,
   },
+  column: { gap: SPACING.md, padding: SPACING.lg },
   thumbnail: {
     width: 96,
     height: 64,
     borderRadius: RADIUS.tile,
     backgroundColor: MEDIA_COLORS.backdrop,
   },
+  largeThumbnail: { width: 144, height: 96 },
   labels: { flex: 1 },
 })

@@ -1,8 +1,6 @@
 import type { Timeline } from "@/api/schema"
 import { IconButton } from "@/components/Ui/IconButton"
 import type { SegmentPlayback } from "@/streaming/playback/SegmentPlayback"
-import { useLocale } from "@/utils/i18n/i18n"
-import { isRightToLeft } from "@/utils/i18n/locales"
 import { SPACING } from "@/utils/theme"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
@@ -15,6 +13,7 @@ import {
 } from "./eventRecording"
 import { PlayButton } from "./PlayButton"
 import type { TimelineZoom } from "./useTimelineZoom"
+import { useTransportDirection } from "./useTransportDirection"
 
 const ZOOM_FACTOR = 4
 
@@ -30,8 +29,7 @@ export function TransportControls({
   zoom,
 }: TransportControlsProps): ReactElement {
   const { t } = useTranslation()
-  // Like the timeline, the controls keep their order in a right-to-left layout.
-  const flexDirection = isRightToLeft(useLocale()) ? "row-reverse" : "row"
+  const flexDirection = useTransportDirection()
   const startsMs = listEventStarts(timeline)
   const previousMs = useStore(playback.store, ({ timeMs }) =>
     findPreviousStart(startsMs, timeMs),
