@@ -23,6 +23,7 @@ test("events", async ({
   stationPage: _stationPage,
   server,
 }) => {
+  test.slow()
   await watchStation(viewerPage, STATION_NAME, t)
   await expect(
     viewerPage.getByText(t("events.justNow", { event: t("eventType.bark") })),

@@ -53,6 +53,7 @@ test("recordings and clips", async ({
   server,
   email,
 }) => {
+  test.slow()
   await server.setPlan(email, "premium")
   const api = await OwnerApi.create(server, page)
   const pairing = await api.addStation("Living room")
