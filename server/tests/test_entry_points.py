@@ -1,4 +1,5 @@
 import asyncio
+import json
 
 import pytest
 from websockets.asyncio.client import connect
@@ -92,6 +93,17 @@ async def test_production_entry_serves_api(database_url):
     environment = PRODUCTION_ENVIRONMENT | {"DATABASE_URL": database_url, "PORT": str(port)}
     async with run_process(["sunpatch.main"], environment, port) as (_, http):
         assert (await http.get("/health")).json() == {"status": "ok"}
+
+
+async def test_production_log_omits_sockets(database_url):
+    port = find_free_port()
+    environment = PRODUCTION_ENVIRONMENT | {"DATABASE_URL": database_url, "PORT": str(port)}
+    async with run_process(["sunpatch.main"], environment, port) as (process, _):
+        async with connect(f"ws://127.0.0.1:{port}/socket", proxy=None) as websocket:
+            await websocket.wait_closed()
+        process.terminate()
+        _, log = await process.communicate()
+    assert json.loads(log.splitlines()[0])["message"] == "Shutting down"
 
 
 async def test_dev_entry_seeds_premium_account(dev_server):
