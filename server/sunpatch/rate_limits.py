@@ -17,8 +17,11 @@ class RateLimits:
 
     code_requests_per_address: str = "30/hour"
     code_mails_per_mailbox: str = "30/day"
-    # A fraction of the mailbox's limit, so that one address cannot lock the owner out.
-    code_mails_per_mailbox_and_address: str = "10/hour;12/day"
+    code_mails_per_mailbox_and_address: str = "10/hour"
+    # Each address has its initial mails, and all addresses share the further ones. Exhausting a
+    # mailbox's limit, which locks its owner out, therefore takes ten addresses.
+    initial_code_mails_per_mailbox_and_address: str = "2/day"
+    further_code_mails_per_mailbox: str = "10/day"
     verifications_per_address: str = "60/hour"
     redemptions_per_address: str = "10/minute;30/hour"
     pairing_codes_per_account: str = "60/hour"
@@ -56,6 +59,10 @@ class RateLimiter:
         for item in parse_many(limit):
             if not await self._strategy.test(item, *keys):
                 raise await self._create_error(item, keys)
+
+    async def has_capacity(self, limit: str, *keys: str) -> bool:
+        """Return whether `consume` would succeed, without counting a request."""
+        return all([await self._strategy.test(item, *keys) for item in parse_many(limit)])
 
     async def _create_error(self, item: RateLimitItem, keys: tuple[str, ...]) -> ApiError:
         window = await self._strategy.get_window_stats(item, *keys)

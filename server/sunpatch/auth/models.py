@@ -32,6 +32,8 @@ class SignInCodeRow(Base):
     email: Mapped[str] = mapped_column(primary_key=True)
     # Null until the first mail is sent.
     code_hash: Mapped[str | None]
+    # A keyed hash of the client address that requested the code.
+    requester_hash: Mapped[str | None]
     failed_attempt_count: Mapped[int] = mapped_column(default=0)
     resend_at: Mapped[datetime]
     expires_at: Mapped[datetime]

@@ -26,7 +26,7 @@ async def verify_code(
 ) -> SignInResponse:
     limit = context.rate_limits.verifications_per_address
     await context.rate_limiter.consume(limit, "verify-address", address)
-    return await service.sign_in(context, body)
+    return await service.sign_in(context, body, address)
 
 
 @router.post("/sign-out", status_code=204)

@@ -17,9 +17,9 @@ from sunpatch.sessions.service import end_open_sessions
 from sunpatch.time_zones import resolve_time_zone
 
 
-async def sign_in(context: Context, request: VerifyRequest) -> SignInResponse:
+async def sign_in(context: Context, request: VerifyRequest, address: str) -> SignInResponse:
     email = normalize_email(request.email)
-    await consume_code(context, email, request.code)
+    await consume_code(context, email, request.code, address)
     user_id = await upsert_user(
         context, email, request.locale, resolve_time_zone(request.time_zone)
     )

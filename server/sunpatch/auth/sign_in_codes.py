@@ -21,32 +21,52 @@ from sunpatch.mail.sender import MailError
 CODE_LIFETIME = timedelta(minutes=10)
 RESEND_COOLDOWN_SEC = 30
 MAX_FAILED_ATTEMPTS = 5
+# The remaining attempts are reserved for the requester, so a stranger cannot invalidate a code.
+# Other addresses get some, because a phone can change networks while it waits for the mail.
+MAX_FAILED_ATTEMPTS_FOR_OTHER_ADDRESS = 3
 
 logger = logging.getLogger(__name__)
 
 
 def hash_code(context: Context, email: str, code: str) -> str:
+    return compute_keyed_hash(context, f"sign-in-code:{email}:{code}")
+
+
+def hash_requester(context: Context, email: str, address: str) -> str:
+    return compute_keyed_hash(context, f"sign-in-requester:{email}:{address}")
+
+
+def compute_keyed_hash(context: Context, text: str) -> str:
     key = context.settings.token_secret.get_secret_value().encode()
-    return hmac.new(key, f"sign-in-code:{email}:{code}".encode(), "sha256").hexdigest()
+    return hmac.new(key, text.encode(), "sha256").hexdigest()
 
 
 async def send_code(context: Context, email: str, locale: Locale, address: str) -> None:
     """Mail a code within the limits of its mailbox, which count only accepted mails."""
     mailbox = get_mailbox(email)
-    limits = [
-        (context.rate_limits.code_mails_per_mailbox_and_address, "code-sender", mailbox, address),
-        (context.rate_limits.code_mails_per_mailbox, "code-mailbox", mailbox),
-    ]
     # Without the lock, concurrent requests would all pass `check` before the first `consume`.
     async with context.locks.hold(f"mailbox:{mailbox}"):
+        limits = await list_mail_limits(context, mailbox, address)
         for limit in limits:
             await context.rate_limiter.check(*limit)
-        await deliver_code(context, email, locale)
+        await deliver_code(context, email, locale, address)
         for limit in limits:
             await context.rate_limiter.consume(*limit)
 
 
-async def deliver_code(context: Context, email: str, locale: Locale) -> None:
+async def list_mail_limits(context: Context, mailbox: str, address: str) -> list[tuple[str, ...]]:
+    """Return each limit that the next mail counts against, followed by its keys."""
+    limits = context.rate_limits
+    initial = (limits.initial_code_mails_per_mailbox_and_address, "code-initial", mailbox, address)
+    further = (limits.further_code_mails_per_mailbox, "code-further", mailbox)
+    return [
+        (limits.code_mails_per_mailbox_and_address, "code-sender", mailbox, address),
+        initial if await context.rate_limiter.has_capacity(*initial) else further,
+        (limits.code_mails_per_mailbox, "code-mailbox", mailbox),
+    ]
+
+
+async def deliver_code(context: Context, email: str, locale: Locale, address: str) -> None:
     """Mail a new code. It replaces the earlier code only once the mail is accepted."""
     await start_cooldown(context, email)
     code = generate_code()
@@ -56,7 +76,7 @@ async def deliver_code(context: Context, email: str, locale: Locale) -> None:
         logger.error("Sending a sign-in code failed: %s", error)
         await cancel_cooldown(context, email)
         raise ApiError(ErrorCode.MAIL_UNAVAILABLE, "The mail could not be sent") from error
-    await store_code(context, email, code)
+    await store_code(context, email, code, address)
 
 
 async def start_cooldown(context: Context, email: str) -> None:
@@ -91,10 +111,11 @@ async def cancel_cooldown(context: Context, email: str) -> None:
         )
 
 
-async def store_code(context: Context, email: str, code: str) -> None:
+async def store_code(context: Context, email: str, code: str, address: str) -> None:
     now = context.clock.now()
     values = {
         "code_hash": hash_code(context, email, code),
+        "requester_hash": hash_requester(context, email, address),
         "failed_attempt_count": 0,
         "expires_at": now + CODE_LIFETIME,
     }
@@ -107,7 +128,12 @@ async def store_code(context: Context, email: str, code: str) -> None:
         )
 
 
-async def consume_code(context: Context, email: str, typed_code: str) -> None:
+def get_attempt_limit(context: Context, row: SignInCodeRow, address: str) -> int:
+    is_requester = row.requester_hash == hash_requester(context, row.email, address)
+    return MAX_FAILED_ATTEMPTS if is_requester else MAX_FAILED_ATTEMPTS_FOR_OTHER_ADDRESS
+
+
+async def consume_code(context: Context, email: str, typed_code: str, address: str) -> None:
     """Delete the code if it matches; otherwise count the attempt and raise invalid_code."""
     code = normalize_code(typed_code)
     async with context.database.begin() as database:
@@ -117,7 +143,7 @@ async def consume_code(context: Context, email: str, typed_code: str) -> None:
             and row
             and row.code_hash
             and row.expires_at > context.clock.now()
-            and row.failed_attempt_count < MAX_FAILED_ATTEMPTS
+            and row.failed_attempt_count < get_attempt_limit(context, row, address)
         ):
             if hmac.compare_digest(row.code_hash, hash_code(context, email, code)):
                 await database.delete(row)

@@ -51,19 +51,19 @@ class ServerClient:
         self._exit_stack = exit_stack
 
     async def request_code(self, email=EMAIL, locale="en", address=None):
-        """`address` is the client address that a proxy on the loopback interface forwards."""
-        headers = {"X-Forwarded-For": address} if address else {}
         body = {"email": email, "locale": locale}
-        return await self.http.post("/auth/code", json=body, headers=headers)
+        return await self.http.post("/auth/code", json=body, headers=create_proxy_headers(address))
 
     async def obtain_code(self, email=EMAIL):
         (await self.request_code(email)).raise_for_status()
         return extract_code(self.context.mail_sender.mails[-1])
 
-    async def verify_code(self, code, email=EMAIL, **overrides):
+    async def verify_code(self, code, email=EMAIL, address=None, **overrides):
         body = {"locale": "en", "deviceName": "Pixel 9", "platform": "phone"}
         return await self.http.post(
-            "/auth/verify", json=body | {"email": email, "code": code} | overrides
+            "/auth/verify",
+            json=body | {"email": email, "code": code} | overrides,
+            headers=create_proxy_headers(address),
         )
 
     async def sign_in(self, email=EMAIL):
@@ -123,6 +123,11 @@ class ServerClient:
         token = response.raise_for_status().json()["token"]
         identity = decode_token(self.context.settings, token)
         return Device(str(identity.device_id), str(identity.user_id), token)
+
+
+def create_proxy_headers(address):
+    """`address` is the client address that a proxy on the loopback interface forwards."""
+    return {"X-Forwarded-For": address} if address else {}
 
 
 async def wait_until(predicate):
