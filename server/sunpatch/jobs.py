@@ -75,4 +75,7 @@ async def run_jobs(context: Context) -> AsyncIterator[None]:
     try:
         yield
     finally:
+        # `shutdown` takes effect in the next loop iteration, and would log a job that became due
+        # meanwhile as a failure.
+        scheduler.pause()
         scheduler.shutdown(wait=False)

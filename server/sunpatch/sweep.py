@@ -1,5 +1,8 @@
 """The periodic job that applies every timeout."""
 
+from contextlib import suppress
+from uuid import UUID
+
 from sqlalchemy import delete, select, union
 
 from sunpatch.accounts.transaction import lock_account
@@ -7,6 +10,7 @@ from sunpatch.alerts.station_health import alert_on_silence, is_offline_alert_du
 from sunpatch.auth.models import DeviceRow, SignInCodeRow
 from sunpatch.auth.service import revoke_expired_viewers
 from sunpatch.context import Context
+from sunpatch.errors import ApiError
 from sunpatch.pairing.models import PairingCodeRow
 from sunpatch.sessions.models import SessionRow
 from sunpatch.sessions.service import expire_sessions
@@ -42,8 +46,14 @@ async def run_sweep(context: Context) -> None:
             )
         )
     for user_id in user_ids:
-        async with lock_account(context, user_id) as transaction:
-            await expire_sessions(transaction)
-            await mark_silent_stations_offline(transaction)
-            await alert_on_silence(context, transaction)
-            await revoke_expired_viewers(transaction)
+        # The account can be deleted meanwhile.
+        with suppress(ApiError):
+            await apply_timeouts(context, user_id)
+
+
+async def apply_timeouts(context: Context, user_id: UUID) -> None:
+    async with lock_account(context, user_id) as transaction:
+        await expire_sessions(transaction)
+        await mark_silent_stations_offline(transaction)
+        await alert_on_silence(context, transaction)
+        await revoke_expired_viewers(transaction)
