@@ -45,6 +45,18 @@ async def test_talkback_migration_keeps_existing_account(create_database_url, se
     assert account.talkback.remaining_sec == 300
 
 
+def test_every_foreign_key_has_an_index(database_url):
+    """Without one, each cascading delete scans the whole table."""
+    with psycopg.connect(database_url) as connection:
+        unindexed_keys = connection.execute("""
+            SELECT conname FROM pg_constraint WHERE contype = 'f' AND NOT EXISTS (
+                SELECT FROM pg_index
+                WHERE indrelid = conrelid AND indkey[0] = conkey[1] AND indpred IS NULL
+            )
+        """)
+        assert unindexed_keys.fetchall() == []
+
+
 def test_postgres_scheme_selects_psycopg():
     assert parse_database_url("postgres://localhost/sunpatch").drivername == "postgresql+psycopg"
 

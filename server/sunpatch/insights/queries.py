@@ -1,11 +1,11 @@
 """The SQL aggregations. Multiranges need PostgreSQL 14."""
 
+from collections import Counter
 from collections.abc import Sequence
 from datetime import datetime, timedelta
-from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import func, select, text
+from sqlalchemy import ARRAY, ColumnElement, DateTime, and_, func, literal, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sunpatch.events.models import EventRow
@@ -52,12 +52,6 @@ DAY_DURATIONS_QUERY = text("""
 """)
 
 
-class EventBin(NamedTuple):
-    start: datetime
-    type: EventType
-    event_count: int
-
-
 async def list_day_durations(
     database: AsyncSession, station_ids: Sequence[UUID], midnights: list[datetime]
 ) -> list[DayDurations]:
@@ -77,18 +71,42 @@ async def list_day_durations(
     return [DayDurations(*row) for row in result]
 
 
-async def list_event_bins(
+async def count_events_by_day(
+    database: AsyncSession, station_ids: Sequence[UUID], midnights: list[datetime]
+) -> list[Counter[EventType]]:
+    """Return one entry for each pair of consecutive `midnights`."""
+    thresholds = literal(midnights, ARRAY(DateTime(timezone=True)))
+    day_number = func.width_bucket(EventRow.occurred_at, thresholds).label("day_number")
+    result = await database.execute(
+        select(day_number, EventRow.type, func.count())
+        .where(match_events(station_ids, COUNTED_TYPES, midnights[0], midnights[-1]))
+        .group_by(day_number, EventRow.type)
+    )
+    counts_by_day = [Counter[EventType]() for _ in midnights[1:]]
+    for number, event_type, count in result:
+        counts_by_day[number - 1][event_type] = count
+    return counts_by_day
+
+
+async def count_barks_by_bin(
     database: AsyncSession, station_ids: Sequence[UUID], start: datetime, end: datetime
-) -> list[EventBin]:
+) -> dict[datetime, int]:
+    """Return the counts by the start of each BIN_LENGTH that has a bark."""
     bin_start = func.date_bin(BIN_LENGTH, EventRow.occurred_at, start).label("bin_start")
     result = await database.execute(
-        select(bin_start, EventRow.type, func.count())
-        .where(
-            EventRow.station_id.in_(station_ids),
-            EventRow.type.in_(COUNTED_TYPES),
-            EventRow.occurred_at >= start,
-            EventRow.occurred_at < end,
-        )
-        .group_by(bin_start, EventRow.type)
+        select(bin_start, func.count())
+        .where(match_events(station_ids, [EventType.BARK], start, end))
+        .group_by(bin_start)
     )
-    return [EventBin(*row) for row in result]
+    return dict(result.all())
+
+
+def match_events(
+    station_ids: Sequence[UUID], types: Sequence[EventType], start: datetime, end: datetime
+) -> ColumnElement[bool]:
+    return and_(
+        EventRow.station_id.in_(station_ids),
+        EventRow.type.in_(types),
+        EventRow.occurred_at >= start,
+        EventRow.occurred_at < end,
+    )

@@ -1,12 +1,17 @@
-from collections import Counter, defaultdict
-from datetime import date, timedelta
+from collections import Counter
+from datetime import date, datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sunpatch.context import Context
 from sunpatch.events.schemas import EventType
 from sunpatch.insights.calm_score import calculate_calm_score
-from sunpatch.insights.queries import COUNTED_TYPES, EventBin, list_day_durations, list_event_bins
+from sunpatch.insights.queries import (
+    COUNTED_TYPES,
+    count_barks_by_bin,
+    count_events_by_day,
+    list_day_durations,
+)
 from sunpatch.insights.schemas import EventCounts, Insights, InsightsDay
 from sunpatch.stations.queries import select_station_ids
 from sunpatch.time_zones import get_midnight
@@ -23,13 +28,13 @@ async def get_insights(
         get_midnight(week_start + timedelta(days=offset), time_zone)
         for offset in range(-DAYS_PER_WEEK, DAYS_PER_WEEK + 1)
     ]
+    week_midnights = midnights[DAYS_PER_WEEK:]
     async with context.database() as database:
         station_ids = (await database.scalars(select_station_ids(user_id, station_id))).all()
         durations = await list_day_durations(database, station_ids, midnights)
-        bins = await list_event_bins(database, station_ids, midnights[DAYS_PER_WEEK], midnights[-1])
+        counts_by_day = await count_events_by_day(database, station_ids, week_midnights)
+        barks = await count_barks_by_bin(database, station_ids, week_midnights[0], midnights[-1])
 
-    zone = ZoneInfo(time_zone)
-    bins_by_date = group_bins_by_date(bins, zone)
     previous_week, week = durations[:DAYS_PER_WEEK], durations[DAYS_PER_WEEK:]
     dates = [week_start + timedelta(days=offset) for offset in range(DAYS_PER_WEEK)]
     days = [
@@ -37,37 +42,26 @@ async def get_insights(
             date=day,
             calm_score=calculate_calm_score([day_durations]),
             monitored_sec=int(day_durations.monitored.total_seconds()),
-            counts=sum_counts(bins_by_date[day]),
+            counts=serialize_counts(counts),
         )
-        for day, day_durations in zip(dates, week, strict=True)
+        for day, day_durations, counts in zip(dates, week, counts_by_day, strict=True)
     ]
     return Insights(
         days=days,
         calm_score=calculate_calm_score(week),
         previous_calm_score=calculate_calm_score(previous_week),
         monitored_sec=sum(day.monitored_sec for day in days),
-        counts=sum_counts(bins),
-        bark_counts_by_hour=count_barks_by_hour(bins, zone),
+        counts=serialize_counts(sum(counts_by_day, Counter())),
+        bark_counts_by_hour=sum_by_local_hour(barks, ZoneInfo(time_zone)),
     )
 
 
-def group_bins_by_date(bins: list[EventBin], zone: ZoneInfo) -> defaultdict[date, list[EventBin]]:
-    bins_by_date = defaultdict[date, list[EventBin]](list)
-    for event_bin in bins:
-        bins_by_date[event_bin.start.astimezone(zone).date()].append(event_bin)
-    return bins_by_date
-
-
-def sum_counts(bins: list[EventBin]) -> EventCounts:
-    counts = Counter[EventType]()
-    for event_bin in bins:
-        counts[event_bin.type] += event_bin.event_count
+def serialize_counts(counts: Counter[EventType]) -> EventCounts:
     return EventCounts(**{event_type.value: counts[event_type] for event_type in COUNTED_TYPES})
 
 
-def count_barks_by_hour(bins: list[EventBin], zone: ZoneInfo) -> list[int]:
+def sum_by_local_hour(counts_by_start: dict[datetime, int], zone: ZoneInfo) -> list[int]:
     counts = [0] * HOURS_PER_DAY
-    for event_bin in bins:
-        if event_bin.type is EventType.BARK:
-            counts[event_bin.start.astimezone(zone).hour] += event_bin.event_count
+    for start, count in counts_by_start.items():
+        counts[start.astimezone(zone).hour] += count
     return counts
