@@ -38,7 +38,6 @@ class ErrorCode(StrEnum):
     STATION_LOCKED = "station_locked"
     VIEWER_LIMIT_REACHED = "viewer_limit_reached"
     PEER_UNAVAILABLE = "peer_unavailable"
-    SESSION_ENDED = "session_ended"
     INVALID_MESSAGE = "invalid_message"
     MESSAGE_TOO_LARGE = "message_too_large"
     MAIL_UNAVAILABLE = "mail_unavailable"
@@ -49,6 +48,7 @@ class ErrorCode(StrEnum):
     VIDEO_TOO_LONG = "video_too_long"
     UPLOAD_INTERRUPTED = "upload_interrupted"
     QUOTA_EXCEEDED = "quota_exceeded"
+    CLIP_LIMIT_REACHED = "clip_limit_reached"
     SERVER_STORAGE_FULL = "server_storage_full"
     RECORDING_UNAVAILABLE = "recording_unavailable"
     DATABASE_UNAVAILABLE = "database_unavailable"
@@ -68,6 +68,7 @@ HTTP_STATUS_BY_CODE = {
     ErrorCode.FOUNDERS_SOLD_OUT: 409,
     ErrorCode.PET_LIMIT_REACHED: 409,
     ErrorCode.QUOTA_EXCEEDED: 409,
+    ErrorCode.CLIP_LIMIT_REACHED: 409,
     ErrorCode.RECORDING_UNAVAILABLE: 409,
     ErrorCode.PAYLOAD_TOO_LARGE: 413,
     ErrorCode.RATE_LIMITED: 429,

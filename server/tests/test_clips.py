@@ -120,6 +120,14 @@ async def test_repeated_request_saves_one_clip(server, owner, station):
     assert len(list_files(server)) == 2
 
 
+async def test_clip_past_limit_is_refused(server, owner, station, monkeypatch):
+    monkeypatch.setattr("sunpatch.recordings.clips.MAX_CLIP_COUNT", 1)
+    clip = await store_clip(server, owner, station)
+    response = await save_clip(server, owner, station, clip["startMs"], clip["endMs"])
+    assert get_error(response) == (409, "clip_limit_reached")
+    assert len(list_files(server)) == 2
+
+
 async def test_clip_past_quota_is_refused(server, owner, station):
     start_ms = await store_segments(server, owner, station, {0: create_video()})
     [file] = list_files(server)

@@ -198,6 +198,12 @@ async def test_quota_counts_every_station_of_account(server, owner, station):
     assert list_files(server) == [file]
 
 
+async def test_quota_fault_refuses_next_upload_before_decoding(server, station):
+    server.context.settings.storage_quota_gb = 1 / 10**9
+    await upload_segment(server, station)
+    assert get_error(await upload_segment(server, station, b"no video")) == (409, "quota_exceeded")
+
+
 async def test_next_stored_segment_clears_fault(server, owner, station):
     await upload_segment(server, station, b"")
     await upload_segment(server, station)

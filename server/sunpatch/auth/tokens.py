@@ -1,7 +1,9 @@
 from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -15,20 +17,21 @@ OWNER_TOKEN_LIFETIME = timedelta(days=90)
 RENEWAL_INTERVAL = timedelta(hours=1)
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.token_secret.get_secret_value(), ALGORITHM)
+@cache
+def load_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
 
 
 def encode_token(settings: Settings, device: DeviceRow) -> str:
     """The token has no `exp` claim, because the sliding expiry is on the device row."""
     claims = {"sub": str(device.id), "account": str(device.user_id), "role": device.role}
-    return jwt.encode(claims, load_signing_key(settings), ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings.token_secret), ALGORITHM)
 
 
 def decode_token(settings: Settings, token: str | None) -> Identity:
     """Verify the signature. The caller must also call `authenticate_device`."""
     try:
-        claims = jwt.decode(token or "", load_signing_key(settings), [ALGORITHM])
+        claims = jwt.decode(token or "", load_signing_key(settings.token_secret), [ALGORITHM])
         return Identity(UUID(claims["account"]), UUID(claims["sub"]), Role(claims["role"]))
     except (jwt.InvalidTokenError, KeyError, ValueError) as error:
         raise ApiError(ErrorCode.UNAUTHORIZED, "The bearer token is missing or invalid") from error

@@ -6,22 +6,24 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sunpatch.context import Context
 from sunpatch.errors import ApiError, ErrorCode
-from sunpatch.recordings.files import require_quota, store_video
+from sunpatch.recordings.files import store_video
 from sunpatch.recordings.models import ClipRow, RecordingRow
 from sunpatch.recordings.schemas import Clip, ClipRequest, get_epoch_ms, parse_epoch_ms
-from sunpatch.recordings.timeline import overlaps_range, require_station
+from sunpatch.recordings.timeline import match_overlapping_segments
 from sunpatch.recordings.video.cut import ClipSource, cut_clip
-from sunpatch.stations.queries import select_station_ids
+from sunpatch.stations.queries import require_station, select_station_ids
 
 # A clip holds the last frame over a shorter gap between segments. The app has the same value.
 MAX_JOINED_GAP = timedelta(seconds=2)
 # Less than this may contain no frame.
 MIN_RECORDED_SEC = 0.5
+# Per account. It bounds the response of `list_clips`, which has a thumbnail for each.
+MAX_CLIP_COUNT = 500
 
 # Separate from the uploads' executor, so that an owner never waits behind a backlog.
 clip_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="clip")
@@ -59,10 +61,9 @@ async def save_clip(
         await require_station(database, user_id, station_id)
         if row := await find_clip(database, station_id, clip_id):
             return serialize_clip(row)
-        await require_quota(context, database, user_id, 0)
         segments = await database.scalars(
             select(RecordingRow)
-            .where(overlaps_range(station_id, request, context.clock.now()))
+            .where(match_overlapping_segments(station_id, request, context.clock.now()))
             .order_by(RecordingRow.start_at)
         )
     await context.rate_limiter.consume(context.rate_limits.clips_per_account, "clip", str(user_id))
@@ -76,6 +77,7 @@ async def save_clip(
         async with store_video(context, user_id, station_id, path) as transaction:
             row = await find_clip(transaction.account.database, station_id, clip_id)
             if row is None:
+                await require_clip_capacity(transaction.account.database, user_id)
                 row = ClipRow(
                     station_id=station_id,
                     id=clip_id,
@@ -86,6 +88,14 @@ async def save_clip(
                 )
                 transaction.add_row(row)
     return serialize_clip(row)
+
+
+async def require_clip_capacity(database: AsyncSession, user_id: UUID) -> None:
+    result = await database.execute(
+        select(func.count()).where(ClipRow.station_id.in_(select_station_ids(user_id)))
+    )
+    if result.scalar_one() >= MAX_CLIP_COUNT:
+        raise ApiError(ErrorCode.CLIP_LIMIT_REACHED, f"The account has {MAX_CLIP_COUNT} clips")
 
 
 async def find_sources(

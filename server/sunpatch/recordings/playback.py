@@ -12,7 +12,7 @@ from sunpatch.context import Context
 from sunpatch.errors import ApiError, ErrorCode
 from sunpatch.recordings.models import ClipRow, RecordingRow
 from sunpatch.recordings.schemas import RETENTION, PlaybackToken
-from sunpatch.recordings.timeline import require_station
+from sunpatch.stations.queries import require_station
 
 TOKEN_LIFETIME_SEC = 600
 
@@ -32,7 +32,7 @@ async def issue_token(
         "aud": get_audience(station_id, clip_id),
         "exp": int(context.clock.now().timestamp()) + TOKEN_LIFETIME_SEC,
     }
-    token = jwt.encode(claims, load_signing_key(context.settings), ALGORITHM)
+    token = jwt.encode(claims, load_signing_key(context.settings.token_secret), ALGORITHM)
     return PlaybackToken(token=token, expires_in_sec=TOKEN_LIFETIME_SEC)
 
 
@@ -42,7 +42,7 @@ async def verify_token(context: Context, token: str, audience: str) -> None:
     try:
         claims = jwt.decode(
             token,
-            load_signing_key(context.settings),
+            load_signing_key(context.settings.token_secret),
             [ALGORITHM],
             audience=audience,
             # The injected clock decides the expiry.

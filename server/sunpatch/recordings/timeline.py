@@ -4,10 +4,8 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from sunpatch.context import Context
-from sunpatch.errors import ApiError, ErrorCode
 from sunpatch.events.models import EventRow
 from sunpatch.events.schemas import SOUND_TYPES, EventType
 from sunpatch.recordings.models import RecordingRow
@@ -21,17 +19,14 @@ from sunpatch.recordings.schemas import (
     get_epoch_ms,
     parse_epoch_ms,
 )
-from sunpatch.stations.queries import select_station_ids
+from sunpatch.stations.queries import require_station
 
 MARKED_EVENT_TYPES = (*SOUND_TYPES, EventType.MOTION)
 
 
-async def require_station(database: AsyncSession, user_id: UUID, station_id: UUID) -> None:
-    if await database.scalar(select_station_ids(user_id, station_id)) is None:
-        raise ApiError(ErrorCode.NOT_FOUND, f"Station {station_id} not found")
-
-
-def overlaps_range(station_id: UUID, time_range: TimeRange, now: datetime) -> ColumnElement[bool]:
+def match_overlapping_segments(
+    station_id: UUID, time_range: TimeRange, now: datetime
+) -> ColumnElement[bool]:
     """Match the Station's unexpired segments that overlap `time_range`."""
     # Implied by the other conditions, but it bounds the index scan.
     max_end_ms = time_range.end_ms + 2 * MAX_SEGMENT_DURATION_SEC * 1000
@@ -54,7 +49,7 @@ async def get_timeline(
         await require_station(database, user_id, station_id)
         segments = await database.execute(
             select(RecordingRow.id, RecordingRow.start_at, RecordingRow.end_at)
-            .where(overlaps_range(station_id, time_range, context.clock.now()))
+            .where(match_overlapping_segments(station_id, time_range, context.clock.now()))
             .order_by(RecordingRow.start_at)
         )
         events = await database.execute(

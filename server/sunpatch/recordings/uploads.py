@@ -28,6 +28,7 @@ from sunpatch.recordings.schemas import (
 from sunpatch.recordings.timeline import serialize_segment
 from sunpatch.recordings.video.normalize import normalize_segment
 from sunpatch.stations.changes import publish_station_changes
+from sunpatch.stations.models import StationRow
 from sunpatch.stations.schemas import RecordingFault
 
 UPLOAD_TIMEOUT_SEC = 600
@@ -78,7 +79,11 @@ async def store_segment(context: Context, upload: Upload) -> None:
     async with context.database() as database:
         if age > RETENTION or await is_stored(database, upload):
             return
-        await require_quota(context, database, user_id, upload.declared_bytes)
+        # The check reads every video row of the account, and `store_video` makes it anyway. It
+        # precedes the body only while a refusal is likely.
+        fault = await database.scalar(select(StationRow.recording_fault).filter_by(id=station_id))
+        if fault is RecordingFault.QUOTA_EXCEEDED:
+            await require_quota(context, database, user_id, upload.declared_bytes)
 
     async with (
         context.blob_store.create_temporary_path() as input_path,
@@ -90,7 +95,7 @@ async def store_segment(context: Context, upload: Upload) -> None:
         )
         async with store_video(context, user_id, station_id, output_path) as transaction:
             account = transaction.account
-            # A retry can overtake a request that the Station has given up on.
+            # A retry can commit before the request that timed out on the Station.
             if await is_stored(account.database, upload):
                 return
             row = await create_row(account.database, upload, timedelta(milliseconds=duration_ms))
@@ -129,7 +134,7 @@ async def write_body(context: Context, chunks: AsyncIterable[bytes], path: Path)
 
 
 async def create_row(database: AsyncSession, upload: Upload, duration: timedelta) -> RecordingRow:
-    """Place the segment by its age. Reusing the last clock offset keeps segments contiguous."""
+    """Derive `start_at` from the age. Reusing the last clock offset keeps segments contiguous."""
     station_id = upload.station.device_id
     # Whole milliseconds, so that the app sees exactly the stored times.
     received_at = parse_epoch_ms(get_epoch_ms(upload.received_at))
@@ -142,7 +147,7 @@ async def create_row(database: AsyncSession, upload: Upload, duration: timedelta
     )
     if previous_offset is not None and abs(clock_offset - previous_offset) < CLOCK_OFFSET_TOLERANCE:
         clock_offset = previous_offset
-    # A clock that was set back since the recording would place it in the future.
+    # A clock that was set back since the recording would yield a future `start_at`.
     latest_start_at = received_at + CLOCK_OFFSET_TOLERANCE - duration
     start_at = min(parse_epoch_ms(upload.timing.started_at_ms) + clock_offset, latest_start_at)
     return RecordingRow(
