@@ -17,7 +17,8 @@ from sunpatch.auth.emails import normalize_email
 from sunpatch.context import Context
 from sunpatch.i18n import Locale
 from sunpatch.plans.checks import check_due_entitlements
-from sunpatch.plans.grants import set_plan
+from sunpatch.plans.entitlements import apply_entitlements
+from sunpatch.plans.grants import replace_grant, update_grant
 from sunpatch.plans.models import FoundersCounterRow
 from sunpatch.rate_limits import RateLimits
 from sunpatch.schemas import ApiModel
@@ -51,6 +52,14 @@ async def get_or_create_user_id(context: Context, email: str) -> UUID:
     async with context.database() as database:
         user_id = await database.scalar(select(UserRow.id).where(UserRow.email == email))
     return user_id or await upsert_user(context, email, Locale.EN)
+
+
+async def set_plan(context: Context, user_id: UUID, plan: Plan) -> None:
+    """Grant `plan` without an expiry and apply it at once. Purchases are unaffected."""
+    async with lock_account(context, user_id) as transaction:
+        grant = await replace_grant(transaction.database, user_id, plan, transaction.now)
+        update_grant(grant, transaction.now)
+        await apply_entitlements(transaction)
 
 
 async def grant_plan(context: Context, email: str, plan: Plan) -> None:

@@ -56,7 +56,7 @@ class Settings(DatabaseSettings):
     storage_directory: Path
     # Required to run several processes.
     redis_url: RedisDsn | None = None
-    # Per account: 14 days of three Stations that record all day, and room for clips.
+    # Per account: 14 days of three Stations that record all day, plus clips.
     storage_quota_gb: float = Field(default=320, gt=0)
     stun_urls: Annotated[list[StunUrl], NoDecode, BeforeValidator(split_commas)] = []
     turn_urls: Annotated[list[TurnUrl], NoDecode, BeforeValidator(split_commas)] = []

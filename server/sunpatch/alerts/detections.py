@@ -1,4 +1,4 @@
-"""Alerts for sound and motion: one notification per episode, which rings rarely."""
+"""Alerts for sound and motion: one notification per episode, with few audible updates."""
 
 from datetime import datetime, timedelta
 
@@ -26,7 +26,7 @@ async def alert_on_detection(
 ) -> None:
     if not await is_alert_enabled(transaction, event.type):
         return
-    episode = await get_or_add_episode(transaction, event)
+    episode = await get_or_create_episode(transaction, event)
     locale = transaction.user.locale
     if transaction.now - event.occurred_at > MAX_CURRENT_EVENT_AGE:
         if episode.alerted_at and transaction.now - episode.alerted_at < LATE_ALERT_INTERVAL:
@@ -46,7 +46,9 @@ async def alert_on_detection(
     send_alert(context, transaction, event, body, mode)
 
 
-async def get_or_add_episode(transaction: AccountTransaction, event: EventRow) -> AlertEpisodeRow:
+async def get_or_create_episode(
+    transaction: AccountTransaction, event: EventRow
+) -> AlertEpisodeRow:
     episode = await transaction.database.get(AlertEpisodeRow, (event.station_id, event.type))
     if episode is None:
         episode = AlertEpisodeRow(station_id=event.station_id, type=event.type)
@@ -72,5 +74,5 @@ def round_minutes(duration: timedelta) -> int:
 
 
 def count_reminders(minutes: int) -> int:
-    """An episode rings again at each of REMINDER_MINUTES, and at every full hour."""
+    """An episode is audible again at each of REMINDER_MINUTES, and at every full hour."""
     return sum(minutes >= threshold for threshold in REMINDER_MINUTES) + minutes // 60

@@ -74,8 +74,8 @@ class GatewayPushSender:
                 )
             )
         ttl = STATUS_TTL if kind in STATUS_TYPES else DETECTION_TTL
-        # gorush masks the tokens in its reply, so only one request per token can tell which
-        # device failed. A retry then cannot ring the other devices again.
+        # gorush masks the tokens in its reply, so only one request per token shows which
+        # device failed. A retry then cannot notify the other devices again.
         await asyncio.gather(*(self._send_to_device(row, payload, ttl) for row in device_tokens))
 
     async def _send_to_device(self, row: DeviceTokenRow, alert: Alert, ttl: timedelta) -> None:

@@ -27,7 +27,7 @@ def send_alert(
         type=event.type,
         title=transaction.get_station(event.station_id).name,
         body=body,
-        # Pushes can overtake each other, and one about the past must not replace a current one.
+        # Pushes can arrive out of order, and one for a late Event must not replace another.
         tag=f"{tag}:late" if mode is AlertMode.SILENT else tag,
         mode=mode,
     )

@@ -20,7 +20,7 @@ OFFLINE_ALERT_DELAY = timedelta(minutes=2)
 RECONNECT_GRACE_PERIOD = timedelta(seconds=60)
 
 LOW_BATTERY_PCT = 15
-# Only this level begins a new discharge cycle. Charging alone does not: a loose cable flaps.
+# Only this level begins a new discharge cycle. `charging` can toggle on a loose cable.
 RECOVERED_BATTERY_PCT = 20
 
 

@@ -66,7 +66,7 @@ async def get_summary(
 async def find_latest_station(
     database: AsyncSession, user_id: UUID, station_id: UUID | None
 ) -> tuple[StationRow, datetime] | None:
-    """Return the Station that listened last, and when. The oldest of those listening now wins."""
+    """Return the Station that listened last, and when. Of those listening now, the earliest."""
     latest_end = (
         select(func.max(MonitoringIntervalRow.ended_at))
         .where(MonitoringIntervalRow.station_id == StationRow.id)

@@ -7,7 +7,7 @@ from sunpatch.outdoor.forecast import Forecast, ForecastSource
 from sunpatch.outdoor.schemas import Location
 
 FORECAST_TTL = timedelta(minutes=15)
-# Spares a failing source, yet lets "Try again" work soon.
+# Limits the requests to a failing source, and is short enough for a manual retry.
 FAILURE_TTL = timedelta(seconds=10)
 
 

@@ -39,7 +39,7 @@ async def list_active_entitlements(
 
 
 async def apply_entitlements(transaction: AccountTransaction) -> None:
-    """Update the plan, lock or unlock the Stations beyond its limit, and tell every device."""
+    """Update the plan, lock or unlock the Stations beyond its limit, and notify every device."""
     user = transaction.user
     entitlements = await list_active_entitlements(transaction.database, user.id)
     previous = serialize_account(user, transaction.now)

@@ -7,9 +7,6 @@ from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sunpatch.accounts.schemas import Plan
-from sunpatch.accounts.transaction import lock_account
-from sunpatch.context import Context
-from sunpatch.plans.entitlements import apply_entitlements
 from sunpatch.plans.models import EntitlementRow, EntitlementSource
 
 
@@ -47,11 +44,3 @@ def update_grant(grant: EntitlementRow, now: datetime) -> None:
     grant.active = grant.active and (grant.expires_at is None or grant.expires_at > now)
     grant.check_at = grant.expires_at if grant.active else None
     grant.updated_at = now
-
-
-async def set_plan(context: Context, user_id: UUID, plan: Plan) -> None:
-    """Grant `plan` without an expiry and apply it at once. Purchases are unaffected."""
-    async with lock_account(context, user_id) as transaction:
-        grant = await replace_grant(transaction.database, user_id, plan, transaction.now)
-        update_grant(grant, transaction.now)
-        await apply_entitlements(transaction)

@@ -59,7 +59,7 @@ async def serve_accepted_socket(
 
 
 def close_if_abandoned(connection: Connection, first_event: asyncio.Task[Message]) -> None:
-    """Notice during the handshake that the device has given up on this socket."""
+    """Close `connection` if the device disconnects during the handshake."""
     if not first_event.cancelled():
         close_on_disconnect(connection, first_event.result())
 
