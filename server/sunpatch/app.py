@@ -44,7 +44,6 @@ router.include_router(outdoor_router)
 router.include_router(insights_router)
 router.include_router(recordings_router)
 router.include_router(schedules_router)
-router.include_router(realtime_router)
 router.include_router(health.router)
 
 
@@ -74,9 +73,15 @@ async def run_services(context: Context) -> AsyncIterator[None]:
 
 def create_app(context: Context) -> FastAPI:
     app = FastAPI(
-        lifespan=lambda _: run_services(context), openapi_url=None, redirect_slashes=False
+        lifespan=lambda _: run_services(context),
+        openapi_url=None,
+        redirect_slashes=False,
+        # Otherwise every request looks for an OpenTelemetry provider, and none is installed.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     app.state.context = context
+    # Routes are matched in order, and after a restart nearly every request is a handshake.
+    app.include_router(realtime_router)
     app.include_router(router)
     app.add_middleware(BodyLimitMiddleware)
     add_error_handlers(app)

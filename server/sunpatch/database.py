@@ -1,7 +1,22 @@
+from collections.abc import Iterable
 from datetime import datetime
 from enum import StrEnum
+from uuid import UUID
 
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy import (
+    ARRAY,
+    URL,
+    ColumnElement,
+    DateTime,
+    Enum,
+    MetaData,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    any_,
+    literal,
+    make_url,
+)
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
@@ -28,6 +43,11 @@ class Base(DeclarativeBase):
             values_callable=lambda members: [member.value for member in members],
         ),
     }
+
+
+def match_any_id(column: SQLColumnExpression[UUID], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Unlike IN, this is one statement for any number of `ids`, so it is parsed only once."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))
 
 
 def parse_database_url(database_url: str) -> URL:

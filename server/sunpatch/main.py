@@ -12,7 +12,7 @@ from sunpatch.server import create_server
 from sunpatch.settings import ProductionSettings, load_settings
 
 # With the default of 700, collections take a quarter of the time while sockets reconnect.
-YOUNG_GC_THRESHOLD = 20_000
+YOUNG_GC_THRESHOLD = 50_000
 
 
 def main() -> None:

@@ -11,6 +11,7 @@ LISTEN_BACKLOG = 256
 
 
 def create_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
+    """uvicorn selects uvloop and httptools, on which a mass reconnection depends."""
     config = uvicorn.Config(
         app,
         host=host,

@@ -68,5 +68,8 @@ async def apply_changes(context: Context, changes: Sequence[Change]) -> set[UUID
                 entries_by_operation[change.operation].append((transaction, change.item))
         for operation, entries in entries_by_operation.items():
             await operation(context, entries)
+            # A flush sorts rows by key, and only neighbours with the same changed columns share
+            # a round trip.
+            await database.flush()
         await commit_transactions(context.bus, database, list(transactions.values()))
     return set(transactions)

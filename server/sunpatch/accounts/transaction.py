@@ -8,7 +8,7 @@ from datetime import datetime
 from uuid import UUID
 
 from redis.exceptions import RedisError
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
@@ -17,6 +17,7 @@ from sunpatch.auth.identity import Role
 from sunpatch.auth.models import DeviceRow
 from sunpatch.cluster.bus import BROADCAST_CHANNEL, MessageBus
 from sunpatch.context import Context
+from sunpatch.database import match_any_id
 from sunpatch.errors import ApiError, ErrorCode
 from sunpatch.realtime.channels import get_account_channel
 from sunpatch.realtime.commands import (
@@ -38,7 +39,6 @@ LOCK_STATIONS = (
     select(StationRow)
     .join(StationRow.device)
     .options(contains_eager(StationRow.device), joinedload(StationRow.schedules))
-    .where(DeviceRow.user_id.in_(bindparam("user_ids")))
     .order_by(DeviceRow.created_at, DeviceRow.id)
     .with_for_update(of=StationRow)
 )
@@ -120,11 +120,15 @@ async def load_accounts(
 ) -> dict[UUID, AccountTransaction]:
     """Lock the rows of the accounts that exist. The caller must hold their named locks."""
     users = await database.scalars(
-        select(UserRow).where(UserRow.id.in_(user_ids)).with_for_update(skip_locked=skip_locked)
+        select(UserRow)
+        .where(match_any_id(UserRow.id, user_ids))
+        .with_for_update(skip_locked=skip_locked)
     )
     now = context.clock.now()
     transactions = {user.id: AccountTransaction(database, now, user, []) for user in users}
-    stations = await database.scalars(LOCK_STATIONS, {"user_ids": list(transactions)})
+    stations = await database.scalars(
+        LOCK_STATIONS.where(match_any_id(DeviceRow.user_id, transactions))
+    )
     for station in stations.unique():
         transactions[station.device.user_id].stations.append(station)
     return transactions

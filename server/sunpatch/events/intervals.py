@@ -3,39 +3,51 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import func, select, text, tuple_
+from sqlalchemy import TextClause, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sunpatch.accounts.group_commit import apply_change
 from sunpatch.accounts.transaction import AccountTransaction
 from sunpatch.context import Context
-from sunpatch.events.models import MonitoringIntervalRow
 from sunpatch.events.reports import acknowledge_report, create_ack, resolve_age
 from sunpatch.realtime.connection import Connection
 from sunpatch.realtime.schemas import IntervalReportMessage
 from sunpatch.stations.changes import publish_station_changes
 from sunpatch.stations.models import StationRow
 
-# Skipping a locked row prevents a deadlock with a transaction that locks several.
-EXTEND_OPEN_INTERVALS = text("""
+# An interval ends neither after the next one's start nor in the future, and never shrinks.
+EXTEND_INTERVALS_TEMPLATE = """
     WITH extensions AS (
-        SELECT intervals.station_id, intervals.id, started_at + interval '1 second'
-            * least(duration_sec, extract(epoch FROM :now - started_at)) AS reported_end
+        SELECT station_id, id, next_start, started_at + interval '1 second' * least(
+            duration_sec, extract(epoch FROM coalesce(next_start, :now) - started_at)
+        ) AS reported_end
         FROM unnest(
             CAST(:station_ids AS uuid[]), CAST(:ids AS uuid[]), CAST(:durations_sec AS float8[])
         ) AS report(station_id, id, duration_sec)
-        JOIN monitoring_intervals AS intervals USING (station_id, id)
-        JOIN stations ON stations.id = intervals.station_id AND listening_since = started_at
-        FOR NO KEY UPDATE OF intervals SKIP LOCKED
+        JOIN monitoring_intervals AS intervals USING (station_id, id), LATERAL (
+            SELECT min(started_at) AS next_start
+            FROM monitoring_intervals
+            WHERE station_id = intervals.station_id AND ended_at >= intervals.ended_at
+                AND (started_at, ended_at) > (intervals.started_at, intervals.ended_at)
+        ) AS later_intervals
+        {restriction}
     )
     UPDATE monitoring_intervals AS intervals SET ended_at = greatest(ended_at, reported_end)
     FROM extensions
     WHERE (intervals.station_id, intervals.id) = (extensions.station_id, extensions.id)
-    RETURNING intervals.station_id, intervals.id
-""")
+    RETURNING intervals.station_id, intervals.id, started_at, next_start IS NULL
+"""
+# Skipping a locked row prevents a deadlock with a transaction that locks several.
+OPEN_AND_UNLOCKED = """
+    WHERE started_at = (SELECT listening_since FROM stations WHERE id = intervals.station_id)
+    FOR NO KEY UPDATE OF intervals SKIP LOCKED
+"""
+EXTEND_INTERVALS = text(EXTEND_INTERVALS_TEMPLATE.format(restriction=""))
+EXTEND_OPEN_INTERVALS = text(EXTEND_INTERVALS_TEMPLATE.format(restriction=OPEN_AND_UNLOCKED))
 
 INSERT_INTERVALS = text("""
     INSERT INTO monitoring_intervals (station_id, id, started_at, ended_at)
@@ -50,18 +62,10 @@ INSERT_INTERVALS = text("""
     ) AS earlier_intervals
 """)
 
-OTHER_INTERVAL = MonitoringIntervalRow.__table__.alias("other_interval").c
-# The start of the interval that follows the selected one, or null if that is the latest.
-NEXT_START = (
-    select(func.min(OTHER_INTERVAL.started_at))
-    .where(
-        OTHER_INTERVAL.station_id == MonitoringIntervalRow.station_id,
-        OTHER_INTERVAL.ended_at >= MonitoringIntervalRow.ended_at,
-        tuple_(OTHER_INTERVAL.started_at, OTHER_INTERVAL.ended_at)
-        > tuple_(MonitoringIntervalRow.started_at, MonitoringIntervalRow.ended_at),
-    )
-    .scalar_subquery()
-)
+
+class StoredInterval(NamedTuple):
+    started_at: datetime
+    is_latest: bool
 
 
 @dataclass(frozen=True)
@@ -82,7 +86,10 @@ async def record_interval_report(
     context: Context, connection: Connection, message: IntervalReportMessage
 ) -> None:
     report = Report(connection, message)
-    may_be_open = message.ongoing and not connection.locked
+    may_be_open = (
+        message.ongoing and message.id == connection.open_interval_id and not connection.locked
+    )
+    connection.open_interval_id = message.id if message.ongoing else None
     if may_be_open and await context.batcher.submit(extend_open_intervals, report):
         connection.send(create_ack(message))
     else:
@@ -91,18 +98,16 @@ async def record_interval_report(
 
 async def extend_open_intervals(context: Context, reports: Sequence[Report]) -> list[bool]:
     """Most reports extend the open interval, and share one statement and no account lock."""
-    parameters = {
-        "station_ids": [report.station_id for report in reports],
-        "ids": [report.message.id for report in reports],
-        "durations_sec": [report.message.duration_sec for report in reports],
-        "now": context.clock.now(),
-    }
     async with context.database.begin() as database:
-        extended_keys = set(map(tuple, await database.execute(EXTEND_OPEN_INTERVALS, parameters)))
-    return [report.key in extended_keys for report in reports]
+        intervals = await extend_intervals(
+            database, EXTEND_OPEN_INTERVALS, reports, context.clock.now()
+        )
+    return [report.key in intervals for report in reports]
 
 
-async def apply_reports(_: Context, entries: Sequence[tuple[AccountTransaction, Report]]) -> None:
+async def apply_reports(
+    context: Context, entries: Sequence[tuple[AccountTransaction, Report]]
+) -> None:
     accepted_entries = []
     for transaction, report in entries:
         # The socket can be revoked or replaced while the report waits for the lock.
@@ -118,42 +123,37 @@ async def apply_reports(_: Context, entries: Sequence[tuple[AccountTransaction, 
     if not accepted_entries:
         return
 
-    database = entries[0][0].database
-    intervals = await load_intervals(database, [report for _, report in accepted_entries])
+    first_transaction, _ = entries[0]
+    database, now = first_transaction.database, first_transaction.now
+    reports = [report for _, report in accepted_entries]
+    intervals = await extend_intervals(database, EXTEND_INTERVALS, reports, now)
     if new_entries := [entry for entry in accepted_entries if entry[1].key not in intervals]:
         await add_intervals(database, new_entries)
-        intervals |= await load_intervals(database, [report for _, report in new_entries])
+        new_reports = [report for _, report in new_entries]
+        intervals |= await extend_intervals(database, EXTEND_INTERVALS, new_reports, now)
     for transaction, report in accepted_entries:
-        await extend_interval(transaction, report.message, *intervals[report.key])
+        interval = intervals[report.key]
+        if interval.is_latest:
+            station = transaction.get_station(report.station_id)
+            listening_since = interval.started_at if report.message.ongoing else None
+            await set_listening_since(transaction, station, listening_since)
 
 
-async def load_intervals(
-    database: AsyncSession, reports: list[Report]
-) -> dict[tuple[UUID, UUID], tuple[MonitoringIntervalRow, datetime | None]]:
-    """Return each stored interval with its NEXT_START, by `Report.key`."""
-    rows = await database.execute(
-        select(MonitoringIntervalRow, NEXT_START).where(
-            tuple_(MonitoringIntervalRow.station_id, MonitoringIntervalRow.id).in_(
-                [report.key for report in reports]
-            )
-        )
-    )
-    return {(row.station_id, row.id): (row, next_start) for row, next_start in rows}
-
-
-async def extend_interval(
-    transaction: AccountTransaction,
-    report: IntervalReportMessage,
-    interval: MonitoringIntervalRow,
-    next_start: datetime | None,
-) -> None:
-    max_duration_sec = ((next_start or transaction.now) - interval.started_at).total_seconds()
-    duration = timedelta(seconds=min(report.duration_sec, max_duration_sec))
-    interval.ended_at = max(interval.ended_at, interval.started_at + duration)
-    if next_start is None:
-        station = transaction.get_station(interval.station_id)
-        listening_since = interval.started_at if report.ongoing else None
-        await set_listening_since(transaction, station, listening_since)
+async def extend_intervals(
+    database: AsyncSession, statement: TextClause, reports: Sequence[Report], now: datetime
+) -> dict[tuple[UUID, UUID], StoredInterval]:
+    """Return the intervals that `statement` matched, by `Report.key`."""
+    parameters = {
+        "station_ids": [report.station_id for report in reports],
+        "ids": [report.message.id for report in reports],
+        "durations_sec": [report.message.duration_sec for report in reports],
+        "now": now,
+    }
+    rows = await database.execute(statement, parameters)
+    return {
+        (station_id, interval_id): StoredInterval(started_at, is_latest)
+        for station_id, interval_id, started_at, is_latest in rows
+    }
 
 
 async def set_listening_since(

@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 from fastapi import WebSocket, WebSocketDisconnect
 
 from sunpatch.auth.identity import Identity
-from sunpatch.realtime.schemas import AnyServerMessage
+from sunpatch.realtime.schemas import AnyServerMessage, HeartbeatMessage
 
 MAX_QUEUED_BYTES = 1024 * 1024
 MAX_MESSAGES_PER_WINDOW = 600
@@ -31,6 +31,9 @@ class Connection:
         self.identity = identity
         # Mirrors Station.locked for the account, so that relaying needs no query.
         self.locked_station_ids: set[UUID] = set()
+        # What a Station last sent on this socket. Only a repeat can skip the account's lock.
+        self.previous_heartbeat: HeartbeatMessage | None = None
+        self.open_interval_id: UUID | None = None
         self.closed = asyncio.Event()
         self.close_code: CloseCode | None = None
         self._queue = asyncio.Queue[bytes | CloseCode]()

@@ -58,7 +58,7 @@ REQUIRED_ROLE_BY_TYPE = {
     "offer": Role.VIEWER,
 }
 
-AccountMessage = (
+TransactionalMessage = (
     HelloMessage
     | StationStopMessage
     | SessionStartMessage
@@ -125,17 +125,17 @@ async def dispatch_message(
         case IceServersRequestMessage():
             connection.send(create_ice_servers_message(context, identity.device_id))
         case HeartbeatMessage():
-            await presence.record_heartbeat(context, identity, message)
+            await presence.record_heartbeat(context, connection, message)
         case IntervalReportMessage():
             await record_interval_report(context, connection, message)
         case HelloMessage() if identity.role is Role.STATION:
             await handle_station_hello(context, identity)
         case _:
-            await dispatch_account_message(context, connection, message)
+            await dispatch_in_transaction(context, connection, message)
 
 
-async def dispatch_account_message(
-    context: Context, connection: Connection, message: AccountMessage
+async def dispatch_in_transaction(
+    context: Context, connection: Connection, message: TransactionalMessage
 ) -> None:
     identity = connection.identity
     device_id = identity.device_id

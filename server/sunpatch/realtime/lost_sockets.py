@@ -10,6 +10,7 @@ from sunpatch.accounts.models import UserRow
 from sunpatch.auth.identity import Identity
 from sunpatch.auth.models import DeviceRow
 from sunpatch.context import Context
+from sunpatch.database import match_any_id
 from sunpatch.realtime.channels import get_account_channel, get_device_channel
 from sunpatch.realtime.lifecycle import record_disconnect
 from sunpatch.stations import presence
@@ -61,12 +62,14 @@ async def reset_idle_accounts(context: Context, user_ids: set[UUID]) -> set[UUID
     async with context.database.begin() as database:
         # A handshake subscribes and then locks its account's row, so this check cannot miss one.
         locked_ids = await database.scalars(
-            select(UserRow.id).where(UserRow.id.in_(user_ids)).with_for_update(skip_locked=True)
+            select(UserRow.id)
+            .where(match_any_id(UserRow.id, user_ids))
+            .with_for_update(skip_locked=True)
         )
         id_by_channel = {get_account_channel(user_id): user_id for user_id in locked_ids}
         subscribed = await context.bus.find_subscribed(list(id_by_channel))
         idle_ids = {id_by_channel[channel] for channel in id_by_channel.keys() - subscribed}
-        is_idle = DeviceRow.user_id.in_(idle_ids)
+        is_idle = match_any_id(DeviceRow.user_id, idle_ids)
         await database.execute(
             update(DeviceRow)
             .where(is_idle, DeviceRow.disconnected_at.is_(None))

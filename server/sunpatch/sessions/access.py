@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sunpatch.accounts.transaction import AccountTransaction
 from sunpatch.auth.identity import Role
 from sunpatch.auth.models import DeviceRow
+from sunpatch.database import match_any_id
 from sunpatch.realtime.schemas import AccessMessage
 from sunpatch.sessions.models import SessionRow
 from sunpatch.sessions.schemas import AuthorizedViewer, SessionGrant
@@ -50,7 +51,7 @@ async def list_authorized_viewers(
         .join_from(STATION_DEVICE, DeviceRow, DeviceRow.user_id == STATION_DEVICE.c.user_id)
         .outerjoin(SessionRow, is_open_session)
         .where(
-            STATION_DEVICE.c.id.in_(list(viewers_by_station)),
+            match_any_id(STATION_DEVICE.c.id, viewers_by_station),
             DeviceRow.role == Role.VIEWER,
             DeviceRow.expires_at > now,
         )

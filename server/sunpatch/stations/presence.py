@@ -11,8 +11,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sunpatch.accounts.group_commit import apply_change
 from sunpatch.accounts.transaction import AccountTransaction
 from sunpatch.alerts.station_health import alert_on_low_battery
-from sunpatch.auth.identity import Identity
 from sunpatch.context import Context
+from sunpatch.realtime.connection import Connection
 from sunpatch.realtime.schemas import HeartbeatMessage
 from sunpatch.stations.changes import publish_station_changes
 from sunpatch.stations.models import CONNECTED_STATUSES, HEARTBEAT_TIMEOUT, StationRow
@@ -43,7 +43,12 @@ class Heartbeat(NamedTuple):
     microphone_available: bool
 
 
-async def record_heartbeat(context: Context, identity: Identity, message: HeartbeatMessage) -> None:
+async def record_heartbeat(
+    context: Context, connection: Connection, message: HeartbeatMessage
+) -> None:
+    identity = connection.identity
+    is_repeat = message == connection.previous_heartbeat
+    connection.previous_heartbeat = message
     heartbeat = Heartbeat(
         identity.device_id,
         StationStatus.ONLINE if message.camera_available else StationStatus.CAMERA_UNAVAILABLE,
@@ -51,7 +56,7 @@ async def record_heartbeat(context: Context, identity: Identity, message: Heartb
         message.charging,
         message.microphone_available,
     )
-    if not await context.batcher.submit(renew_unchanged_stations, heartbeat):
+    if not (is_repeat and await context.batcher.submit(renew_unchanged_stations, heartbeat)):
         await apply_change(context, identity.user_id, apply_heartbeats, heartbeat)
 
 
@@ -87,9 +92,10 @@ async def mark_stopped(transaction: AccountTransaction, station: StationRow) -> 
 
 
 async def mark_connected(transaction: AccountTransaction, station: StationRow) -> None:
-    """Forget the open interval, which may be from a run that crashed. A current one is resent."""
-    async with publish_station_changes(transaction):
-        station.listening_since = None
+    """Close the open interval, which may be from a run that crashed. A current one is resent."""
+    if station.listening_since:
+        async with publish_station_changes(transaction):
+            station.listening_since = None
 
 
 async def mark_disconnected(transaction: AccountTransaction, station: StationRow) -> None:
@@ -118,12 +124,17 @@ def is_silent(now: datetime) -> ColumnElement[bool]:
 async def reset_statuses(
     database: AsyncSession, now: datetime, has_no_socket: ColumnElement[bool]
 ) -> None:
-    """Correct the statuses of the Stations that `has_no_socket` matches, and notify no device."""
+    """Correct the statuses of the Stations that `has_no_socket` matches, and notify no device.
+
+    Closing their intervals here saves `mark_connected` one update per Station after a restart.
+    """
     await database.execute(
-        update(StationRow).where(has_no_socket, is_silent(now)).values(status=StationStatus.OFFLINE)
+        update(StationRow)
+        .where(has_no_socket, is_silent(now))
+        .values(status=StationStatus.OFFLINE, listening_since=None)
     )
     await database.execute(
         update(StationRow)
         .where(has_no_socket, StationRow.status.in_(CONNECTED_STATUSES))
-        .values(status=StationStatus.RECONNECTING)
+        .values(status=StationStatus.RECONNECTING, listening_since=None)
     )
