@@ -8,7 +8,8 @@ from fastapi import FastAPI
 from pydantic.json_schema import models_json_schema
 
 from sunpatch.app import router
-from sunpatch.realtime.schemas import ClientMessage, ServerMessage
+from sunpatch.realtime.messages.client import ClientMessage
+from sunpatch.realtime.messages.server import ServerMessage
 
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
 

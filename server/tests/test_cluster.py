@@ -16,7 +16,7 @@ from sunpatch.jobs import JobRunner
 from sunpatch.rate_limits import RateLimits
 from sunpatch.realtime.commands import CommandBatch
 from sunpatch.realtime.lost_sockets import reset_presence
-from sunpatch.realtime.schemas import PongMessage
+from sunpatch.realtime.messages.server import PongMessage
 from sunpatch.stations.models import StationRow
 from tests.support.cluster import run_production_server, run_redis_server, wait_for_readiness
 from tests.support.server import RecordingMailSender, get_error, run_server

@@ -7,7 +7,7 @@ from sunpatch.accounts.transaction import lock_account
 from sunpatch.auth.identity import Role
 from sunpatch.auth.models import DeviceRow, SignInCodeRow
 from sunpatch.context import Context
-from sunpatch.realtime.schemas import AccountDeletedMessage
+from sunpatch.realtime.messages.server import AccountDeletedMessage
 
 
 async def delete_account(context: Context, user_id: UUID) -> None:

@@ -31,7 +31,7 @@ from sunpatch.realtime.commands import (
     SendCommand,
     SetLockedCommand,
 )
-from sunpatch.realtime.schemas import AnyServerMessage
+from sunpatch.realtime.messages.server import AnyServerMessage
 from sunpatch.stations.models import StationRow
 
 # An unchanged heartbeat updates its Station outside the account's lock, so lock those rows too.

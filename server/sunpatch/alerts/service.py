@@ -9,7 +9,7 @@ from sunpatch.auth.identity import Role
 from sunpatch.context import Context
 from sunpatch.events.models import EventRow
 from sunpatch.events.schemas import EventType
-from sunpatch.realtime.schemas import AlertMessage
+from sunpatch.realtime.messages.server import AlertMessage
 
 
 async def is_alert_enabled(transaction: AccountTransaction, event_type: EventType) -> bool:

@@ -11,7 +11,7 @@ from sunpatch.alerts.schemas import DEFAULT_ALERT_TYPES, AlertSettings, AlertTog
 from sunpatch.auth.identity import Role
 from sunpatch.context import Context
 from sunpatch.events.schemas import EventType
-from sunpatch.realtime.schemas import AlertSettingsMessage
+from sunpatch.realtime.messages.server import AlertSettingsMessage
 
 
 async def list_enabled_types(database: AsyncSession, user_id: UUID) -> list[EventType]:

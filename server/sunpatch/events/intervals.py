@@ -15,7 +15,7 @@ from sunpatch.accounts.transaction import AccountTransaction
 from sunpatch.context import Context
 from sunpatch.events.reports import acknowledge_report, create_ack, resolve_age
 from sunpatch.realtime.connection import Connection
-from sunpatch.realtime.schemas import IntervalReportMessage
+from sunpatch.realtime.messages.client import IntervalReportMessage
 from sunpatch.stations.changes import publish_station_changes
 from sunpatch.stations.models import StationRow
 

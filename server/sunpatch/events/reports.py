@@ -4,7 +4,8 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sunpatch.accounts.transaction import AccountTransaction
-from sunpatch.realtime.schemas import EventReportMessage, IntervalReportMessage, ReportAckMessage
+from sunpatch.realtime.messages.client import EventReportMessage, IntervalReportMessage
+from sunpatch.realtime.messages.server import ReportAckMessage
 from sunpatch.stations.models import StationRow
 
 

@@ -10,7 +10,8 @@ from sunpatch.auth.identity import Role
 from sunpatch.events.models import EventRow
 from sunpatch.events.reports import acknowledge_report, resolve_age
 from sunpatch.events.schemas import EVENT_WINDOW, SOUND_TYPES, Event, EventType
-from sunpatch.realtime.schemas import EventMessage, EventReportMessage
+from sunpatch.realtime.messages.client import EventReportMessage
+from sunpatch.realtime.messages.server import EventMessage
 from sunpatch.stations.changes import publish_station_changes
 from sunpatch.stations.models import StationRow
 

@@ -12,7 +12,7 @@ from sunpatch.accounts.service import serialize_account
 from sunpatch.accounts.transaction import AccountTransaction
 from sunpatch.auth.identity import Role
 from sunpatch.plans.models import EntitlementRow, EntitlementSource
-from sunpatch.realtime.schemas import AccountMessage
+from sunpatch.realtime.messages.server import AccountMessage
 from sunpatch.stations.changes import publish_station_changes
 from sunpatch.talkback.service import broadcast_allowance
 

@@ -10,7 +10,7 @@ from sunpatch.errors import ApiError, ErrorCode
 from sunpatch.plans.billing import ProductId
 from sunpatch.plans.models import FoundersCounterRow, FoundersSaleRow
 from sunpatch.plans.schemas import Catalog
-from sunpatch.realtime.schemas import CatalogMessage
+from sunpatch.realtime.messages.server import CatalogMessage
 
 
 def serialize_catalog(counter: FoundersCounterRow, has_store: bool) -> Catalog:

@@ -7,7 +7,8 @@ from uuid import UUID, uuid4
 from fastapi import WebSocket, WebSocketDisconnect
 
 from sunpatch.auth.identity import Identity
-from sunpatch.realtime.schemas import AnyServerMessage, HeartbeatMessage
+from sunpatch.realtime.messages.client import HeartbeatMessage
+from sunpatch.realtime.messages.server import AnyServerMessage
 
 MAX_QUEUED_BYTES = 1024 * 1024
 MAX_MESSAGES_PER_WINDOW = 600

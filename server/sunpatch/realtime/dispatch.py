@@ -15,28 +15,29 @@ from sunpatch.events.service import record_event_report
 from sunpatch.realtime.connection import Connection
 from sunpatch.realtime.ice_servers import create_ice_servers_message
 from sunpatch.realtime.lifecycle import handle_station_hello, handle_viewer_hello
-from sunpatch.realtime.relay import relay_message
-from sunpatch.realtime.schemas import (
-    AnswerMessage,
+from sunpatch.realtime.messages.client import (
     AnyClientMessage,
     ClientMessage,
-    ErrorMessage,
     EventReportMessage,
     HeartbeatMessage,
     HelloMessage,
-    IceMessage,
     IceServersRequestMessage,
     IntervalReportMessage,
     MonitoringChangeMessage,
-    OfferMessage,
     PingMessage,
-    PongMessage,
     SessionStartMessage,
     SessionStateMessage,
-    SignallingMessage,
     StationStopMessage,
     TalkbackUsageMessage,
 )
+from sunpatch.realtime.messages.server import ErrorMessage, PongMessage
+from sunpatch.realtime.messages.signalling import (
+    AnswerMessage,
+    IceMessage,
+    OfferMessage,
+    SignallingMessage,
+)
+from sunpatch.realtime.relay import relay_message
 from sunpatch.recordings.schemas import get_epoch_ms
 from sunpatch.schedules.monitoring_changes import record_monitoring_change
 from sunpatch.sessions.service import set_session_state, start_session

@@ -4,7 +4,7 @@ import time
 from uuid import UUID
 
 from sunpatch.context import Context
-from sunpatch.realtime.schemas import IceServer, IceServersMessage
+from sunpatch.realtime.messages.server import IceServer, IceServersMessage
 from sunpatch.recordings.schemas import get_epoch_ms
 
 

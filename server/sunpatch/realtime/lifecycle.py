@@ -15,7 +15,8 @@ from sunpatch.realtime.channels import get_account_channel, get_device_channel, 
 from sunpatch.realtime.commands import CommandBatch, SendCommand
 from sunpatch.realtime.connection import CloseCode, Connection
 from sunpatch.realtime.ice_servers import create_ice_servers_message
-from sunpatch.realtime.schemas import HelloMessage, PeerHelloMessage, StationStatusMessage
+from sunpatch.realtime.messages.client import HelloMessage
+from sunpatch.realtime.messages.server import PeerHelloMessage, StationStatusMessage
 from sunpatch.sessions.access import list_authorized_viewers, send_access, send_viewers
 from sunpatch.sessions.models import SessionRow
 from sunpatch.sessions.schemas import AuthorizedViewer

@@ -4,7 +4,7 @@ from sunpatch.errors import ApiError, ErrorCode
 from sunpatch.realtime.channels import get_device_channel
 from sunpatch.realtime.commands import CommandBatch, SendCommand
 from sunpatch.realtime.connection import Connection
-from sunpatch.realtime.schemas import SignallingMessage
+from sunpatch.realtime.messages.signalling import SignallingMessage
 
 
 async def relay_message(bus: MessageBus, sender: Connection, message: SignallingMessage) -> None:

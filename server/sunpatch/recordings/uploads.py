@@ -15,7 +15,7 @@ from sunpatch.accounts.transaction import AccountTransaction, lock_account
 from sunpatch.auth.identity import Identity, Role
 from sunpatch.context import Context
 from sunpatch.errors import ApiError, ErrorCode
-from sunpatch.realtime.schemas import SegmentMessage
+from sunpatch.realtime.messages.server import SegmentMessage
 from sunpatch.recordings.files import require_quota, store_video
 from sunpatch.recordings.models import RecordingRow
 from sunpatch.recordings.schemas import (

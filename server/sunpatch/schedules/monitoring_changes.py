@@ -3,7 +3,8 @@
 from uuid import UUID
 
 from sunpatch.accounts.transaction import AccountTransaction
-from sunpatch.realtime.schemas import MonitoringAckMessage, MonitoringChangeMessage
+from sunpatch.realtime.messages.client import MonitoringChangeMessage
+from sunpatch.realtime.messages.server import MonitoringAckMessage
 from sunpatch.stations.changes import publish_station_changes
 
 

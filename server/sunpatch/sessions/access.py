@@ -10,7 +10,7 @@ from sunpatch.accounts.transaction import AccountTransaction
 from sunpatch.auth.identity import Role
 from sunpatch.auth.models import DeviceRow
 from sunpatch.database import match_any_id
-from sunpatch.realtime.schemas import AccessMessage
+from sunpatch.realtime.messages.server import AccessMessage
 from sunpatch.sessions.models import SessionRow
 from sunpatch.sessions.schemas import AuthorizedViewer, SessionGrant
 from sunpatch.stations.models import StationRow

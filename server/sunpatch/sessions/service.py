@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, select
 from sunpatch.accounts.transaction import AccountTransaction
 from sunpatch.auth.models import DeviceRow
 from sunpatch.errors import ApiError, ErrorCode
-from sunpatch.realtime.schemas import SessionEndedMessage, SessionStartedMessage
+from sunpatch.realtime.messages.server import SessionEndedMessage, SessionStartedMessage
 from sunpatch.sessions.access import send_access
 from sunpatch.sessions.models import SessionRow
 from sunpatch.sessions.schemas import SessionEndReason, SessionState

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sunpatch.accounts.transaction import AccountTransaction
 from sunpatch.auth.identity import Role
-from sunpatch.realtime.schemas import StationStatusMessage
+from sunpatch.realtime.messages.server import StationStatusMessage
 from sunpatch.schedules.serialization import serialize_schedules
 from sunpatch.sessions.access import send_access
 from sunpatch.sessions.models import SessionRow

@@ -13,7 +13,7 @@ from sunpatch.accounts.transaction import AccountTransaction
 from sunpatch.alerts.station_health import alert_on_low_battery
 from sunpatch.context import Context
 from sunpatch.realtime.connection import Connection
-from sunpatch.realtime.schemas import HeartbeatMessage
+from sunpatch.realtime.messages.client import HeartbeatMessage
 from sunpatch.stations.changes import publish_station_changes
 from sunpatch.stations.models import CONNECTED_STATUSES, HEARTBEAT_TIMEOUT, StationRow
 from sunpatch.stations.schemas import StationStatus

@@ -6,7 +6,7 @@ from sunpatch.accounts.transaction import lock_account
 from sunpatch.auth.identity import Role
 from sunpatch.auth.models import DeviceRow
 from sunpatch.context import Context
-from sunpatch.realtime.schemas import StationRemovedMessage
+from sunpatch.realtime.messages.server import StationRemovedMessage
 from sunpatch.sessions.models import SessionRow
 from sunpatch.sessions.service import end_open_sessions
 from sunpatch.stations.changes import publish_station_changes, serialize_station

@@ -3,7 +3,8 @@ from uuid import UUID
 
 from sunpatch.accounts.models import UserRow
 from sunpatch.accounts.transaction import AccountTransaction
-from sunpatch.realtime.schemas import TalkbackAllowanceMessage, TalkbackUsageMessage
+from sunpatch.realtime.messages.client import TalkbackUsageMessage
+from sunpatch.realtime.messages.server import TalkbackAllowanceMessage
 from sunpatch.talkback.models import TalkbackUsageRow
 from sunpatch.talkback.schemas import TalkbackAllowance, TalkbackReceipt
 from sunpatch.talkback.week import (

@@ -5,7 +5,7 @@ import asyncio
 import pytest
 
 from sunpatch.rate_limits import RateLimits
-from sunpatch.realtime.schemas import MAX_HELLO_SESSION_IDS, MAX_TALKBACK_PRESS_SEC
+from sunpatch.realtime.messages.client import MAX_HELLO_SESSION_IDS, MAX_TALKBACK_PRESS_SEC
 from sunpatch.recordings import uploads
 from sunpatch.recordings.schemas import MAX_SEGMENT_BYTES
 from sunpatch.recordings.video import normalize

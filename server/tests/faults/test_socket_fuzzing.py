@@ -11,7 +11,7 @@ from hypothesis import strategies as st
 from sunpatch.errors import ApiError
 from sunpatch.realtime import connection
 from sunpatch.realtime.dispatch import REQUIRED_ROLE_BY_TYPE, parse_message
-from sunpatch.realtime.schemas import AnyClientMessage
+from sunpatch.realtime.messages.client import AnyClientMessage
 from tests.support.fuzzing import check_property
 from tests.support.socket import create_id
 
