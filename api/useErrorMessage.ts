@@ -14,6 +14,7 @@ const MESSAGE_KEYS = {
   premium_required: "errors.premiumRequired",
   schedule_limit_reached: "schedules.errors.limit",
   pet_limit_reached: "errors.petLimitReached",
+  clip_limit_reached: "errors.clipLimitReached",
   quota_exceeded: "recordings.fault.quotaExceeded",
   server_storage_full: "recordings.fault.serverStorageFull",
   recording_unavailable: "savedClips.unavailable",
