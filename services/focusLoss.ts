@@ -2,11 +2,11 @@
 export function subscribeToFocusLoss(
   listener: (isHidden: boolean) => void,
 ): () => void {
-  const notify = (): void => listener(document.hidden)
-  window.addEventListener("blur", notify)
-  document.addEventListener("visibilitychange", notify)
+  const notifyListener = (): void => listener(document.hidden)
+  window.addEventListener("blur", notifyListener)
+  document.addEventListener("visibilitychange", notifyListener)
   return () => {
-    window.removeEventListener("blur", notify)
-    document.removeEventListener("visibilitychange", notify)
+    window.removeEventListener("blur", notifyListener)
+    document.removeEventListener("visibilitychange", notifyListener)
   }
 }

@@ -20,11 +20,11 @@ function useCauseExplanation(station: Station, live: Live): Explanation {
   const socketStatus = useSocketStatus()
   const openUpgrade = useOpenUpgrade()
   const { name } = station
-  const restart = (): void => live.session.start()
+  const restartSession = (): void => live.session.start()
   const unreachableTitle = t("live.unreachable", { name })
 
   if (live.refusalCode === "viewer_limit_reached") {
-    const action = { label: t("common.retry"), onPress: restart }
+    const action = { label: t("common.retry"), onPress: restartSession }
     return {
       icon: "users",
       title: t("live.fullTitle"),
@@ -33,7 +33,7 @@ function useCauseExplanation(station: Station, live: Live): Explanation {
     }
   }
   if (live.refusalCode === "station_locked" && station.premium) {
-    const action = { label: t("live.continue"), onPress: restart }
+    const action = { label: t("live.continue"), onPress: restartSession }
     return { icon: "lock-open", title: t("plan.premium"), action }
   }
   if (live.refusalCode === "station_locked") {
@@ -45,7 +45,7 @@ function useCauseExplanation(station: Station, live: Live): Explanation {
     }
   }
   if (live.refusalCode !== null) {
-    const action = { label: t("common.retry"), onPress: restart }
+    const action = { label: t("common.retry"), onPress: restartSession }
     return {
       icon: "circle-alert",
       title: unreachableTitle,
@@ -54,7 +54,7 @@ function useCauseExplanation(station: Station, live: Live): Explanation {
     }
   }
   if (live.status === "ended") {
-    const action = { label: t("live.continue"), onPress: restart }
+    const action = { label: t("live.continue"), onPress: restartSession }
     return {
       icon: "timer",
       title: t("status.ended"),

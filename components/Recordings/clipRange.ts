@@ -1,11 +1,11 @@
 import { clampTime, type TimeRange } from "@/streaming/playback/coverage"
 
-export const MIN_CLIP_DURATION_MS = 1000
+const MIN_CLIP_DURATION_MS = 1000
 export const MAX_CLIP_DURATION_MS = 60_000
 const DEFAULT_CLIP_DURATION_MS = 20_000
-/** How far the handles reach from the playhead. */
-const REACH_BEFORE_MS = 30_000
-const REACH_AFTER_MS = 60_000
+/** The largest distance of the handles from the playhead. */
+const BOUNDS_BEFORE_MS = 30_000
+const BOUNDS_AFTER_MS = 60_000
 const STEP_MS = 1000
 
 export interface ClipDraft {
@@ -23,12 +23,12 @@ export function createClipDraft(
   span: TimeRange,
   timeMs: number,
 ): ClipDraft | null {
-  const startMs = Math.round(Math.max(span.startMs, timeMs - REACH_BEFORE_MS))
-  const reachMs = Math.min(span.endMs, timeMs + REACH_AFTER_MS) - startMs
-  if (reachMs < MIN_CLIP_DURATION_MS) return null
+  const startMs = Math.round(Math.max(span.startMs, timeMs - BOUNDS_BEFORE_MS))
+  const availableMs = Math.min(span.endMs, timeMs + BOUNDS_AFTER_MS) - startMs
+  if (availableMs < MIN_CLIP_DURATION_MS) return null
   const bounds = {
     startMs,
-    endMs: startMs + Math.floor(reachMs / STEP_MS) * STEP_MS,
+    endMs: startMs + Math.floor(availableMs / STEP_MS) * STEP_MS,
   }
   const endMs = clampTime(
     snapTime(timeMs + DEFAULT_CLIP_DURATION_MS, bounds),

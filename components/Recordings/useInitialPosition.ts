@@ -25,7 +25,7 @@ function getDefaultTimeMs({ segments }: Timeline, day: TimeRange): number {
   return isToday ? nowMs : (day.startMs + day.endMs) / 2
 }
 
-/** Gives `playback` the day's segments, and places the playhead when the day has loaded. */
+/** Gives `playback` the day's segments, and positions the playhead when the day has loaded. */
 export function useInitialPosition(
   playback: SegmentPlayback,
   timeline: Timeline | undefined,
@@ -34,7 +34,7 @@ export function useInitialPosition(
   const segments = timeline?.segments
   useEffect(() => playback.setSegments(segments ?? []), [playback, segments])
 
-  const placePlayhead = useEffectEvent(() => {
+  const positionPlayhead = useEffectEvent(() => {
     if (isContinuation) {
       if (timeline) playback.resume()
       return
@@ -46,7 +46,7 @@ export function useInitialPosition(
   })
   const isLoaded = timeline !== undefined
   const isEmpty = timeline?.latestEndMs === null
-  useEffect(() => placePlayhead(), [isLoaded, isEmpty, day.startMs])
+  useEffect(() => positionPlayhead(), [isLoaded, isEmpty, day.startMs])
 
   // Also runs when the Event's segment arrives later, unless the owner has moved on.
   const eventStartMs =

@@ -33,7 +33,7 @@ export function useTimelineGestures(
 ): TimelineGestures {
   const centerMs = useSharedValue(playback.store.getState().timeMs)
   const isFlinging = useSharedValue(false)
-  const scrub = (timeMs: number): void => playback.scrub(Math.round(timeMs))
+  const scrubTo = (timeMs: number): void => playback.scrub(Math.round(timeMs))
   const endScrub = (): void => playback.endScrub()
 
   useEffect(() => {
@@ -48,7 +48,7 @@ export function useTimelineGestures(
   useAnimatedReaction(
     () => (isFlinging.get() ? centerMs.get() : null),
     (timeMs) => {
-      if (timeMs !== null) scheduleOnRN(scrub, timeMs)
+      if (timeMs !== null) scheduleOnRN(scrubTo, timeMs)
     },
   )
 
@@ -70,7 +70,7 @@ export function useTimelineGestures(
         },
         (isFinished) => {
           isFlinging.set(false)
-          if (isFinished) scheduleOnRN(scrub, centerMs.get())
+          if (isFinished) scheduleOnRN(scrubTo, centerMs.get())
           scheduleOnRN(endScrub)
         },
       ),
@@ -85,7 +85,7 @@ export function useTimelineGestures(
     .onChange(({ changeX }) => {
       const timeMs = clampTime(centerMs.get() - changeX * msPerPx.get(), bounds)
       centerMs.set(timeMs)
-      scheduleOnRN(scrub, timeMs)
+      scheduleOnRN(scrubTo, timeMs)
     })
     .onEnd(({ velocityX }, isSuccessful) => {
       if (isSuccessful && Math.abs(velocityX) >= MIN_FLING_PX_PER_SEC)

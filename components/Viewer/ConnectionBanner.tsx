@@ -8,7 +8,7 @@ export function ConnectionBanner(): ReactElement | null {
   const { t } = useTranslation()
   const { socket } = useViewer()
   const status = useSocketStatus()
-  const reconnect = (): void => socket.verifyConnection()
+  const reconnectSocket = (): void => socket.verifyConnection()
 
   if (status === "unreachable") {
     return (
@@ -17,7 +17,7 @@ export function ConnectionBanner(): ReactElement | null {
         icon="wifi-off"
         title={t("status.noConnection")}
         description={t("connection.unreachable")}
-        action={{ label: t("common.retry"), onPress: reconnect }}
+        action={{ label: t("common.retry"), onPress: reconnectSocket }}
       />
     )
   }
@@ -27,7 +27,7 @@ export function ConnectionBanner(): ReactElement | null {
         tone="info"
         icon="app-window"
         title={t("connection.replaced")}
-        action={{ label: t("connection.useHere"), onPress: reconnect }}
+        action={{ label: t("connection.useHere"), onPress: reconnectSocket }}
       />
     )
   }
