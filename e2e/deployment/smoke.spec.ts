@@ -59,7 +59,7 @@ test("the operator grants a plan with the installed package", async ({
   await expect(getHeading(page, "You’re on Premium")).toBeVisible()
 })
 
-test("devices return after a restart, and no log holds a token or a code", async ({
+test("devices return after a restart, and no log holds a token, a code or a client address", async ({
   page,
   stationPage,
   deployment,
@@ -81,6 +81,7 @@ test("devices return after a restart, and no log holds a token or a code", async
     await readToken(stationPage, "stationToken"),
   )
   expect(deployment.logs).not.toMatch(new RegExp(`[^.\\d]${code}\\D`))
+  expect(deployment.proxy.output).not.toMatch(/"(remote|client)_ip"/)
 })
 
 test("the server logs one JSON object a line", ({ deployment }) => {
