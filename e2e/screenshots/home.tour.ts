@@ -13,10 +13,17 @@ import { expect, test } from "./test"
 
 const LONG_STATION_NAME = "Upstairs bedroom by the window"
 
-test("home", async ({ tour, viewerPage, stationPage, server, email }) => {
-  const { t, capture } = tour
+test("home", async ({ tour, viewerPage, stationPage }) => {
   await visitStationScreens(tour, viewerPage, stationPage)
+})
 
+test("home with three Stations", async ({
+  tour: { t, capture },
+  viewerPage,
+  stationPage: _stationPage,
+  server,
+  email,
+}) => {
   const ownerApi = await OwnerApi.create(server, viewerPage)
   await server.setPlan(email, "premium")
   await ownerApi.addStation(LONG_STATION_NAME)
