@@ -1,5 +1,6 @@
 import { PetAvatar } from "@/components/Pets/PetAvatar"
 import { PetRow } from "@/components/Pets/PetRow"
+import { Icon } from "@/components/Ui/Icon"
 import { updatePreferences } from "@/stores/preferences"
 import {
   getButton,
@@ -91,4 +92,13 @@ test("a pet's traits run right to left after a breed in Latin letters", async ()
   render(<PetRow pet={createPet({ breed: "Pug mix", breedId: null })} />)
   await runAndSettle()
   expect(screen.getByText(/^\u200fPug mix/)).toBeOnTheScreen()
+})
+
+test("the trend arrow is mirrored in a right-to-left locale", async () => {
+  await applyLocale("ar")
+  render(<Icon name="trending-up" />)
+  await runAndSettle()
+  expect(screen.toJSON().props.style).toContainEqual({
+    transform: [{ scaleX: -1 }],
+  })
 })

@@ -21,6 +21,8 @@ const DIRECTIONAL_ICONS: IconName[] = [
   "chevron-left",
   "chevron-right",
   "log-out",
+  "trending-down",
+  "trending-up",
 ]
 
 interface IconProps {
