@@ -77,6 +77,8 @@ test("snapshot and comfort clips", async ({
   )
 
   await getButton(viewerPage, t("comfort.action")).click()
+  await expect(getSheet(viewerPage, t("clips.title"))).toBeVisible()
+  await waitForStableLayout(viewerPage)
   await getSheetRow(viewerPage, "Back soon").click()
   await expect(viewerPage.getByText(t("comfort.playing"))).toBeVisible()
   await capture(viewerPage, "live-comfort-sheet")
