@@ -81,6 +81,14 @@ export default defineConfig([
     ignores: TEST_FILES,
     plugins: { i18next },
     rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            ":matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal[value=' ']",
+          message: "On a phone, a string outside <Text> is an error.",
+        },
+      ],
       "i18next/no-literal-string": [
         "error",
         {

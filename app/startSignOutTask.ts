@@ -24,7 +24,7 @@ async function updateTaskRegistration(): Promise<void> {
   }
 }
 
-/** Completes a sign-out made without a connection on a phone whose app stays closed. Call it while the bundle loads. */
+/** Completes a sign-out made without a connection while the app is in the background. Call it while the bundle loads. */
 export function startSignOutTask(): void {
   const { Success, Failed } = BackgroundTask.BackgroundTaskResult
   defineTask(TASK_NAME, async () =>

@@ -93,7 +93,8 @@ export function useClipRecorder({
       await stopRecorder(recorder)
       // Read before any other await, during which an unmount would release the recorder.
       const uri = recorder.uri ?? ""
-      await restorePlaybackMode()
+      // Otherwise this could replace the category that WebRTC has set for Live.
+      if (isFocused) await restorePlaybackMode()
       if (elapsedMs < MIN_DURATION_MS)
         onError(new Error(`Interrupted at elapsedMs=${elapsedMs}`))
       else onRecorded(await encodeClip(uri, elapsedMs / 1000))

@@ -108,6 +108,16 @@ describe("recording", () => {
     expect(setAudioModeAsync).toHaveBeenLastCalledWith(PLAYBACK_MODE)
   })
 
+  test("leaves the audio mode to Live when an alert opens it", async () => {
+    await recordFor(2000)
+    setAudioModeAsync.mockClear()
+    await runAndSettle(() =>
+      pressNotification({ stationId: "station-1", type: "bark" }),
+    )
+    await advanceTime(100)
+    expect(setAudioModeAsync).not.toHaveBeenCalled()
+  })
+
   test("ends the clip when an alert opens Live above it", async () => {
     await recordFor(2000)
     await runAndSettle(() =>

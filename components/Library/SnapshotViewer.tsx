@@ -67,7 +67,6 @@ export function SnapshotViewer({
 
   const controls = (
     <>
-      {" "}
       <IconButton
         icon="chevron-left"
         label={t("snapshots.newer")}

@@ -85,7 +85,6 @@ export function StationDashboard({
             {battery && <BatteryChip battery={battery} />}
           </View>
           <View style={[styles.body, isPhoneLandscape && styles.landscapeBody]}>
-            {" "}
             <StationClock
               stationName={station.name}
               watcherNames={watcherNames}

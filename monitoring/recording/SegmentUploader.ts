@@ -35,8 +35,8 @@ export class SegmentUploader {
   private isDrainRequested = false
   private isRetryEnabled = true
   private failureCount = 0
-  /** The rate of the last completed upload. */
-  private uplinkKbps = 0
+  /** The rate of the last completed upload. An unmeasured uplink counts as fast. */
+  private uplinkKbps = Infinity
   private retryTimer: ReturnType<typeof setTimeout> | undefined
 
   constructor(

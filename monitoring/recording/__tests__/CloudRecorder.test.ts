@@ -216,6 +216,13 @@ describe("uploading", () => {
     expect(await getQueuedTimes()).toEqual([])
   })
 
+  test("continues during a long Session before any upload", async () => {
+    await updateRecorder({}, { isWatched: true })
+    for (let index = 0; index <= MAX_DEFERRED_SEGMENT_COUNT; index++)
+      await emitSegment(index)
+    expect(getUploadedTimes()).toEqual([0])
+  })
+
   test.each([
     ["continues during a long Session on a fast uplink", 5000, [0]],
     ["waits during a long Session on a slow uplink", 1500, []],
