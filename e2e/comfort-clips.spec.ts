@@ -41,7 +41,7 @@ async function saveNewClip(page: Page): Promise<void> {
 async function deleteClip(page: Page): Promise<void> {
   await getButton(page, `Edit ${CLIP_NAME}`).click()
   await confirmSheet(page, "Delete")
-  await expect(getSheet(page, `Delete ${CLIP_NAME}?`)).toBeVisible()
+  await expect(getSheet(page, `Delete “${CLIP_NAME}”?`)).toBeVisible()
   await confirmSheet(page, "Delete")
 }
 

@@ -91,6 +91,12 @@ describe("the offers", () => {
     expect(getButton("Get Founders Lifetime")).toBeOnTheScreen()
   })
 
+  test("warn a subscriber that Founders leaves the subscription running", async () => {
+    Object.assign(server.account, createSubscriptionFields())
+    await openUpgrade()
+    expect(screen.getByText(/doesn’t stop your subscription/)).toBeOnTheScreen()
+  })
+
   test("load after a failed request is retried", async () => {
     server.refuseRoute(CATALOG_ROUTE, 500, "internal_error")
     await openUpgrade()

@@ -8,7 +8,6 @@ import { Text } from "@/components/Ui/Text"
 import { Touchable } from "@/components/Ui/Touchable"
 import { useIsDisconnected } from "@/components/Viewer/viewerContext"
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme } from "@/utils/theme"
-import { useIsLargeText } from "@/utils/useIsLargeText"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
@@ -27,7 +26,6 @@ export function StationCard({
 }: StationCardProps): ReactElement {
   const { t } = useTranslation()
   const theme = useTheme()
-  const isLargeText = useIsLargeText()
   const canWatch = !useIsDisconnected() && !station.locked
   const { name } = station
 
@@ -58,24 +56,22 @@ export function StationCard({
           label={t("station.detailsNamed", { name })}
           onPress={onOpenDetails}
         />
-        {!isLargeText && (
-          <View
-            style={[
-              styles.playIcon,
-              styles.passive,
-              {
-                backgroundColor:
-                  canWatch ? theme.primary : theme.surfaceContainer,
-              },
-            ]}
-          >
-            <Icon
-              name="play"
-              size={20}
-              color={canWatch ? "onPrimary" : "outline"}
-            />
-          </View>
-        )}
+        <View
+          style={[
+            styles.playIcon,
+            styles.passive,
+            {
+              backgroundColor:
+                canWatch ? theme.primary : theme.surfaceContainer,
+            },
+          ]}
+        >
+          <Icon
+            name="play"
+            size={20}
+            color={canWatch ? "onPrimary" : "outline"}
+          />
+        </View>
       </View>
     </Card>
   )

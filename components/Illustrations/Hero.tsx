@@ -19,7 +19,8 @@ export function Hero(): ReactElement | null {
 
 const styles = StyleSheet.create({
   hero: {
-    flexGrow: 1,
+    // Reaches maxHeight before a Spacer on the same screen grows.
+    flexGrow: 100,
     minHeight: 160,
     maxHeight: 300,
     borderRadius: RADIUS.card,

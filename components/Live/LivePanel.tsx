@@ -92,7 +92,7 @@ export function LivePanel({
           remainingSec={controls.remainingTalkSec}
           isBesideButton={isCompact}
         />
-        {isWide && Platform.OS === "web" && (
+        {isWide && canTalk && Platform.OS === "web" && (
           <Footnote icon="keyboard" text={t("talk.keyHint")} />
         )}
       </View>

@@ -60,6 +60,7 @@ export function Paywall({
   const purchaseBar = offer && (
     <PurchaseBar
       offer={offer}
+      hasRenewingSubscription={account.subscriptionRenews}
       wasCancelled={wasCancelled}
       isPending={isBuying}
       onBuy={() => onBuy(offer.productId)}

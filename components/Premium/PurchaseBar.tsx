@@ -11,6 +11,7 @@ import { PRODUCT_TEXT_KEYS } from "./products"
 
 interface PurchaseBarProps {
   offer: Offer
+  hasRenewingSubscription: boolean
   /** Whether the previous attempt ended with the store sheet being dismissed. */
   wasCancelled: boolean
   isPending: boolean
@@ -26,6 +27,7 @@ function CancellationBanner(): ReactElement {
 /** The purchase button, with what it will charge. */
 export function PurchaseBar({
   offer,
+  hasRenewingSubscription,
   wasCancelled,
   isPending,
   onBuy,
@@ -39,6 +41,11 @@ export function PurchaseBar({
       <Text variant="caption" color="onSurfaceVariant" isCentered>
         {t(keys.terms, { price: offer.displayPrice })}
       </Text>
+      {hasRenewingSubscription && (
+        <Text variant="caption" color="warning" isCentered>
+          {t("plan.subscriptionContinues")}
+        </Text>
+      )}
     </View>
   )
 }

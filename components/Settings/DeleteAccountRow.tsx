@@ -19,7 +19,7 @@ export function DeleteAccountRow({
   )
   const paragraphs = [
     t("account.deleteDescription"),
-    account.subscriptionRenews && t("account.deleteSubscription"),
+    account.subscriptionRenews && t("plan.subscriptionContinues"),
   ]
   return (
     <>

@@ -20,6 +20,7 @@ export function MonitoringRow({
   return (
     <MonitoringSwitch
       isOn={isOn}
+      isLocked={station.locked}
       onChange={(monitoring) =>
         updateStation.mutate({ monitoring }, { onError: showErrorToast })
       }

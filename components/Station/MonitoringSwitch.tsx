@@ -4,10 +4,15 @@ import { useTranslation } from "react-i18next"
 
 interface MonitoringSwitchProps {
   isOn: boolean
+  /** Omits the description, which promises live viewing. */
+  isLocked?: boolean
   onChange(isOn: boolean): void
 }
 
-export function MonitoringSwitch(props: MonitoringSwitchProps): ReactElement {
+export function MonitoringSwitch({
+  isLocked,
+  ...props
+}: MonitoringSwitchProps): ReactElement {
   const { t } = useTranslation()
   return (
     <SwitchRow
@@ -17,7 +22,7 @@ export function MonitoringSwitch(props: MonitoringSwitchProps): ReactElement {
       title={
         props.isOn ? t("station.monitoringOn") : t("station.monitoringOff")
       }
-      description={t("station.monitoringDescription")}
+      description={isLocked ? undefined : t("station.monitoringDescription")}
     />
   )
 }

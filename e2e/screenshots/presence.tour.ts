@@ -97,6 +97,9 @@ test("denied inputs", async ({
   await watchStation(page, STATION_NAME, t)
 
   await getButton(page, t("talk.hold")).click()
+  await expect(page.getByRole("dialog")).toBeVisible()
+  // A click during the opening animation scrolls the sheet's container.
+  await waitForStableLayout(page)
   await confirmSheet(page, t("common.continue"))
   await expect(getSheet(page, t("permissions.microphone.denied"))).toBeVisible()
   await capture(page, "live-microphone-denied")
@@ -105,7 +108,6 @@ test("denied inputs", async ({
   await getButton(page, t("faceCam.title")).click()
   await getSheetRow(page, t("faceCam.glimpse")).click()
   await expect(getSheet(page, t("permissions.camera.allow"))).toBeVisible()
-  // A click during the opening animation scrolls the sheet's container.
   await waitForStableLayout(page)
   await confirmSheet(page, t("common.continue"))
   await expect(getSheet(page, t("permissions.camera.denied"))).toBeVisible()
