@@ -47,7 +47,7 @@ const config: ExpoConfig = {
   name: "Sunpatch",
   slug: "sunpatch",
   scheme: "sunpatch",
-  version: "1.0.0",
+  version: "1.1.1",
   platforms: ["ios", "android", "web"],
   orientation: "default",
   userInterfaceStyle: "automatic",
