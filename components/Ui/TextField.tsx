@@ -3,7 +3,13 @@ import { useLocale } from "@/utils/i18n/i18n"
 import { RADIUS, SPACING, useTheme } from "@/utils/theme"
 import { getTextStyle, MAX_FONT_SCALE } from "@/utils/typography"
 import { useState, type ReactElement } from "react"
-import { StyleSheet, TextInput, View, type TextInputProps } from "react-native"
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+} from "react-native"
 import { FieldError } from "./FieldError"
 import { Text } from "./Text"
 
@@ -23,7 +29,10 @@ export function TextField({
   const theme = useTheme()
   const [isFocused, setFocused] = useState(false)
   // A line height misaligns the text of a single-line input on iOS.
-  const { fontFamily, fontSize, fontWeight } = getTextStyle("body", useLocale())
+  const { fontFamily, fontSize, fontWeight, textAlign } = getTextStyle(
+    "body",
+    useLocale(),
+  )
   const borderColor =
     error ? theme.error
     : isFocused ? theme.onPrimaryContainer
@@ -46,6 +55,8 @@ export function TextField({
           [
             styles.input,
             { fontFamily, fontSize, fontWeight, borderColor },
+            // A browser would align the input by its content, and a phone aligns it by the layout.
+            Platform.OS === "web" && { textAlign },
             { color: theme.onSurface, backgroundColor: theme.surface },
           ],
           MAX_FONT_SCALE,
