@@ -16,8 +16,6 @@ from sunpatch.events.service import add_events
 from sunpatch.stations.models import HEARTBEAT_TIMEOUT, StationRow
 
 OFFLINE_ALERT_DELAY = timedelta(minutes=2)
-# Covers a Station's longest retry delay and connect timeout twice.
-RECONNECT_GRACE_PERIOD = timedelta(seconds=60)
 
 LOW_BATTERY_PCT = 15
 # Only this level begins a new discharge cycle. `charging` can toggle on a loose cable.
@@ -33,12 +31,12 @@ def is_offline_alert_due(now: datetime) -> ColumnElement[bool]:
 
 
 async def postpone_offline_alerts(context: Context) -> None:
-    """Give Stations time to reconnect at start-up: a stopped server received no heartbeats."""
+    """Count each Station's silence from now: a stopped server received no heartbeats."""
     async with context.database.begin() as database:
         await database.execute(
             update(StationRow)
             .where(StationRow.offline_alert_armed_at.is_not(None))
-            .values(offline_alert_armed_at=context.clock.now() + RECONNECT_GRACE_PERIOD)
+            .values(offline_alert_armed_at=context.clock.now() + OFFLINE_ALERT_DELAY)
         )
 
 

@@ -82,7 +82,7 @@ async def test_offline_alert_survives_restart_after_grace_period(context):
     await start_and_stop_server(context)
     context.clock.advance(3600)
     async with run_server(context) as server:
-        await server.advance_clock(59)
+        await server.advance_clock(119)
         assert await count_pushes(context) == 0
         await server.advance_clock(1)
         assert await list_push_texts(context) == [OFFLINE]
@@ -92,7 +92,7 @@ async def test_station_that_reconnects_after_restart_causes_no_alert(context):
     station = await start_and_stop_server(context)
     context.clock.advance(3600)
     async with run_server(context) as server:
-        await server.advance_clock(15)
+        await server.advance_clock(100)
         await (await server.connect(station)).send_heartbeat()
         await server.advance_clock(80)
         assert await count_pushes(context) == 0
