@@ -3,6 +3,8 @@ import type { EventReport } from "./ReportQueue"
 export const EVENT_WINDOW_SEC = 60
 /** Each update is a transaction on the server and a message to every Viewer. */
 export const EVENT_UPDATE_DELAY_MS = 5000
+/** Up to this duration, updates have no delay, so that a short Event is complete at once. */
+const SHORT_EVENT_SEC = 5
 
 /** One analysed window or frame in which something happened. */
 export interface Detection {
@@ -19,7 +21,7 @@ interface OpenEvent extends Omit<Detection, "type"> {
 export interface EventDebouncerOptions {
   createId(): string
   onEventStart(eventId: string): void
-  /** Called when an Event starts, and at most every EVENT_UPDATE_DELAY_MS while it grows. */
+  /** Called when an Event starts, and again as its duration grows. */
   onReport(report: EventReport): void
 }
 
@@ -48,7 +50,8 @@ export class EventDebouncer {
       eventType: type,
       durationSec: Math.ceil(event.durationSec),
     }
-    if (reportedSec === 0) return this.options.onReport(report)
+    if (report.durationSec <= SHORT_EVENT_SEC)
+      return this.options.onReport(report)
     this.pendingUpdates.set(event.id, report)
     this.updateTimer ??= setTimeout(
       () => this.flushUpdates(),
