@@ -90,10 +90,11 @@ describe("Events", () => {
   })
 
   test("updates the duration under the same id for 60 s", async () => {
+    jest.spyOn(console, "warn").mockImplementation()
     microphone.startBarking()
     await advanceTime(60_000)
     microphone.isDelivering = false
-    await advanceTime(EVENT_UPDATE_DELAY_MS - 1000)
+    await advanceTime(EVENT_UPDATE_DELAY_MS)
     expect([countIds(getEvents()), getEvents().at(-1).durationSec]).toEqual([
       1, 60,
     ])
