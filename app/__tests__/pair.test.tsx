@@ -110,3 +110,12 @@ describe("at the Station limit", () => {
     expect(getCode()).toBeOnTheScreen()
   })
 })
+
+test("keeps showing the paired Station when the plan's limit rises", async () => {
+  await openPair()
+  await joinStation()
+  await advanceTime(1000)
+  const account = { ...server.account, stationLimit: 3 }
+  await runAndSettle(() => server.sendMessage({ type: "account", account }))
+  expect(screen.getByRole("button", { name: "Done" })).toBeOnTheScreen()
+})

@@ -7,8 +7,9 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query"
 import { useEffect, useRef } from "react"
 
 /**
- * Issues a code on mount, on each `mutate()`, when the limit rises, and when a Station is removed,
- * which frees a slot or discards the device that used the code. Cancels it when the screen closes.
+ * Issues a code on mount, on each `mutate()`, when the limit rises before there is a code, and when a
+ * Station is removed, which frees a slot or discards the device that used the code. Cancels it when
+ * the screen closes.
  */
 export function usePairingCode(
   stationCount: number,
@@ -21,7 +22,7 @@ export function usePairingCode(
       return requestRef.current
     },
   })
-  const { mutate } = mutation
+  const { mutate, isSuccess } = mutation
 
   useEffect(() => {
     mutate()
@@ -38,11 +39,11 @@ export function usePairingCode(
     const previous = previousRef.current
     if (
       stationCount < previous.stationCount ||
-      stationLimit > previous.stationLimit
+      (stationLimit > previous.stationLimit && !isSuccess)
     )
       mutate()
     previousRef.current = { stationCount, stationLimit }
-  }, [stationCount, stationLimit, mutate])
+  }, [stationCount, stationLimit, isSuccess, mutate])
 
   return mutation
 }
