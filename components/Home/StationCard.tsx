@@ -8,6 +8,7 @@ import { Text } from "@/components/Ui/Text"
 import { Touchable } from "@/components/Ui/Touchable"
 import { useIsDisconnected } from "@/components/Viewer/viewerContext"
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme } from "@/utils/theme"
+import { useIsLargeText } from "@/utils/useIsLargeText"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
@@ -26,6 +27,7 @@ export function StationCard({
 }: StationCardProps): ReactElement {
   const { t } = useTranslation()
   const theme = useTheme()
+  const isLargeText = useIsLargeText()
   const canWatch = !useIsDisconnected() && !station.locked
   const { name } = station
 
@@ -42,8 +44,14 @@ export function StationCard({
       <View style={styles.passive}>
         <StationPreview station={station} />
       </View>
-      <View style={styles.footer}>
-        <View style={[styles.labels, styles.passive]}>
+      <View style={[styles.footer, isLargeText && styles.wrappedFooter]}>
+        <View
+          style={[
+            styles.labels,
+            styles.passive,
+            isLargeText && styles.fullWidth,
+          ]}
+        >
           <Text role="heading" variant="heading">
             {name}
           </Text>
@@ -89,6 +97,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     pointerEvents: "box-none",
   },
+  wrappedFooter: { flexWrap: "wrap", justifyContent: "flex-end" },
+  fullWidth: { flexBasis: "100%" },
   labels: { flex: 1, gap: 2 },
   playIcon: {
     width: MIN_TOUCH_SIZE,
