@@ -7,13 +7,16 @@ import type { ClientMessage, IceServersMessage, ServerMessage } from "./schema"
 const UNAUTHORIZED_CLOSE_CODE = 4401
 const REPLACED_CLOSE_CODE = 4409
 
-const CONNECT_TIMEOUT_MS = 10_000
+const UNREACHABLE_DELAY_MS = 10_000
+/** After a restart, an attempt can wait this long in the server's queue. A new one would join its end. */
+const CONNECT_TIMEOUT_MS = 45_000
 const IDLE_PING_INTERVAL_MS = 15_000
 const SESSION_PING_INTERVAL_MS = 2000
 const PONG_TIMEOUT_MS = 3000
 const PROBE_INTERVAL_MS = 2000
-/** Every fifth probe gets CONNECT_TIMEOUT_MS, so that a slow link can finish its handshake. */
+/** Every fifth probe gets LONG_PROBE_TIMEOUT_MS, so that a slow link can finish its handshake. */
 const PROBE_CYCLE_LENGTH = 5
+const LONG_PROBE_TIMEOUT_MS = 10_000
 /** A retry is early by up to this fraction, so that devices do not return from a restart at once. */
 const MAX_RETRY_JITTER = 0.25
 
@@ -90,10 +93,16 @@ export class SocketClient implements Signalling {
     this.setTimer(() => this.connect(), PROBE_INTERVAL_MS)
   }
 
-  /** Pings an open socket, and otherwise connects without waiting for the backoff. */
+  /** Pings an open socket, and otherwise connects at once, unless a recent attempt is pending. */
   verifyConnection(): void {
     if (this.isOpen) this.sendPing()
-    else if (!this.socket) this.reconnectNow()
+    else if (!this.socket || this.attemptAgeMs >= UNREACHABLE_DELAY_MS) {
+      this.reconnectNow()
+    }
+  }
+
+  private get attemptAgeMs(): number {
+    return Math.max(0, Date.now() - this.connectStartedAtMs)
   }
 
   private reconnectNow(): void {
@@ -116,12 +125,24 @@ export class SocketClient implements Signalling {
     this.hasDiscardedSocketOpened = false
     this.connectStartedAtMs = Date.now()
 
-    const isProbe =
-      this.isSessionActive && (this.failureCount + 1) % PROBE_CYCLE_LENGTH !== 0
+    if (this.isSessionActive) {
+      const isLongProbe = (this.failureCount + 1) % PROBE_CYCLE_LENGTH === 0
+      this.setTimer(
+        () => this.handleFailure(),
+        isLongProbe ? LONG_PROBE_TIMEOUT_MS : PROBE_INTERVAL_MS,
+      )
+    } else {
+      this.setTimer(() => this.handleSlowAttempt(), UNREACHABLE_DELAY_MS)
+    }
+  }
+
+  private handleSlowAttempt(): void {
+    if (this.isSessionActive) return this.handleFailure()
     this.setTimer(
       () => this.handleFailure(),
-      isProbe ? PROBE_INTERVAL_MS : CONNECT_TIMEOUT_MS,
+      CONNECT_TIMEOUT_MS - UNREACHABLE_DELAY_MS,
     )
+    this.statusStore.setState("unreachable", true)
   }
 
   private handleMessage(message: ServerMessage): void {
@@ -174,16 +195,20 @@ export class SocketClient implements Signalling {
   }
 
   private handleFailure(): void {
+    const delayMs = Math.max(0, this.getRetryInMs())
     // One lost socket does not make the server unreachable; a failed attempt does.
     this.discardSocket(this.isOpen ? "connecting" : "unreachable")
-    const elapsedMs = Math.max(0, Date.now() - this.connectStartedAtMs)
-    const delayMs =
-      this.isSessionActive ?
-        Math.max(0, PROBE_INTERVAL_MS - elapsedMs)
-      : getRetryDelayMs(this.failureCount) *
-        (1 - MAX_RETRY_JITTER * Math.random())
     this.failureCount += 1
     this.setTimer(() => this.connect(), delayMs)
+  }
+
+  /** The backoff counts from the start of a failed attempt, or from the loss of an open socket. */
+  private getRetryInMs(): number {
+    if (this.isSessionActive) return PROBE_INTERVAL_MS - this.attemptAgeMs
+    const backoffMs =
+      getRetryDelayMs(this.failureCount) *
+      (1 - MAX_RETRY_JITTER * Math.random())
+    return this.isOpen ? backoffMs : backoffMs - this.attemptAgeMs
   }
 
   private discardSocket(status: SocketStatus): void {

@@ -66,6 +66,38 @@ describe("connecting", () => {
     expect(getStatus()).toBe("unreachable")
   })
 
+  test("completes a handshake that waits in the server's queue for 40 s", () => {
+    jest.advanceTimersByTime(40_000)
+    FakeWebSocket.instances[0].accept()
+    expect(getStatus()).toBe("open")
+  })
+
+  test("replaces an attempt that hangs for 45 s without a further delay", () => {
+    expect(measureNextAttemptMs()).toBeCloseTo(45_000, -1)
+  })
+
+  test("keeps a recent attempt on verifyConnection", () => {
+    jest.advanceTimersByTime(5000)
+    client.verifyConnection()
+    expect(getSocketCount()).toBe(1)
+  })
+
+  test("replaces an attempt that hangs for 10 s on verifyConnection", () => {
+    jest.advanceTimersByTime(10_000)
+    client.verifyConnection()
+    expect(getSocketCount()).toBe(2)
+  })
+
+  test("limits a pending attempt to 10 s once a Session starts", () => {
+    client.setSessionActive(true)
+    expect(measureNextAttemptMs()).toBeCloseTo(10_000, -1)
+  })
+
+  test("counts the backoff from the start of a failed attempt", () => {
+    jest.advanceTimersByTime(400)
+    expect(measureRetryDelayMs()).toBe(600)
+  })
+
   test("backs off to 15 s and continues", () => {
     expect(Array.from({ length: 6 }, measureRetryDelayMs)).toEqual([
       1000, 2000, 4000, 8000, 15_000, 15_000,
@@ -136,6 +168,11 @@ describe("when open", () => {
     getSocket().receiveMessage({ type: "pong" })
     expect(measureNextAttemptMs()).toBeLessThanOrEqual(5000)
     expect(getSocketCount()).toBe(2)
+  })
+
+  test("counts the backoff from the loss of the socket", () => {
+    jest.advanceTimersByTime(5000)
+    expect(measureRetryDelayMs()).toBe(1000)
   })
 
   test("does not report one lost socket as unreachable", () => {

@@ -6,8 +6,9 @@ from fastapi import FastAPI
 # Frames up to this size get a message_too_large error; a larger one closes the socket with 1009.
 MAX_FRAME_BYTES = 256 * 1024
 SHUTDOWN_TIMEOUT_SEC = 3
-# Short, so that a mass reconnection reaches the server in portions. TCP repeats the rest.
-LISTEN_BACKLOG = 256
+# Linux's default maximum. It holds enough handshakes to span the gaps between the SYN
+# retransmissions of the devices that did not fit.
+LISTEN_BACKLOG = 4096
 
 
 def create_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
