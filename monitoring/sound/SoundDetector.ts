@@ -1,11 +1,8 @@
 import type { SoundModel } from "@/media/monitoringTypes"
 import type { Detection } from "../events/EventDebouncer"
 import { measureBlockLevels, NoiseFloor } from "./NoiseFloor"
+import { SoundLabeller } from "./SoundLabeller"
 import { HOP_SEC } from "./WindowBuffer"
-
-/** In the order of the model's outputs. */
-const LABELS = ["bark", "meow", "crash"] as const
-const MIN_LABEL_SCORE = 0.8
 
 /** Below this level a window is not scored. */
 const SILENCE_LEVEL_DB = -70
@@ -21,13 +18,16 @@ const PLAYBACK_SUPPRESSION_SEC = 2
 /** Turns consecutive windows into labelled and generic sounds. Its clock is the audio's. */
 export class SoundDetector {
   private readonly noiseFloor = new NoiseFloor()
+  private readonly labeller: SoundLabeller
   private timeSec = 0
   private lastLabelAtSec = -Infinity
   private lastPlaybackAtSec = -Infinity
   /** The times of loud windows with no label, oldest first. */
   private pendingTimesSec: number[] = []
 
-  constructor(private readonly model: SoundModel) {}
+  constructor(model: SoundModel) {
+    this.labeller = new SoundLabeller(model)
+  }
 
   /** `isPlaybackActive` is true while the Station's own loudspeaker plays. */
   async detectSounds(
@@ -37,6 +37,7 @@ export class SoundDetector {
     this.timeSec += HOP_SEC
     if (isPlaybackActive) this.lastPlaybackAtSec = this.timeSec
     if (this.timeSec - this.lastPlaybackAtSec <= PLAYBACK_SUPPRESSION_SEC) {
+      this.labeller.skipWindow(window)
       this.pendingTimesSec = []
       return []
     }
@@ -44,10 +45,7 @@ export class SoundDetector {
     const levels = measureBlockLevels(window)
     const newLevels = levels.slice(levels.length / 2)
     this.noiseFloor.addLevels(newLevels)
-    const label =
-      Math.max(...levels) < SILENCE_LEVEL_DB ?
-        null
-      : await this.findLabel(window)
+    const label = await this.findLabel(window, Math.max(...levels))
     if (label) {
       this.lastLabelAtSec = this.timeSec
       this.pendingTimesSec = []
@@ -59,13 +57,13 @@ export class SoundDetector {
     return this.takeDueGenericSound()
   }
 
-  private async findLabel(window: Float32Array): Promise<Detection | null> {
-    const scores = await this.model.score(window)
-    const confidence = Math.max(...scores)
-    const type = LABELS[scores.indexOf(confidence)]
-    return type && confidence >= MIN_LABEL_SCORE ?
-        { type, confidence, durationSec: HOP_SEC }
-      : null
+  private async findLabel(
+    window: Float32Array,
+    levelDb: number,
+  ): Promise<Detection | null> {
+    if (levelDb >= SILENCE_LEVEL_DB) return this.labeller.findLabel(window)
+    this.labeller.skipWindow(window)
+    return null
   }
 
   private isGenericSound(levelDb: number): boolean {

@@ -74,9 +74,11 @@ export class SoundMonitor {
         WINDOW_TIMEOUT_MS,
       )
     }
-    const analyzeWindow = async (window: Float32Array): Promise<void> => {
+    const analyzeWindow = async (
+      window: Float32Array,
+      isPlaybackActive: boolean,
+    ): Promise<void> => {
       if (signal.aborted) return
-      const isPlaybackActive = this.options.isPlaybackActive()
       const detections = await detector.detectSounds(window, isPlaybackActive)
       if (signal.aborted) return
       restartTimeout()
@@ -89,7 +91,11 @@ export class SoundMonitor {
     let analysis = Promise.resolve()
     const stopCapture = await this.options.startPcmCapture(track, (samples) => {
       for (const window of buffer.addSamples(samples)) {
-        analysis = analysis.then(() => analyzeWindow(window)).catch(onFailure)
+        // Read at capture time, because a slow device's analysis can lag.
+        const isPlaybackActive = this.options.isPlaybackActive()
+        analysis = analysis
+          .then(() => analyzeWindow(window, isPlaybackActive))
+          .catch(onFailure)
       }
     })
     if (signal.aborted) stopCapture()

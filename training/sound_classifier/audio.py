@@ -19,7 +19,7 @@ def create_rng(stream_name: str) -> np.random.Generator:
 
 
 def split_windows(samples: FloatArray) -> FloatArray:
-    """Return the overlapping windows that the app would score, as [window, sample]."""
+    """Return the overlapping windows that the app always scores, as [window, sample]."""
     windows = np.lib.stride_tricks.sliding_window_view(samples, WINDOW_SAMPLE_COUNT)
     return windows[::HOP_SAMPLE_COUNT]
 

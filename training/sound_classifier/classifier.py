@@ -1,4 +1,4 @@
-"""Runs an exported model as the app does."""
+"""Runs an exported model."""
 
 import numpy as np
 from ai_edge_litert.interpreter import Interpreter

@@ -7,7 +7,13 @@ from pathlib import Path
 import numpy as np
 from numpy.typing import NDArray
 
-from sound_classifier.audio import WINDOW_SAMPLE_COUNT, FloatArray, create_rng, split_windows
+from sound_classifier.audio import (
+    HOP_SAMPLE_COUNT,
+    WINDOW_SAMPLE_COUNT,
+    create_rng,
+    split_windows,
+)
+from sound_classifier.averaging import label_hops
 from sound_classifier.baselines import YamnetBaselines
 from sound_classifier.classifier import Classifier
 from sound_classifier.conditions import (
@@ -52,6 +58,22 @@ def predict_clips(
     return np.asarray(np.any(window_labels, axis=1))
 
 
+def compare_label_rules(
+    classifiers_by_fold: dict[str, Classifier], clips: list[Clip], condition: Condition
+) -> Report:
+    """Pad each clip with silence, because the average needs windows that start before a sound."""
+    single_labels, averaged_labels = [], []
+    for clip in clips:
+        classifier = classifiers_by_fold[clip.fold]
+        samples = np.pad(render_clip(clip, condition), HOP_SAMPLE_COUNT)
+        single_labels.append(classifier.label_windows(split_windows(samples)))
+        averaged_labels.append(label_hops(classifier.score_window, samples))
+    return {
+        "single_window": summarize_predictions(np.asarray(np.any(single_labels, axis=1)), clips),
+        "averaged": summarize_predictions(np.asarray(np.any(averaged_labels, axis=1)), clips),
+    }
+
+
 def summarize_predictions(predictions: NDArray[np.bool_], clips: list[Clip]) -> Report:
     labels = encode_clip_labels(clips)
     interval = estimate_macro_f1_interval(create_rng("bootstrap"), predictions, labels)
@@ -80,8 +102,7 @@ def summarize_cross_validation(predictions: NDArray[np.bool_], clips: list[Clip]
     }
 
 
-def count_false_labels(classifier: Classifier, windows: FloatArray) -> Report:
-    labels = classifier.label_windows(windows)
+def count_false_labels(labels: NDArray[np.bool_]) -> Report:
     return {"window_count": len(labels), "false_label_count": int(labels.any(axis=1).sum())}
 
 
@@ -92,23 +113,19 @@ def measure_false_labels(
     tracks: tuple[str, ...],
     rng: np.random.Generator,
 ) -> Report:
-    windows_by_source = {
-        "speech": split_windows(
-            np.concatenate([load_speech(data_directory, speaker) for speaker in speakers])
-        ),
-        "music": split_windows(
-            np.concatenate([load_music(data_directory, track) for track in tracks])
-        ),
-        "digital_silence": np.zeros((1, WINDOW_SAMPLE_COUNT), dtype=np.float32),
+    """Label the recordings as the app does, and the synthetic sounds by their single windows."""
+    speech = np.concatenate([load_speech(data_directory, speaker) for speaker in speakers])
+    music = np.concatenate([load_music(data_directory, track) for track in tracks])
+    silence = np.zeros((1, WINDOW_SAMPLE_COUNT), dtype=np.float32)
+    labels_by_source = {
+        "speech": label_hops(classifier.score_window, speech),
+        "music": label_hops(classifier.score_window, music),
+        "digital_silence": classifier.label_windows(silence),
     }
     for kind in SYNTHESIZERS:
-        windows_by_source[kind] = np.stack(
-            [synthesize_negative(rng, kind) for _ in range(WINDOWS_PER_SYNTHESIZER)]
-        )
-    return {
-        source: count_false_labels(classifier, windows)
-        for source, windows in windows_by_source.items()
-    }
+        windows = np.stack([synthesize_negative(rng, kind) for _ in range(WINDOWS_PER_SYNTHESIZER)])
+        labels_by_source[kind] = classifier.label_windows(windows)
+    return {source: count_false_labels(labels) for source, labels in labels_by_source.items()}
 
 
 def evaluate_validation_model(classifier: Classifier, data_directory: Path) -> Report:
@@ -152,6 +169,10 @@ def evaluate_test_models(
     return {
         "clip_count": len(clips),
         "cross_validation": cross_validation,
+        "label_rules": {
+            condition: compare_label_rules(classifiers_by_fold, clips, condition)
+            for condition in TEST_CONDITIONS
+        },
         "final_model_false_labels": measure_false_labels(
             final_classifier, data_directory, TEST_SPEECH, TEST_MUSIC, create_rng("test")
         ),
