@@ -2,6 +2,7 @@ import type { OfferMessage } from "@/api/schema"
 import type { PeerMessage, WatchRequest } from "../peerMessages"
 import { PeerTransport } from "../PeerTransport"
 import type { StreamingDependencies } from "../signalling"
+import { CongestionMonitor } from "./CongestionMonitor"
 import { addStartBitrate } from "./startBitrate"
 
 const FULL_QUALITY_ENCODING = {
@@ -9,8 +10,11 @@ const FULL_QUALITY_ENCODING = {
   maxFramerate: 30,
   scaleResolutionDownBy: 1,
 }
-/** A small first key frame is encoded and sent sooner, and the link is probed meanwhile. */
-const STARTUP_ENCODING = { ...FULL_QUALITY_ENCODING, scaleResolutionDownBy: 2 }
+const HALF_RESOLUTION_ENCODING = {
+  ...FULL_QUALITY_ENCODING,
+  scaleResolutionDownBy: 2,
+}
+/** At half resolution the first key frame is sent sooner, and the link is probed meanwhile. */
 const STARTUP_DURATION_MS = 800
 const DATA_SAVER_ENCODING = {
   maxBitrate: 250_000,
@@ -38,6 +42,7 @@ export class StationConnection {
   watchRequest: WatchRequest
   tracks: LocalTracks | null = null
   hasConnected = false
+  private congestionMonitor: CongestionMonitor | null = null
   private isStarting = true
   private startupTimer: ReturnType<typeof setTimeout> | undefined
 
@@ -60,7 +65,10 @@ export class StationConnection {
           !message.isVideoOnly !== !this.watchRequest.isVideoOnly
         this.watchRequest = message
         if (isAudioChanged) this.updateSenders()
-        if (isQualityChanged) this.updateEncoding()
+        if (isQualityChanged) {
+          this.restartCongestionMonitor()
+          this.updateEncoding()
+        }
         options.onStateChange()
       },
       // A phone plays every enabled remote audio track, so the Viewer's starts disabled.
@@ -99,6 +107,7 @@ export class StationConnection {
     if (tracks === this.tracks) return
     this.tracks = tracks
     this.updateSenders()
+    this.restartCongestionMonitor()
     if (tracks && this.startupTimer === undefined) {
       this.startupTimer = setTimeout(() => {
         this.isStarting = false
@@ -126,7 +135,32 @@ export class StationConnection {
 
   close(): void {
     clearTimeout(this.startupTimer)
+    this.congestionMonitor?.stop()
     this.transport.close()
+  }
+
+  /** Data saver's own bitrate limit would count as congestion, so it has no monitor. */
+  private restartCongestionMonitor(): void {
+    const wasCongested = this.congestionMonitor?.isCongested
+    this.congestionMonitor?.stop()
+    this.congestionMonitor =
+      this.tracks && !this.watchRequest.isDataSaverActive ?
+        new CongestionMonitor({
+          readTargetBitrate: () => this.readTargetBitrate(),
+          onChange: () => this.updateEncoding(),
+        })
+      : null
+    if (wasCongested) this.updateEncoding()
+  }
+
+  private async readTargetBitrate(): Promise<number | null> {
+    const report = await this.getTransceivers().video.sender.getStats()
+    let bitrateBps: number | null = null
+    report.forEach((stats) => {
+      if (stats.type === "outbound-rtp")
+        bitrateBps = stats.targetBitrate ?? null
+    })
+    return bitrateBps
   }
 
   private updateSenders(): void {
@@ -155,7 +189,8 @@ export class StationConnection {
     const parameters = sender.getParameters()
     const limits =
       this.watchRequest.isDataSaverActive ? DATA_SAVER_ENCODING
-      : this.isStarting ? STARTUP_ENCODING
+      : this.isStarting || this.congestionMonitor?.isCongested ?
+        HALF_RESOLUTION_ENCODING
       : FULL_QUALITY_ENCODING
     for (const encoding of parameters.encodings) Object.assign(encoding, limits)
     // On a poor link the resolution drops, so that frames keep arriving.

@@ -23,6 +23,7 @@ class FakeDataChannel {
 class FakeSender {
   track = null
   audioLevel = undefined
+  targetBitrate = undefined
 
   constructor(encodings = [{ active: true }]) {
     this.parameters = { encodings }
@@ -32,7 +33,10 @@ class FakeSender {
   setParameters = async (parameters) => void (this.parameters = parameters)
   replaceTrack = async (track) => void (this.track = track)
   getStats = async () =>
-    new Map([["source", { type: "media-source", audioLevel: this.audioLevel }]])
+    new Map([
+      ["source", { type: "media-source", audioLevel: this.audioLevel }],
+      ["out", { type: "outbound-rtp", targetBitrate: this.targetBitrate }],
+    ])
 }
 
 /** An RTCPeerConnection whose remote end is the test. */

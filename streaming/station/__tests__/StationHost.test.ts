@@ -219,3 +219,41 @@ describe("connections", () => {
     expect(connection.getSentTracks()).toEqual([newTrack])
   })
 })
+
+describe("with a target bitrate of 250 kbit/s", () => {
+  let connection
+  let sender
+
+  const getScale = () => sender.parameters.encodings[0].scaleResolutionDownBy
+
+  beforeEach(async () => {
+    connection = await connectViewer()
+    sender = connection.getTransceiver("video").sender
+    await advanceTime(1000)
+    sender.targetBitrate = 250_000
+    await advanceTime(200)
+  })
+
+  test("halves the resolution", () => {
+    expect(getScale()).toBe(2)
+  })
+
+  test("returns to full resolution as soon as data saver ends", async () => {
+    await sendWatchRequest(connection, "session-1", true)
+    await advanceTime(5000)
+    await sendWatchRequest(connection, "session-1", false)
+    expect(getScale()).toBe(1)
+  })
+
+  test("restores full resolution for the next Session", async () => {
+    await sendWatchRequest(connection, null)
+    expect(getScale()).toBe(1)
+  })
+
+  test("stops reading the bitrate when the media ends", async () => {
+    await sendWatchRequest(connection, null)
+    const getStats = jest.spyOn(sender, "getStats")
+    await advanceTime(5000)
+    expect(getStats).not.toHaveBeenCalled()
+  })
+})
