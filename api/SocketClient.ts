@@ -195,7 +195,7 @@ export class SocketClient implements Signalling {
   }
 
   private handleFailure(): void {
-    const delayMs = Math.max(0, this.getRetryInMs())
+    const delayMs = Math.max(0, this.computeRemainingBackoffMs())
     // One lost socket does not make the server unreachable; a failed attempt does.
     this.discardSocket(this.isOpen ? "connecting" : "unreachable")
     this.failureCount += 1
@@ -203,7 +203,7 @@ export class SocketClient implements Signalling {
   }
 
   /** The backoff counts from the start of a failed attempt, or from the loss of an open socket. */
-  private getRetryInMs(): number {
+  private computeRemainingBackoffMs(): number {
     if (this.isSessionActive) return PROBE_INTERVAL_MS - this.attemptAgeMs
     const backoffMs =
       getRetryDelayMs(this.failureCount) *

@@ -6,8 +6,8 @@ from fastapi import FastAPI
 # Frames up to this size get a message_too_large error; a larger one closes the socket with 1009.
 MAX_FRAME_BYTES = 256 * 1024
 SHUTDOWN_TIMEOUT_SEC = 3
-# Linux's default maximum. It holds enough handshakes to span the gaps between the SYN
-# retransmissions of the devices that did not fit.
+# Linux's default maximum. After a restart, it keeps the process busy until the devices that did
+# not fit try again.
 LISTEN_BACKLOG = 4096
 
 

@@ -7,7 +7,7 @@ from contextlib import asynccontextmanager
 from sunpatch.batcher import MAX_BATCH_SIZE
 
 MAX_CONCURRENT_HANDSHAKES = 2 * MAX_BATCH_SIZE
-# Below the app's timeout during a Session, so that no work is spent on an abandoned socket.
+# Below the 10 s for which the app waits at most during a Session.
 ADMISSION_TIMEOUT_SEC = 7
 
 
