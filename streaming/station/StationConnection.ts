@@ -2,7 +2,7 @@ import type { OfferMessage } from "@/api/schema"
 import type { PeerMessage, WatchRequest } from "../peerMessages"
 import { PeerTransport } from "../PeerTransport"
 import type { StreamingDependencies } from "../signalling"
-import { CongestionMonitor } from "./CongestionMonitor"
+import { CongestionMonitor, type EncoderStats } from "./CongestionMonitor"
 import { addStartBitrate } from "./startBitrate"
 
 const FULL_QUALITY_ENCODING = {
@@ -146,21 +146,21 @@ export class StationConnection {
     this.congestionMonitor =
       this.tracks && !this.watchRequest.isDataSaverActive ?
         new CongestionMonitor({
-          readTargetBitrate: () => this.readTargetBitrate(),
+          readEncoderStats: () => this.readEncoderStats(),
           onChange: () => this.updateEncoding(),
         })
       : null
     if (wasCongested) this.updateEncoding()
   }
 
-  private async readTargetBitrate(): Promise<number | null> {
+  private async readEncoderStats(): Promise<EncoderStats | null> {
     const report = await this.getTransceivers().video.sender.getStats()
-    let bitrateBps: number | null = null
+    let encoderStats: EncoderStats | null = null
     report.forEach((stats) => {
-      if (stats.type === "outbound-rtp")
-        bitrateBps = stats.targetBitrate ?? null
+      if (stats.type === "outbound-rtp" && stats.targetBitrate)
+        encoderStats = stats
     })
-    return bitrateBps
+    return encoderStats
   }
 
   private updateSenders(): void {
