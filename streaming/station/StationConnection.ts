@@ -125,12 +125,12 @@ export class StationConnection {
   /** Resolves to the microphone's level from 0 to 1, or to null while no audio is sent. */
   async readMicrophoneLevel(): Promise<number | null> {
     const [, audio] = this.transport.peerConnection.getTransceivers()
-    const report = await audio?.sender.getStats()
-    let level: number | null = null
-    report?.forEach((stats) => {
-      if (stats.type === "media-source") level = stats.audioLevel ?? null
-    })
-    return level
+    if (!audio) return null
+    const stats = await readSenderStats<{ audioLevel: number }>(
+      audio.sender,
+      "media-source",
+    )
+    return stats.audioLevel ?? null
   }
 
   close(): void {
@@ -154,13 +154,12 @@ export class StationConnection {
   }
 
   private async readEncoderStats(): Promise<EncoderStats | null> {
-    const report = await this.getTransceivers().video.sender.getStats()
-    let encoderStats: EncoderStats | null = null
-    report.forEach((stats) => {
-      if (stats.type === "outbound-rtp" && stats.targetBitrate)
-        encoderStats = stats
-    })
-    return encoderStats
+    const { targetBitrate, bytesSent = 0 } =
+      await readSenderStats<EncoderStats>(
+        this.getTransceivers().video.sender,
+        "outbound-rtp",
+      )
+    return targetBitrate ? { targetBitrate, bytesSent } : null
   }
 
   private updateSenders(): void {
@@ -200,4 +199,17 @@ export class StationConnection {
       console.warn(`setParameters failed on connection ${this.id}`, error)
     })
   }
+}
+
+/** Resolves to the sender's statistics of `statsType`, which are empty until it has any. */
+async function readSenderStats<Stats>(
+  sender: RTCRtpSender,
+  statsType: RTCStatsType,
+): Promise<Partial<Stats>> {
+  const report = await sender.getStats()
+  let result: Partial<Stats> = {}
+  report.forEach((stats) => {
+    if (stats.type === statsType) result = stats
+  })
+  return result
 }
